@@ -1,0 +1,12 @@
+import type { Customer } from './schemas/customer';
+import type { BusinessProfile } from './schemas/profile';
+
+/** The tax fields of a new quote or job for this customer. */
+export function getDefaultTax(profile: BusinessProfile, customer: Customer | undefined) {
+  const taxExempt = customer?.taxExempt ?? false;
+  return { taxExempt, taxRatePct: taxExempt ? 0 : profile.taxRatePct };
+}
+
+export function getPaymentTermsDays(profile: BusinessProfile, customer: Customer): number {
+  return customer.paymentTermsDays ?? profile.paymentTermsDays;
+}

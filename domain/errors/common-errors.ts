@@ -1,0 +1,10 @@
+export type NoDetails = Record<string, never>;
+
+export interface CommonErrors {
+  recordNotFound: { id: string };
+  discountExceedsSubtotal: { subtotal: number };
+  totalTooLarge: NoDetails;
+  tooManyLines: NoDetails;
+  customerHasHistory: { jobCount: number; invoiceCount: number };
+  saveFailed: NoDetails;
+}

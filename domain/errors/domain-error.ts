@@ -1,0 +1,42 @@
+import type { BackupErrors } from './backup-errors';
+import type { BillingErrors } from './billing-errors';
+import type { CommonErrors } from './common-errors';
+import type { CsvErrors } from './csv-errors';
+import type { ExpenseErrors } from './expense-errors';
+import type { FleetErrors } from './fleet-errors';
+import type { JobErrors } from './job-errors';
+import type { ProfileErrors } from './profile-errors';
+import type { QuoteErrors } from './quote-errors';
+
+/** Maps each error code to the values that its user-facing message needs. */
+export type ErrorDetails = BackupErrors &
+  BillingErrors &
+  CommonErrors &
+  CsvErrors &
+  ExpenseErrors &
+  FleetErrors &
+  JobErrors &
+  ProfileErrors &
+  QuoteErrors;
+
+export type ErrorCode = keyof ErrorDetails;
+
+/** A rejected operation. The message is for developers; lib/error-messages words it for users. */
+export class DomainError<Code extends ErrorCode = ErrorCode> extends Error {
+  override readonly name = 'DomainError';
+  readonly code: Code;
+  readonly details: ErrorDetails[Code];
+
+  constructor(code: Code, message: string, details: ErrorDetails[Code], options?: ErrorOptions) {
+    super(message, options);
+    this.code = code;
+    this.details = details;
+  }
+}
+
+export function hasErrorCode<Code extends ErrorCode>(
+  error: unknown,
+  code: Code,
+): error is DomainError<Code> {
+  return error instanceof DomainError && error.code === code;
+}

@@ -1,0 +1,89 @@
+import { DomainError } from './errors/domain-error';
+import { memoizeByIdentity } from './memoize';
+
+export interface Identified {
+  id: string;
+}
+
+const getIdIndex = memoizeByIdentity((records: readonly Identified[]) => {
+  const recordsById = new Map<string, Identified>();
+  for (const record of records) recordsById.set(record.id, record);
+  return recordsById;
+});
+
+export function findRecord<Item extends Identified>(
+  records: readonly Item[],
+  id: string | null | undefined,
+): Item | undefined {
+  return id ? (getIdIndex(records).get(id) as Item | undefined) : undefined;
+}
+
+export function getRecord<Item extends Identified>(records: readonly Item[], id: string): Item {
+  const record = findRecord(records, id);
+  if (!record) throw new DomainError('recordNotFound', `no record has id ${id}`, { id });
+  return record;
+}
+
+/** Replaces the record with the same id, or appends it. Other records keep their identity. */
+export function upsertRecord<Item extends Identified>(records: Item[], record: Item): Item[] {
+  // New and recently edited records are near the end.
+  const index = records.findLastIndex(({ id }) => id === record.id);
+  const nextRecords = records.slice();
+  nextRecords[index === -1 ? records.length : index] = record;
+  return nextRecords;
+}
+
+export function updateRecord<Item extends Identified>(
+  records: Item[],
+  id: string,
+  changes: Partial<Item>,
+): Item[] {
+  return upsertRecord(records, { ...getRecord(records, id), ...changes });
+}
+
+export function removeRecord<Item extends Identified>(records: Item[], id: string): Item[] {
+  return records.filter((record) => record.id !== id);
+}
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  let sum = 0;
+  for (const item of items) sum += getValue(item);
+  return sum;
+}
+
+/** Orders by UTF-16 code unit, which sorts ISO dates chronologically. */
+export function compareStrings(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+const nameCollator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: true });
+
+export function compareByName(left: { name: string }, right: { name: string }): number {
+  return nameCollator.compare(left.name, right.name);
+}
+
+/** Groups items by key in their original order, and omits items whose key is null. */
+export function groupBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string | null,
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    if (key === null) continue;
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+const NO_RECORDS: readonly never[] = [];
+
+/** Creates a lookup by key whose index is built once for each version of a collection. */
+export function createGroupLookup<Item>(getKey: (item: Item) => string | null) {
+  const getGroups = memoizeByIdentity((items: readonly Item[]) => groupBy(items, getKey));
+  return (items: readonly Item[], key: string): readonly Item[] =>
+    getGroups(items).get(key) ?? NO_RECORDS;
+}

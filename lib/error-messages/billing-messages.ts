@@ -1,0 +1,5 @@
+import type { BillingErrors } from '@/domain/errors/billing-errors';
+
+import type { MessageTable } from './message-table';
+
+export const billingMessages: MessageTable<BillingErrors> = {};

@@ -1,0 +1,38 @@
+import type * as z from 'zod';
+
+import type { NumberTextProblem } from '@/domain/number-text';
+
+const limitFormat = new Intl.NumberFormat();
+
+/** Words a failed schema check for the field under which it is shown. */
+export const describeFieldIssue: z.core.$ZodErrorMap = (issue) => {
+  if (issue.input === '' || issue.input === null || issue.input === undefined) {
+    return 'Please fill this in.';
+  }
+  if (issue.code === 'too_big') {
+    const limit = limitFormat.format(issue.maximum);
+    if (issue.origin === 'string') return `Keep this to ${limit} characters or fewer.`;
+    return issue.origin === 'array' ? `You can have up to ${limit}.` : `Enter ${limit} or less.`;
+  }
+  if (issue.code === 'too_small') {
+    if (issue.origin === 'array') return `Add at least ${issue.minimum}.`;
+    return issue.inclusive ? `Enter ${issue.minimum} or more.` : 'Enter more than zero.';
+  }
+  return 'Check this entry.';
+};
+
+export function describeNumberProblem(
+  problem: NumberTextProblem,
+  { decimalCount, maximumText }: { decimalCount: number; maximumText?: string },
+): string {
+  switch (problem) {
+    case 'notANumber':
+      return 'Enter a number, using digits only.';
+    case 'negative':
+      return 'Leave out the minus sign.';
+    case 'tooManyDecimals':
+      return decimalCount === 0 ? 'Enter a whole number.' : `Use at most ${decimalCount} decimals.`;
+    case 'tooLarge':
+      return `Enter ${maximumText} or less.`;
+  }
+}

@@ -1,0 +1,5 @@
+import type { ProfileErrors } from '@/domain/errors/profile-errors';
+
+import type { MessageTable } from './message-table';
+
+export const profileMessages: MessageTable<ProfileErrors> = {};

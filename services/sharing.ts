@@ -1,0 +1,21 @@
+import type { PaperSize } from './region';
+
+export interface PdfPrinter {
+  /** Resolves to the PDF as base64. */
+  printHtml(html: string, options: { paperSize: PaperSize }): Promise<string>;
+}
+
+export type SharedMimeType = 'application/pdf' | 'application/json' | 'text/csv';
+
+/** Both methods resolve alike whether the user sent or cancelled. */
+export interface ShareSheet {
+  /** Shares the named file from the cache directory. */
+  shareFile(name: string, options: { mimeType: SharedMimeType }): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
+
+export interface Links {
+  /** Resolves to false when no installed app handles url. */
+  openUrl(url: string): Promise<boolean>;
+  openSystemSettings(): Promise<void>;
+}

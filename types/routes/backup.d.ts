@@ -1,0 +1,5 @@
+interface StackRoutes {
+  Backup: undefined;
+  BackupImport: undefined;
+  Recovery: undefined;
+}

@@ -1,0 +1,5 @@
+interface StackRoutes {
+  Statement: { customerId: string };
+  CustomerImport: undefined;
+  CsvExport: { range?: { from: string; to: string } };
+}

@@ -1,0 +1,5 @@
+interface StackRoutes {
+  Reports: undefined;
+  Expenses: undefined;
+  ExpenseForm: { expenseId?: string };
+}

@@ -1,0 +1,9 @@
+interface StackRoutes {
+  Setup: undefined;
+  Settings: undefined;
+  ProfileSettings: undefined;
+  BillingSettings: undefined;
+  NumberingSettings: undefined;
+  ReminderSettings: undefined;
+  About: undefined;
+}
