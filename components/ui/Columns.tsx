@@ -1,0 +1,20 @@
+import { Children, isValidElement, type PropsWithChildren } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+const STACKING_FONT_SCALE = 1.4;
+
+/** Lays out its children in equal columns, or stacks them when the text size is large. */
+export function Columns({ children }: PropsWithChildren) {
+  const isStacked = useWindowDimensions().fontScale >= STACKING_FONT_SCALE;
+  const columns = Children.toArray(children).filter(isValidElement);
+
+  return (
+    <View className={isStacked ? 'gap-3' : 'flex-row gap-3'}>
+      {columns.map((column) => (
+        <View key={column.key} className={isStacked ? '' : 'flex-1'}>
+          {column}
+        </View>
+      ))}
+    </View>
+  );
+}

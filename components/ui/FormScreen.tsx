@@ -1,0 +1,65 @@
+import { useRef, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { RecordForm } from '@/hooks/useRecordForm';
+
+import { DiscardGuard } from './DiscardGuard';
+import { ScrollToFieldContext } from './fields/scroll-to-field-context';
+import { Footer } from './Footer';
+import { Screen, type ScreenProps } from './Screen';
+
+/** The space kept below a focused input, which holds its error message. */
+const KEYBOARD_MARGIN = 48;
+
+interface FormScreenProps<Values extends FieldValues> extends Omit<ScreenProps, 'isTab'> {
+  form: RecordForm<Values>;
+}
+
+/** A scrolling form whose focused field and footer stay above the keyboard. */
+export function FormScreen<Values extends FieldValues>({
+  form,
+  footer,
+  children,
+  ...screenProps
+}: FormScreenProps<Values>) {
+  const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  function scrollToField(field: View) {
+    if (!contentRef.current) return;
+    field.measureLayout(contentRef.current, (_x, y) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, y - 16) }),
+    );
+  }
+
+  return (
+    <Screen {...screenProps}>
+      <DiscardGuard form={form} />
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        bottomOffset={footerHeight + KEYBOARD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        style={{ flex: 1 }}
+      >
+        <View ref={contentRef} className="gap-4 px-5 pb-6 pt-4">
+          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+        </View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          {footer}
+        </Footer>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+
+import { useSheet } from '@/hooks/useSheet';
+
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { IconCircle } from './IconCircle';
+import { Row } from './Row';
+
+export interface MenuItem {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  isDestructive?: boolean;
+  isSelected?: boolean;
+  onPress: () => unknown;
+}
+
+/** False, null and undefined entries are skipped, so that an item can be conditional. */
+export type MenuItems = (MenuItem | false | null | undefined)[];
+
+/** The content of a sheet of actions or choices. Pressing an item closes the sheet. */
+export function Menu({ items }: { items: MenuItems }) {
+  const { closeSheet } = useSheet();
+
+  function selectItem(item: MenuItem) {
+    closeSheet();
+    item.onPress();
+  }
+
+  return (
+    <View className="gap-2">
+      {items.map(
+        (item, index) =>
+          item && (
+            <Row
+              key={index}
+              title={item.label}
+              titleColor={item.isDestructive ? 'danger' : 'foreground'}
+              detail={item.detail}
+              leading={
+                item.icon && (
+                  <IconCircle icon={item.icon} tone={item.isDestructive ? 'danger' : 'success'} />
+                )
+              }
+              trailing={item.isSelected ? <Icon name="check" color="link" /> : null}
+              accessibilityLabel={item.isSelected ? `${item.label}, selected` : undefined}
+              onPress={() => selectItem(item)}
+            />
+          ),
+      )}
+    </View>
+  );
+}
+
+/** The header button that opens a screen's rare and destructive actions. */
+export function MenuButton({ title, items }: { title: string; items: MenuItems }) {
+  const { showSheet } = useSheet();
+  return (
+    <IconButton
+      icon="more-horizontal"
+      accessibilityLabel="More actions"
+      onPress={() => showSheet({ title, content: <Menu items={items} /> })}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { ColorName } from '@/theme';
+
+import { Badge, type BadgeProps } from './Badge';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface RowProps {
+  title: string;
+  titleColor?: ColorName;
+  detail?: string;
+  /** An Avatar, IconCircle or thumbnail. */
+  leading?: ReactNode;
+  /** Usually a formatted amount. */
+  value?: string;
+  valueColor?: ColorName;
+  badge?: BadgeProps;
+  /** Replaces the chevron that a pressable row without value or badge shows. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+function RowContent({
+  title,
+  titleColor,
+  detail,
+  leading,
+  value,
+  valueColor,
+  badge,
+  trailing,
+  onPress,
+}: RowProps) {
+  const hasSummary = Boolean(value || badge);
+  const chevron = onPress && !hasSummary && <Icon name="chevron-right" color="muted" />;
+
+  return (
+    <View className="min-h-11 flex-row items-center gap-3">
+      {leading}
+      <View className="flex-1 gap-0.5">
+        <Text variant="row" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="detail" numberOfLines={2}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {hasSummary && (
+        <View className="max-w-[60%] items-end gap-1">
+          {value ? (
+            <Text variant="strong" color={valueColor} isTabular>
+              {value}
+            </Text>
+          ) : null}
+          {badge && <Badge {...badge} />}
+        </View>
+      )}
+      {trailing === undefined ? chevron : trailing}
+    </View>
+  );
+}
+
+/** A row inside a card or sheet. */
+export function Row(props: RowProps) {
+  const { onPress, accessibilityLabel } = props;
+  if (!onPress) return <RowContent {...props} />;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      className="active:opacity-60"
+    >
+      <RowContent {...props} />
+    </Pressable>
+  );
+}
+
+/** A row that is its own card, as in a list of records. */
+export function CardRow(props: RowProps) {
+  return (
+    <Card className="py-3.5" onPress={props.onPress} accessibilityLabel={props.accessibilityLabel}>
+      <RowContent {...props} />
+    </Card>
+  );
+}

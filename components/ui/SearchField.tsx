@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Input } from './Input';
+
+interface SearchFieldProps {
+  /** Both the placeholder and the accessible name. */
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps) {
+  return (
+    <View className="min-h-12 flex-row items-center gap-2.5 rounded-2xl border border-border bg-input pl-4 pr-1">
+      <Icon name="search" color="muted" size={18} />
+      <Input
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+      {value !== '' && (
+        <IconButton
+          icon="x"
+          color="muted"
+          accessibilityLabel="Clear text"
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { useFormatter } from '@/context/FormatterProvider';
+import { useOverlayStore } from '@/context/OverlayProvider';
+import { useServices } from '@/context/services-context';
+import { describeError } from '@/lib/error-messages/describe-error';
+
+type Action = () => Promise<unknown>;
+
+interface Confirmation {
+  successMessage?: string;
+  undo?: Action;
+}
+
+/** Reports the outcome of an action with a toast and a haptic. */
+export function useFeedback() {
+  const store = useOverlayStore();
+  const { haptics } = useServices();
+  const formatter = useFormatter();
+
+  function showErrorMessage(message: string) {
+    haptics.playFeedback('error');
+    store.getState().showToast({ message, tone: 'error' });
+  }
+
+  function showError(error: unknown) {
+    showErrorMessage(describeError(error, formatter));
+  }
+
+  function showSuccess(message: string, undo?: Action) {
+    const action = undo && { label: 'Undo', onPress: () => void undo().catch(showError) };
+    haptics.playFeedback('success');
+    store.getState().showToast({ message, tone: 'success', action });
+  }
+
+  /** Resolves to false, after showing the error, when action rejects. */
+  async function runAction(action: Action, { successMessage, undo }: Confirmation = {}) {
+    try {
+      await action();
+    } catch (error) {
+      showError(error);
+      return false;
+    }
+    if (successMessage) showSuccess(successMessage, undo);
+    return true;
+  }
+
+  return { runAction, showSuccess, showError, showErrorMessage };
+}
