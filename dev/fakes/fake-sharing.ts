@@ -1,0 +1,83 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
+
+import type { PaperSize } from '@/services/region';
+import type { Links, PdfPrinter, SharedMimeType, ShareSheet } from '@/services/sharing';
+
+import type { FakeDirectory } from './fake-files';
+
+interface FakePdfPrinter extends PdfPrinter {
+  printed: { html: string; paperSize: PaperSize }[];
+  isFailing: boolean;
+}
+
+/** The "PDF" that it returns holds the HTML itself, so a shared file's text can be inspected. */
+export function createFakePdfPrinter() {
+  const printer: FakePdfPrinter = {
+    printed: [],
+    isFailing: false,
+    async printHtml(html, { paperSize }) {
+      if (printer.isFailing) throw new Error('injected failure of printHtml');
+      printer.printed.push({ html, paperSize });
+      return toBase64(utf8fromStringLoose(html));
+    },
+  };
+  return printer;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: SharedMimeType;
+  bytes: Uint8Array;
+  text: string;
+}
+
+export function readSharedFile(cache: FakeDirectory, name: string, mimeType: SharedMimeType) {
+  const bytes = cache.getBytes(name);
+  return { name, mimeType, bytes, text: utf8toStringLoose(bytes) } satisfies SharedFile;
+}
+
+interface FakeShareSheet extends ShareSheet {
+  sharedFiles: SharedFile[];
+  sharedTexts: string[];
+  isFailing: boolean;
+}
+
+export function createFakeShareSheet(cache: FakeDirectory) {
+  const shareSheet: FakeShareSheet = {
+    sharedFiles: [],
+    sharedTexts: [],
+    isFailing: false,
+    async shareFile(name, { mimeType }) {
+      if (shareSheet.isFailing) throw new Error(`injected failure of shareFile(${name})`);
+      shareSheet.sharedFiles.push(readSharedFile(cache, name, mimeType));
+    },
+    async shareText(text) {
+      if (shareSheet.isFailing) throw new Error('injected failure of shareText');
+      shareSheet.sharedTexts.push(text);
+    },
+  };
+  return shareSheet;
+}
+
+interface FakeLinks extends Links {
+  openedUrls: string[];
+  /** URL prefixes, such as 'tel:', that no installed app handles. */
+  unhandledPrefixes: string[];
+  settingsOpenCount: number;
+}
+
+export function createFakeLinks() {
+  const links: FakeLinks = {
+    openedUrls: [],
+    unhandledPrefixes: [],
+    settingsOpenCount: 0,
+    async openUrl(url) {
+      if (links.unhandledPrefixes.some((prefix) => url.startsWith(prefix))) return false;
+      links.openedUrls.push(url);
+      return true;
+    },
+    openSystemSettings: async () => void links.settingsOpenCount++,
+  };
+  return links;
+}
