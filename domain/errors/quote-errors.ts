@@ -1,1 +1,11 @@
-export interface QuoteErrors {}
+import type { NoDetails } from './common-errors';
+
+export interface QuoteErrors {
+  quoteConverted: NoDetails;
+  quoteExpired: NoDetails;
+  quoteHasNoLines: NoDetails;
+  quoteNotConvertible: NoDetails;
+  quoteNotDraft: NoDetails;
+  priceNameTaken: { name: string };
+  priceListFull: { maxCount: number };
+}

@@ -2,4 +2,12 @@ import type { QuoteErrors } from '@/domain/errors/quote-errors';
 
 import type { MessageTable } from './message-table';
 
-export const quoteMessages: MessageTable<QuoteErrors> = {};
+export const quoteMessages: MessageTable<QuoteErrors> = {
+  quoteConverted: () => 'This quote is already a job. Make the change on the job.',
+  quoteExpired: () => 'This quote has expired. Give it a new date first.',
+  quoteHasNoLines: () => 'Choose a load size or add a line first.',
+  quoteNotConvertible: () => 'Only a sent or accepted quote can become a job.',
+  quoteNotDraft: () => 'Only a draft can be deleted.',
+  priceNameTaken: ({ name }) => `“${name}” is already in your price book.`,
+  priceListFull: ({ maxCount }) => `You can have up to ${maxCount}. Delete one to add another.`,
+};

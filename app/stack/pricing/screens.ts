@@ -1,1 +1,7 @@
-export const pricingScreens = {};
+import { LineFormScreen } from './line-form-screen';
+import { PriceFormScreen } from './price-form-screen';
+
+export const pricingScreens = {
+  LineForm: LineFormScreen,
+  PriceForm: PriceFormScreen,
+};

@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { TruckIllustration } from '@/components/ui/TruckIllustration';
+import { useFormatter } from '@/context/FormatterProvider';
+import { joinDetails } from '@/domain/formatter';
+import { getLoadDescription, summarizeLoads } from '@/domain/pricing/load-lines';
+import { estimateVolumeYd3, getFullLoadYd3 } from '@/domain/pricing/load-volume';
+import type { LineItem } from '@/domain/schemas/fields';
+import type { LoadStep } from '@/domain/schemas/price-list';
+import { useDocumentValue } from '@/hooks/useDocument';
+
+interface LoadPickerProps {
+  lines: LineItem[];
+  steps: LoadStep[];
+  onSelect: (step: LoadStep) => void;
+}
+
+export function LoadPicker({ lines, steps, onSelect }: LoadPickerProps) {
+  const { formatDecimal } = useFormatter();
+  const fullLoadYd3 = useDocumentValue(getFullLoadYd3);
+  const { lastStep, loadCount, totalFraction } = summarizeLoads(lines, steps);
+  const detail = lastStep
+    ? joinDetails(
+        loadCount > 1 ? `${loadCount} loads` : `${lastStep.label} load`,
+        `about ${formatDecimal(estimateVolumeYd3(totalFraction, fullLoadYd3))} yd³`,
+      )
+    : `Full load is ${formatDecimal(fullLoadYd3)} yd³`;
+
+  return (
+    <SectionCard title="Load size" detail={detail}>
+      <TruckIllustration fillFraction={lastStep?.fraction} />
+      <View role="radiogroup" aria-label="Load size" className="flex-row flex-wrap gap-1.5">
+        {steps.map((step) => (
+          <Chip
+            key={step.id}
+            role="radio"
+            label={step.label}
+            accessibilityLabel={getLoadDescription(step)}
+            isSelected={step === lastStep}
+            onPress={() => onSelect(step)}
+            className="grow px-1.5"
+          />
+        ))}
+      </View>
+    </SectionCard>
+  );
+}

@@ -1,0 +1,32 @@
+import { Columns } from '@/components/ui/Columns';
+import { MoneyField } from '@/components/ui/fields/MoneyField';
+import { QuantityField } from '@/components/ui/fields/QuantityField';
+import { TAX_RATE_DECIMAL_COUNT } from '@/constants/limits';
+import type { Pricing } from '@/domain/schemas/fields';
+import type { RecordForm } from '@/hooks/useRecordForm';
+
+import { LinesField } from './LinesField';
+
+/** The editor of lines, discount and taxRatePct that quotes, jobs and invoices share. */
+export function PricingEditor<Values extends Pricing>(props: { form: RecordForm<Values> }) {
+  // RecordForm is invariant in its values, although only the fields of Pricing are accessed.
+  const form = props.form as unknown as RecordForm<Pricing>;
+
+  return (
+    <>
+      <LinesField form={form} />
+      <Columns>
+        <MoneyField control={form.control} name="discount" label="Discount" emptyValue={0} />
+        <QuantityField
+          control={form.control}
+          name="taxRatePct"
+          label="Tax rate"
+          decimalCount={TAX_RATE_DECIMAL_COUNT}
+          emptyValue={0}
+          placeholder="0"
+          suffix="%"
+        />
+      </Columns>
+    </>
+  );
+}
