@@ -2,6 +2,7 @@ import type { ReminderPermission, Reminders } from '@/services/reminders';
 import type { Clock } from '@/services/system';
 
 import type { FakePlatform } from './fake-platform';
+import { createListenerSet } from './listener-set';
 
 const MAX_PENDING_COUNTS = { ios: 64, android: 500 };
 
@@ -23,6 +24,7 @@ interface FakeReminders extends Reminders {
   delivered: FakeReminder[];
   /** Returns the pending reminders, soonest first. */
   getPending(): FakeReminder[];
+  subscribeToDeliveries(listener: (reminder: FakeReminder) => void): () => void;
   /** Without a subscriber, the tap is kept for the next one, as on a cold start. */
   tapReminder(id: string): void;
 }
@@ -35,6 +37,7 @@ export function createFakeReminders({
   platform?: FakePlatform;
 }) {
   const pending = new Map<string, FakeReminder>();
+  const deliveryListeners = createListenerSet<[FakeReminder]>();
   let tapListener: ((id: string) => void) | null = null;
   let launchTapId: string | null = null;
 
@@ -73,6 +76,7 @@ export function createFakeReminders({
     openExactAlarmSettings:
       platform === 'android' ? async () => void reminders.exactAlarmSettingsOpenCount++ : null,
 
+    subscribeToDeliveries: deliveryListeners.subscribe,
     subscribeToTaps(listener) {
       tapListener = listener;
       if (launchTapId) listener(launchTapId);
@@ -89,7 +93,9 @@ export function createFakeReminders({
     for (const reminder of reminders.getPending()) {
       if (reminder.fireAt > clock.getNow()) return;
       pending.delete(reminder.id);
-      if (reminders.permissionStatus === 'granted') reminders.delivered.push(reminder);
+      if (reminders.permissionStatus !== 'granted') continue;
+      reminders.delivered.push(reminder);
+      deliveryListeners.emit(reminder);
     }
   });
 
