@@ -3,15 +3,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { DomainError } from '@/domain/errors/domain-error';
 import type { Rule } from '@/domain/rule';
 import type { BusinessDocument } from '@/domain/schemas/document';
+import type { BackupHistory } from '@/lib/backup/backup-history';
 import { createDocumentStorage } from '@/lib/storage/document-storage';
+import { createTaskQueue } from '@/lib/task-queue';
 import type { Services } from '@/services/services';
-
-import { createTaskQueue } from './task-queue';
 
 export interface AppState {
   status: 'loading' | 'firstLaunch' | 'recovery' | 'ready';
   /** The last saved document. Null unless status is 'ready'. */
   document: BusinessDocument | null;
+  backupHistory: BackupHistory;
   loadDocument(): Promise<void>;
   /** Applies rule to the latest document, saves the result, and only then publishes it. */
   commit<Input>(rule: Rule<Input>, input: Input): Promise<BusinessDocument>;
@@ -44,6 +45,7 @@ export function createAppStore({ keyValueStore, clock, createId }: Services): Ap
     return {
       status: 'loading',
       document: null,
+      backupHistory: {},
       async loadDocument() {
         try {
           const document = await storage.loadDocument();

@@ -1,1 +1,5 @@
-export interface BackupErrors {}
+import type { NoDetails } from './common-errors';
+
+export interface BackupErrors {
+  newerVersion: NoDetails;
+}

@@ -1,0 +1,7 @@
+/** Receives the completed part of a long task, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+/** Ends the current macrotask, so that pending renders and touches run before work continues. */
+export function yieldToUi(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
