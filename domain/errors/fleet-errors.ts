@@ -1,1 +1,7 @@
-export interface FleetErrors {}
+import type { NoDetails } from './common-errors';
+
+export interface FleetErrors {
+  itemNotSellable: NoDetails;
+  itemAlreadySold: NoDetails;
+  saleDateInFuture: NoDetails;
+}

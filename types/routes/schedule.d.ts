@@ -1,14 +1,21 @@
 interface TabRoutes {
+  /** Without date, the schedule follows today. */
   Schedule: { date?: string } | undefined;
 }
 
 interface StackRoutes {
   Team: undefined;
+  TruckDetail: { truckId: string };
   TruckForm: { truckId?: string };
+  CrewMemberDetail: { crewMemberId: string };
   CrewMemberForm: { crewMemberId?: string };
   Items: undefined;
+  ItemDetail: { itemId: string };
+  ItemJobPicker: undefined;
   ItemForm: { jobId: string; itemId?: string };
+  ItemSaleForm: { itemId: string };
   Alerts: undefined;
+  AlertRecords: { kind: import('@/domain/alerts/alerts').RecordAlertKind };
 }
 
 interface ScreenResults {

@@ -1,0 +1,30 @@
+import type { FieldValues } from 'react-hook-form';
+
+import { FieldFrame } from '@/components/ui/fields/FieldFrame';
+import { type FieldProps, useField } from '@/components/ui/fields/useField';
+import { useDocumentValue } from '@/hooks/useDocument';
+import { useScreenRequest } from '@/hooks/useScreenResult';
+
+import { ResourceChips } from './ResourceChips';
+
+/** The form value is a truck id, or null. Pressing the selected truck clears it. */
+export function TruckField<Values extends FieldValues>({
+  control,
+  name,
+}: Pick<FieldProps<Values>, 'control' | 'name'>) {
+  const { value, onChange, error, containerRef } = useField<string | null, Values>(control, name);
+  const trucks = useDocumentValue((document) => document.trucks);
+  const requestResult = useScreenRequest();
+
+  return (
+    <FieldFrame ref={containerRef} label="Truck" errorMessage={error?.message}>
+      <ResourceChips
+        resources={trucks}
+        selectedIds={value ? [value] : []}
+        onToggle={(id) => onChange(id === value ? null : id)}
+        addLabel="New truck"
+        onAdd={() => requestResult('TruckForm', {}, onChange)}
+      />
+    </FieldFrame>
+  );
+}

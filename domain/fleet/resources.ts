@@ -1,0 +1,24 @@
+import { compareByName, type Identified } from '../records';
+
+/** A truck or a crew member: a record that jobs are assigned to. */
+export interface Resource extends Identified {
+  name: string;
+  active: boolean;
+}
+
+export type ResourceCollection = 'trucks' | 'crewMembers';
+
+/** Active resources first, each group by name. */
+export function sortResources<Item extends Resource>(resources: readonly Item[]): Item[] {
+  return [...resources].sort(
+    (left, right) => Number(right.active) - Number(left.active) || compareByName(left, right),
+  );
+}
+
+/** The active resources, followed by the inactive ones whose id is in assignedIds. */
+export function getSelectableResources<Item extends Resource>(
+  resources: readonly Item[],
+  assignedIds: readonly (string | null)[],
+): Item[] {
+  return sortResources(resources.filter(({ id, active }) => active || assignedIds.includes(id)));
+}
