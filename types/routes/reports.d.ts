@@ -1,5 +1,14 @@
-interface StackRoutes {
-  Reports: undefined;
-  Expenses: undefined;
-  ExpenseForm: { expenseId?: string };
+import type { Period } from '@/domain/reports/period';
+import type { ReportSection } from '@/domain/reports/report';
+
+declare global {
+  interface StackRoutes {
+    Reports: undefined;
+    Receivables: undefined;
+    /** The entries of the figure that has figureKey in section. */
+    ReportEntries: { period: Period; section: ReportSection; figureKey: string };
+    Expenses: undefined;
+    /** jobId prefills a new disposal expense with that job's date and truck. */
+    ExpenseForm: { expenseId?: string; jobId?: string };
+  }
 }
