@@ -7,7 +7,10 @@ const colors = Object.fromEntries(
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./{app,components,context,dev}/**/*.tsx'] },
+  content: {
+    relative: true,
+    files: ['./{app,components,context}/**/*.{ts,tsx}', './dev/preview/**/*.tsx'],
+  },
   darkMode: 'class',
   presets: [require('nativewind/preset')],
   theme: { extend: { colors } },

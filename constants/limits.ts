@@ -13,6 +13,7 @@ export const MAX_NOTES_LENGTH = 10_000;
 
 export const MAX_TERM_DAYS = 365;
 export const MAX_DURATION_MIN = 24 * 60;
+export const MAX_VISIT_COUNT = 104;
 
 export const MAX_PHOTOS_PER_JOB = 20;
 export const MAX_PHOTO_PIXELS = 1_280;

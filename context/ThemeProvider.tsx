@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
 import { type PropsWithChildren, useEffect } from 'react';
 import { useColorScheme, View } from 'react-native';
@@ -34,6 +35,7 @@ export function ThemeProvider({
 
   return (
     <ThemeContext value={{ colorScheme, colors }}>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <View className="flex-1 bg-background" style={createColorVariables(colors)}>
         {children}
       </View>

@@ -5,6 +5,6 @@ export interface CommonErrors {
   discountExceedsSubtotal: { subtotal: number };
   totalTooLarge: NoDetails;
   tooManyLines: NoDetails;
-  customerHasHistory: { jobCount: number; invoiceCount: number };
+  customerHasHistory: NoDetails;
   saveFailed: NoDetails;
 }

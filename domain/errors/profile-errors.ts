@@ -1,1 +1,8 @@
-export interface ProfileErrors {}
+import type { NoDetails } from './common-errors';
+
+export interface ProfileErrors {
+  currencyLocked: NoDetails;
+  currencyDecimalsDiffer: { currentCurrency: string };
+  invoiceCounterLowered: { minimum: number };
+  quoteCounterLowered: { minimum: number };
+}

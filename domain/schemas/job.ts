@@ -22,6 +22,9 @@ const jobPhotoSchema = z.object({
 });
 export type JobPhoto = z.infer<typeof jobPhotoSchema>;
 
+export const SERIES_INTERVALS = ['weekly', 'biweekly', 'monthly'] as const;
+export type SeriesInterval = (typeof SERIES_INTERVALS)[number];
+
 export const jobSchema = z.object({
   id: idSchema,
   customerId: idSchema,
@@ -46,6 +49,8 @@ export const jobSchema = z.object({
   arrivalWindowMin: z.int().min(0).max(MAX_DURATION_MIN).default(0),
   /** Shared by the visits of one repeating job. */
   seriesId: optionalIdSchema.default(null),
+  /** Present when seriesId is set. */
+  seriesInterval: z.enum(SERIES_INTERVALS).optional(),
   photos: z.array(jobPhotoSchema).max(MAX_PHOTOS_PER_JOB).default([]),
   printsPhotos: z.boolean().default(false),
 });

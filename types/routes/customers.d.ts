@@ -4,7 +4,7 @@ interface TabRoutes {
 
 interface StackRoutes {
   CustomerDetail: { customerId: string };
-  CustomerForm: { customerId?: string; name?: string };
+  CustomerForm: { customerId?: string; query?: string };
   CustomerPicker: Record<never, never>;
 }
 

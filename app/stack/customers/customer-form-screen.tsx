@@ -1,0 +1,90 @@
+import { DuplicatePhoneWarning } from '@/components/customers/DuplicatePhoneWarning';
+import { Button } from '@/components/ui/Button';
+import { QuantityField } from '@/components/ui/fields/QuantityField';
+import { SwitchField } from '@/components/ui/fields/SwitchField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { SectionCard } from '@/components/ui/SectionCard';
+import {
+  customerInputSchema,
+  getNewCustomerInput,
+  saveCustomer,
+} from '@/domain/customers/customer-rules';
+import { findRecord } from '@/domain/records';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCommit } from '@/hooks/useCommit';
+import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useRecordId } from '@/hooks/useRecordId';
+import { useScreenResponse } from '@/hooks/useScreenResult';
+
+export function CustomerFormScreen({ route }: StackScreenProps<'CustomerForm'>) {
+  const { customerId, query = '' } = route.params;
+  const navigation = useAppNavigation();
+  const commit = useCommit();
+  const { isRequested, returnResult } = useScreenResponse('CustomerForm');
+  const id = useRecordId(customerId);
+  const customer = useDocumentValue(({ customers }) => findRecord(customers, customerId));
+  const defaultTermsDays = useDocumentValue(({ profile }) => profile.paymentTermsDays);
+  const form = useRecordForm({
+    schema: customerInputSchema,
+    defaultValues: customer ?? getNewCustomerInput(id, query),
+  });
+  const { control } = form;
+
+  function closeForm() {
+    if (isRequested || customer) returnResult(id);
+    else navigation.replace('CustomerDetail', { customerId: id });
+  }
+
+  const save = () =>
+    form.submit((input) => commit(saveCustomer, input), {
+      successMessage: 'Customer saved',
+      onSaved: closeForm,
+    });
+
+  return (
+    <FormScreen
+      form={form}
+      title={customer ? 'Edit customer' : 'New customer'}
+      footer={<Button label="Save customer" onPress={save} />}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        kind="name"
+        isRequired
+        autoFocus={!customer}
+      />
+      <TextField control={control} name="phone" label="Phone" kind="phone" />
+      <DuplicatePhoneWarning control={control} />
+      <TextField control={control} name="address" label="Address" kind="address" />
+      <TextField control={control} name="email" label="Email" kind="email" />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        kind="notes"
+        placeholder="Gate codes, pets, best time to call"
+      />
+      <SectionCard title="Billing">
+        <SwitchField
+          control={control}
+          name="taxExempt"
+          label="Tax exempt"
+          hint="New quotes and jobs carry no tax."
+        />
+        <QuantityField
+          control={control}
+          name="paymentTermsDays"
+          label="Payment terms"
+          decimalCount={0}
+          suffix="days"
+          placeholder={String(defaultTermsDays)}
+          hint="Leave blank to use your usual terms."
+        />
+      </SectionCard>
+    </FormScreen>
+  );
+}

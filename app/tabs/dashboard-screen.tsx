@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+
+import { DashboardTiles } from '@/components/dashboard/DashboardTiles';
+import { FirstCustomerCard } from '@/components/dashboard/FirstCustomerCard';
+import { RevenueCard } from '@/components/dashboard/RevenueCard';
+import { ShortcutGrid } from '@/components/dashboard/ShortcutGrid';
+import { UpNextCard } from '@/components/dashboard/UpNextCard';
+import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/context/ClockProvider';
+import { useFormatter } from '@/context/FormatterProvider';
+import { calculateDashboard } from '@/domain/dashboard';
+import { toInstant } from '@/domain/dates';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDocument } from '@/hooks/useDocument';
+
+export function DashboardScreen() {
+  const navigation = useAppNavigation();
+  const document = useDocument();
+  const today = useToday();
+  const { formatLongDate } = useFormatter();
+  const dashboard = calculateDashboard(document, toInstant(today));
+
+  return (
+    <ScrollScreen isTab title="Clearload">
+      <View>
+        <Text variant="title" role="heading" numberOfLines={2}>
+          {document.profile.name}
+        </Text>
+        <Text variant="detail">{formatLongDate(today)}</Text>
+      </View>
+      <DashboardTiles dashboard={dashboard} />
+      {document.customers.length === 0 ? (
+        <FirstCustomerCard />
+      ) : (
+        <>
+          <Columns>
+            <Button
+              icon="plus"
+              label="New job"
+              onPress={() => navigation.navigate('JobForm', {})}
+            />
+            <Button
+              icon="plus"
+              label="New quote"
+              variant="secondary"
+              onPress={() => navigation.navigate('QuoteEditor', {})}
+            />
+          </Columns>
+          <UpNextCard />
+          <RevenueCard revenueByMonth={dashboard.revenueByMonth} />
+        </>
+      )}
+      <ShortcutGrid />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import { Avatar } from '@/components/ui/Avatar';
+import type { BadgeProps } from '@/components/ui/Badge';
+import { CardRow } from '@/components/ui/Row';
+import { findRecord } from '@/domain/records';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDocumentValue } from '@/hooks/useDocument';
+
+interface CustomerCardProps {
+  customerId: string;
+  /** Defaults to the customer's address. */
+  detail?: string;
+  badge?: BadgeProps;
+  /** Defaults to opening the customer. */
+  onPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+export function CustomerCard({ customerId, detail, onPress, ...rowProps }: CustomerCardProps) {
+  const navigation = useAppNavigation();
+  const customer = useDocumentValue(({ customers }) => findRecord(customers, customerId));
+  if (!customer) return null;
+
+  return (
+    <CardRow
+      leading={<Avatar name={customer.name} />}
+      title={customer.name}
+      detail={detail ?? (customer.address || customer.phone)}
+      onPress={onPress ?? (() => navigation.push('CustomerDetail', { customerId }))}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { calculateOutstandingBalance, getOpenInvoices, isInvoiceOverdue } from './balances';
+import { addMonths, getDatePart, getMonthPart, getMonthRange, toDateString } from './dates';
+import { memoizeByIdentity } from './memoize';
+import { compareStrings } from './records';
+import { calculateRevenue } from './revenue';
+import type { BusinessDocument } from './schemas/document';
+import type { Job } from './schemas/job';
+
+const CHART_MONTH_OFFSETS = [-5, -4, -3, -2, -1, 0];
+const UP_NEXT_JOB_COUNT = 3;
+
+export interface MonthRevenue {
+  /** `YYYY-MM` */
+  month: string;
+  amount: number;
+}
+
+function calculateRevenueByMonth(document: BusinessDocument, today: string): MonthRevenue[] {
+  const ranges = CHART_MONTH_OFFSETS.map((offset) => getMonthRange(addMonths(today, offset)));
+  const firstDate = ranges[0]?.from ?? today;
+  const recentRecords = {
+    payments: document.payments.filter(({ date }) => date >= firstDate),
+    refunds: document.refunds,
+  };
+  return ranges.map((range) => ({
+    month: getMonthPart(range.from),
+    amount: calculateRevenue(recentRecords, range),
+  }));
+}
+
+export function calculateDashboard(document: BusinessDocument, now: Date) {
+  const today = toDateString(now);
+  const revenueByMonth = calculateRevenueByMonth(document, today);
+
+  return {
+    monthRevenue: revenueByMonth.at(-1)?.amount ?? 0,
+    outstandingBalance: calculateOutstandingBalance(document),
+    overdueCount: getOpenInvoices(document.invoices).filter((invoice) =>
+      isInvoiceOverdue(invoice, today),
+    ).length,
+    todayPickupCount: document.jobs.filter(
+      (job) => job.start.startsWith(today) && job.status !== 'cancelled',
+    ).length,
+    revenueByMonth,
+  };
+}
+
+export type Dashboard = ReturnType<typeof calculateDashboard>;
+
+const getUnfinishedJobs = memoizeByIdentity((jobs: readonly Job[]) =>
+  jobs
+    .filter(({ status }) => status === 'scheduled' || status === 'in_progress')
+    .sort((left, right) => compareStrings(left.start, right.start)),
+);
+
+/** The first unfinished jobs from today onward. */
+export function getNextJobs(jobs: readonly Job[], today: string): Job[] {
+  return getUnfinishedJobs(jobs)
+    .filter(({ start }) => getDatePart(start) >= today)
+    .slice(0, UP_NEXT_JOB_COUNT);
+}

@@ -1,0 +1,49 @@
+import { memoizeByIdentity } from './memoize';
+import { compareStrings } from './records';
+
+/** Letters that Unicode decomposition leaves whole, and typographic apostrophes. */
+const REPLACEMENTS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  '’': "'",
+};
+
+/** Removes case and accents. */
+export function normalizeText(text: string): string {
+  const lowerCaseText = text.toLowerCase();
+  if (/^[ -~]*$/.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[łøđıßæœ’]/g, (character) => REPLACEMENTS[character] ?? character);
+}
+
+export function getDigits(text: string): string {
+  return text.replace(/\D/g, '');
+}
+
+/** Returns a predicate that accepts a normalized text containing every word of query. */
+export function createTextMatcher(query: string): (normalizedText: string) => boolean {
+  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  return (normalizedText) => {
+    for (const word of words) if (!normalizedText.includes(word)) return false;
+    return true;
+  };
+}
+
+export const getNormalizedName = memoizeByIdentity((record: { name: string }) =>
+  normalizeText(record.name),
+);
+
+/** Sorts by normalized name, which is much faster than Intl.Collator on a large collection. */
+export function sortByName<Item extends { name: string }>(records: readonly Item[]): Item[] {
+  return records
+    .map((record) => ({ record, key: getNormalizedName(record) }))
+    .sort((left, right) => compareStrings(left.key, right.key))
+    .map(({ record }) => record);
+}

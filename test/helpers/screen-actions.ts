@@ -1,0 +1,60 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+const PRESSABLE_ROLES = /^(button|tab|radio|checkbox)$/;
+
+let tapCount = 0;
+
+/** Lets pending promises and the renders that follow them finish. */
+export async function flushUpdates() {
+  await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+}
+
+/** Presses the one visible button, tab or chip whose accessible name or text matches name. */
+export async function tap(name) {
+  const element = await screen.findByRole(PRESSABLE_ROLES, { name });
+  tapCount++;
+  fireEvent.press(element);
+  await flushUpdates();
+}
+
+/** Returns the number of calls to tap that performFlow made. */
+export async function countTaps(performFlow) {
+  const initialTapCount = tapCount;
+  await performFlow();
+  return tapCount - initialTapCount;
+}
+
+export async function tapMenuItem(name) {
+  await tap('More actions');
+  await tap(name);
+}
+
+export async function openTab(name) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+  await flushUpdates();
+}
+
+/** Replaces the text of the input whose label is label. */
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushUpdates();
+}
+
+export async function toggleSwitch(label) {
+  const element = await screen.findByRole('switch', { name: label });
+  fireEvent(element, 'valueChange', !element.props.value);
+  await flushUpdates();
+}
+
+/** Selects an option of a ChoiceField by the option's value. */
+export async function chooseOption(label, value) {
+  if (Platform.OS === 'ios') await tap(new RegExp(`^${label}, `));
+  const picker = screen
+    .UNSAFE_getAllByProps({ accessibilityLabel: label })
+    .findLast(({ props }) => props.onValueChange && Array.isArray(props.children));
+  const index = picker.props.children.findIndex((item) => item.props.value === value);
+  if (index === -1) throw new Error(`${label} has no option with value ${value}`);
+  await act(async () => picker.props.onValueChange(value, index));
+  if (Platform.OS === 'ios') await tap('Done');
+}
