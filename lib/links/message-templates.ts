@@ -1,7 +1,8 @@
-import { calculateInvoiceBalance, isInvoiceOverdue } from '@/domain/balances';
+import { calculateInvoiceBalance, isInvoiceOpen, isInvoiceOverdue } from '@/domain/balances';
 import type { Formatter } from '@/domain/formatter';
+import { isJobActive } from '@/domain/jobs/job-status';
 import { getLatestArrival } from '@/domain/jobs/job-time';
-import { getRecord } from '@/domain/records';
+import { findRecord, getRecord } from '@/domain/records';
 import type { BusinessDocument } from '@/domain/schemas/document';
 import type { Invoice } from '@/domain/schemas/invoice';
 import type { Job } from '@/domain/schemas/job';
@@ -18,7 +19,7 @@ function formatGreeting({ customers, profile }: BusinessDocument, customerId: st
   return greeting.endsWith('.') ? greeting : `${greeting}.`;
 }
 
-export function createBookingMessage(
+function createBookingMessage(
   document: BusinessDocument,
   job: Job,
   { formatLongDate, formatTime }: Formatter,
@@ -36,7 +37,7 @@ export function createBookingMessage(
   return { label: 'Booking confirmation', body: lines.filter(Boolean).join('\n') };
 }
 
-export function createOnMyWayMessage(document: BusinessDocument, job: Job): MessageTemplate {
+function createOnMyWayMessage(document: BusinessDocument, job: Job): MessageTemplate {
   const greeting = formatGreeting(document, job.customerId);
   const destination = job.address ? ` to ${job.address}` : '';
   return { label: 'On my way', body: `${greeting} We’re on our way${destination}. See you soon!` };
@@ -59,4 +60,20 @@ export function createPaymentReminderMessage(
     'Thank you!',
   ];
   return { label: 'Payment reminder', body: lines.filter(Boolean).join('\n') };
+}
+
+/** The texts that apply to job in its current state. */
+export function getJobMessages(
+  document: BusinessDocument,
+  job: Job,
+  formatter: Formatter,
+  today: string,
+): MessageTemplate[] {
+  if (isJobActive(job)) {
+    return [createOnMyWayMessage(document, job), createBookingMessage(document, job, formatter)];
+  }
+  const invoice = findRecord(document.invoices, job.invoiceId);
+  return invoice && isInvoiceOpen(invoice)
+    ? [createPaymentReminderMessage(document, invoice, formatter, today)]
+    : [];
 }

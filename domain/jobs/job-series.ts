@@ -1,0 +1,54 @@
+import { addDays, addMonths, countDaysBetween, getDatePart, getTimePart } from '../dates';
+import { compareStrings, createGroupLookup } from '../records';
+import type { Job, SeriesInterval } from '../schemas/job';
+
+/** Whether a change applies to one visit, or also to the later scheduled visits of its series. */
+export type SeriesScope = 'single' | 'following';
+
+const getSeriesJobs = createGroupLookup<Job>((job) => job.seriesId);
+
+/** Each date is an offset from firstDate, so a 31st returns after a shorter month. */
+export function getVisitDates(
+  firstDate: string,
+  interval: SeriesInterval,
+  visitCount: number,
+): string[] {
+  return Array.from({ length: visitCount }, (_, index) =>
+    interval === 'monthly'
+      ? addMonths(firstDate, index)
+      : addDays(firstDate, index * (interval === 'weekly' ? 7 : 14)),
+  );
+}
+
+/** Every visit of the series in date order. Empty for a job that does not repeat. */
+export function getVisits(jobs: readonly Job[], { seriesId }: Job): Job[] {
+  if (seriesId === null) return [];
+  return [...getSeriesJobs(jobs, seriesId)].sort((left, right) =>
+    compareStrings(left.start, right.start),
+  );
+}
+
+export function getLaterScheduledVisits(jobs: readonly Job[], job: Job): Job[] {
+  return getVisits(jobs, job).filter(
+    ({ start, status }) => start > job.start && status === 'scheduled',
+  );
+}
+
+function getMonthIndex(date: string): number {
+  return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+}
+
+function getMovedVisitDate(visit: Job, previousDate: string, nextDate: string): string {
+  const visitDate = getDatePart(visit.start);
+  if (previousDate === nextDate) return visitDate;
+  return visit.seriesInterval === 'monthly'
+    ? addMonths(nextDate, getMonthIndex(visitDate) - getMonthIndex(previousDate))
+    : addDays(visitDate, countDaysBetween(previousDate, nextDate));
+}
+
+/** The start of visit after an earlier visit moved from previousStart to nextStart. */
+export function getMovedVisitStart(visit: Job, previousStart: string, nextStart: string): string {
+  const date = getMovedVisitDate(visit, getDatePart(previousStart), getDatePart(nextStart));
+  const isTimeChanged = getTimePart(previousStart) !== getTimePart(nextStart);
+  return `${date}T${getTimePart(isTimeChanged ? nextStart : visit.start)}`;
+}
