@@ -1,6 +1,8 @@
+import { MAX_LOGO_PIXELS, MAX_PHOTO_PIXELS } from '@/constants/limits';
+
 import type { ImageRequest } from './pickers';
 
-const MAX_EDGE_LENGTHS = { logo: 512, photo: 1600 };
+const MAX_EDGE_LENGTHS = { logo: MAX_LOGO_PIXELS, photo: MAX_PHOTO_PIXELS };
 export const PHOTO_JPEG_QUALITY = 0.7;
 
 interface Size {

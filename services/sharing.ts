@@ -1,5 +1,8 @@
 import type { PaperSize } from './region';
 
+/** The page margin, which the HTML must also declare in its @page rule. */
+export const PDF_MARGIN_POINTS = 40;
+
 export interface PdfPrinter {
   /** Resolves to the PDF as base64. */
   printHtml(html: string, options: { paperSize: PaperSize }): Promise<string>;

@@ -42,7 +42,7 @@ export function createFakeReminders({
   let launchTapId: string | null = null;
 
   const reminders: FakeReminders = {
-    permissionStatus: 'undetermined',
+    permissionStatus: 'granted',
     promptAnswer: 'granted',
     promptCount: 0,
     isScheduleFailing: false,

@@ -1,0 +1,14 @@
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+
+import type { Haptics } from '../system';
+
+const PLAYERS = {
+  selection: selectionAsync,
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  error: () => notificationAsync(NotificationFeedbackType.Error),
+};
+
+export const haptics: Haptics = {
+  // A phone without a vibrator rejects, which must not fail the action.
+  playFeedback: (kind) => void PLAYERS[kind]().catch(() => undefined),
+};
