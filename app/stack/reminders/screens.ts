@@ -1,0 +1,3 @@
+import { ReminderSettingsScreen } from './reminder-settings-screen';
+
+export const reminderScreens = { ReminderSettings: ReminderSettingsScreen };
