@@ -1,8 +1,9 @@
+import { compareByDate } from '@/domain/compare-by-date';
 import { createEmptyDocument } from '@/domain/empty-document';
-import { compareStrings } from '@/domain/records';
+import { getPriceList } from '@/domain/pricing/suggested-price-list';
 import type { BusinessDocument } from '@/domain/schemas/document';
 
-import { addFleet, createSamplePriceList, createSampleProfile } from './sample-data/business';
+import { addFleet, createSampleProfile } from './sample-data/business';
 import { createSampleContext } from './sample-data/context';
 import { addExpenses } from './sample-data/expenses';
 import { addJobsWithRecords } from './sample-data/job-records';
@@ -22,7 +23,7 @@ export function createSampleDocument({ jobCount, seed, now }: SampleOptions): Bu
   const document = createEmptyDocument(createSampleProfile());
   const context = createSampleContext(document, random, now);
 
-  document.priceList = createSamplePriceList(random);
+  document.priceList = getPriceList(document);
   addFleet(context, calculateFleetScale(jobCount).truckCount);
   if (jobCount === 0) return document;
 
@@ -31,6 +32,6 @@ export function createSampleDocument({ jobCount, seed, now }: SampleOptions): Bu
   assignQuoteNumbers(context);
   addExpenses(context);
   // The app appends records as they are entered, so a real collection is in date order.
-  document.payments.sort((left, right) => compareStrings(left.date, right.date));
+  document.payments.sort(compareByDate);
   return document;
 }

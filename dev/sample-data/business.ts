@@ -1,31 +1,11 @@
 import { createDefaultProfile } from '@/domain/empty-document';
-import type { PriceList } from '@/domain/schemas/price-list';
 import type { BusinessProfile } from '@/domain/schemas/profile';
 
 import type { SampleContext } from './context';
 import { CREW_NAMES } from './names';
-import { getCyclicItem, type Random } from './random';
+import { getCyclicItem } from './random';
 
 export const CREW_SIZE = 2;
-
-export const LOAD_STEPS = [
-  { label: 'Minimum', fraction: 0.0625, price: 10000 },
-  { label: '1/8', fraction: 0.125, price: 15000 },
-  { label: '1/4', fraction: 0.25, price: 22500 },
-  { label: '1/2', fraction: 0.5, price: 35000 },
-  { label: '3/4', fraction: 0.75, price: 47500 },
-  { label: 'Full', fraction: 1, price: 60000 },
-];
-
-export const EXTRAS = [
-  { name: 'Mattress', unit: 'each', price: 4000 },
-  { name: 'Fridge', unit: 'each', price: 6000 },
-  { name: 'Stairs', unit: 'flight', price: 5000 },
-  { name: 'TV', unit: 'each', price: 3000 },
-  { name: 'Tire', unit: 'each', price: 1500 },
-  { name: 'Heavy debris', unit: 'yd³', price: 20000 },
-  { name: 'Same day', unit: 'each', price: 7500 },
-];
 
 export function createSampleProfile(): BusinessProfile {
   return {
@@ -39,14 +19,6 @@ export function createSampleProfile(): BusinessProfile {
     quoteTerms: 'The final price is confirmed on site. We can’t take paint, fuel or asbestos.',
     paymentInstructions: 'Pay by card, cash or cheque, or scan the code to pay online.',
     paymentLink: 'https://pay.example.com/haulco',
-  };
-}
-
-export function createSamplePriceList({ createId }: Random): PriceList {
-  return {
-    fullLoadYd3: null,
-    loadSteps: LOAD_STEPS.map((step) => ({ id: createId(), ...step })),
-    extras: EXTRAS.map((extra) => ({ id: createId(), ...extra })),
   };
 }
 

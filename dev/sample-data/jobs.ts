@@ -57,7 +57,12 @@ export function addJobSeries(context: SampleContext, customer: Customer): void {
     const slot = { dayOffset: 6 + index * 7, truckIndex: 0, time: '17:00', durationMin: 60 };
     const job = addJob(context, slot, customer);
     firstVisit ??= job;
-    Object.assign(job, firstVisit, { id: job.id, start: job.start, seriesId });
+    Object.assign(job, firstVisit, {
+      id: job.id,
+      start: job.start,
+      seriesId,
+      seriesInterval: 'weekly',
+    });
   }
 }
 

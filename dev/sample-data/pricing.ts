@@ -1,30 +1,33 @@
 import { getDefaultTax } from '@/domain/customer-terms';
+import { getLoadDescription } from '@/domain/pricing/load-lines';
+import { getPriceList } from '@/domain/pricing/suggested-price-list';
+import { LOAD_UNIT } from '@/domain/pricing/units';
 import type { Customer } from '@/domain/schemas/customer';
 import type { LineItem, Pricing } from '@/domain/schemas/fields';
 
-import { EXTRAS, LOAD_STEPS } from './business';
 import type { SampleContext } from './context';
-
-/** Most customers order a quarter load or more. */
-const COMMON_LOAD_STEPS = [...LOAD_STEPS, ...LOAD_STEPS.slice(2), ...LOAD_STEPS.slice(3)];
+import { getCyclicItem } from './random';
 
 export function createPricing(
   { document, random }: SampleContext,
   customer: Customer,
 ): Pricing & { taxExempt: boolean } {
-  const step = random.pickItem(COMMON_LOAD_STEPS);
+  const { loadSteps, extras } = getPriceList(document);
+  // The larger of two draws, because most customers order a quarter load or more.
+  const stepIndex = Math.max(random.nextInteger(0, 5), random.nextInteger(0, 5));
+  const step = getCyclicItem(loadSteps, stepIndex);
   const lines: LineItem[] = [
     {
-      description: `${step.label} truck load`,
+      description: getLoadDescription(step),
       qty: step.fraction === 1 ? random.nextInteger(1, 2) : 1,
-      unit: 'load',
-      unitPrice: step.price,
+      unit: LOAD_UNIT,
+      unitPrice: step.price ?? 0,
     },
   ];
-  for (const { name, unit, price } of EXTRAS) {
+  for (const { name, unit, price } of extras) {
     if (!random.nextBoolean(0.11)) continue;
     const qty = name === 'Mattress' || name === 'Tire' ? random.nextInteger(1, 3) : 1;
-    lines.push({ description: name, qty, unit, unitPrice: price });
+    lines.push({ description: name, qty, unit, unitPrice: price ?? 0 });
   }
 
   return {

@@ -1,1 +1,3 @@
-export interface ExpenseErrors {}
+export interface ExpenseErrors {
+  sharesDifferFromAmount: { amount: number; shareSum: number };
+}

@@ -1,3 +1,5 @@
+import { isPayment } from '../billing/payment-lists';
+import { compareByDate } from '../compare-by-date';
 import { type DateRange, isInRange } from '../dates';
 import {
   getInvoicePayments,
@@ -5,7 +7,7 @@ import {
   getJobDepositRefunds,
   getJobDeposits,
 } from '../indexes';
-import { compareStrings, findRecord, getRecord, sumBy } from '../records';
+import { findRecord, getRecord, sumBy } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice } from '../schemas/invoice';
 import type { Job } from '../schemas/job';
@@ -26,7 +28,7 @@ export interface CashEntry extends SaleEntry {
   job: Job | undefined;
 }
 
-function findSale(document: BusinessDocument, { invoiceId, jobId }: Payment | Refund) {
+export function findSale(document: BusinessDocument, { invoiceId, jobId }: Payment | Refund) {
   const depositJob = findRecord(document.jobs, jobId);
   if (depositJob && !depositJob.invoiceId) return { sale: depositJob, job: depositJob };
   const invoice = getRecord(document.invoices, invoiceId ?? depositJob?.invoiceId ?? '');
@@ -62,12 +64,12 @@ export function listCashEntries(document: BusinessDocument, range: DateRange): C
   const records = [
     ...document.payments.filter(isDatedInRange),
     ...document.refunds.filter(isDatedInRange),
-  ].sort((left, right) => compareStrings(left.date, right.date));
+  ].sort(compareByDate);
   const netPaidBySale = new Map<Invoice | Job, number>();
 
   return records.map((record) => {
     const { sale, job } = findSale(document, record);
-    const type = 'tip' in record ? 'payment' : 'refund';
+    const type = isPayment(record) ? 'payment' : 'refund';
     const value = type === 'payment' ? record.amount : -record.amount;
     const netPaid = netPaidBySale.get(sale) ?? calculateNetPaidBefore(document, sale, range.from);
     netPaidBySale.set(sale, netPaid + value);

@@ -1,3 +1,4 @@
+import { isPayment } from '../billing/payment-lists';
 import { type DateRange, getDatePart, isInRange } from '../dates';
 import { calculateEvenPart } from '../expenses/shares';
 import type { Job } from '../schemas/job';
@@ -31,7 +32,7 @@ export function calculateCrewMinutes(jobs: readonly Job[], range: DateRange): Re
 export function calculateCrewTips(cashEntries: readonly CashEntry[]): ReportFigure[] {
   const entries: CrewEntry[] = [];
   for (const { record, job, date } of cashEntries) {
-    if (!('tip' in record) || record.tip === 0) continue;
+    if (!isPayment(record) || record.tip === 0) continue;
     getCrewIds(job).forEach((crewMemberId, index, crewIds) => {
       const value = calculateEvenPart(record.tip, crewIds.length, index);
       entries.push({ type: 'payment', recordId: record.id, date, value, crewMemberId });

@@ -58,3 +58,8 @@ export function createRankedFigures<Entry extends ReportEntry>(
     (left, right) => getRank(left) - getRank(right) || right.value - left.value,
   );
 }
+
+/** A key without entries in the period gives a figure of zero. */
+export function getFigure(figures: readonly ReportFigure[], key: string): ReportFigure {
+  return figures.find((figure) => figure.key === key) ?? createFigure(key, []);
+}

@@ -1,7 +1,8 @@
 import { addDays, type DateRange, toDateString, toInstant } from '../dates';
 import { getQuoteStatus } from '../quotes/quote-status';
 import type { Quote, QuoteStatus } from '../schemas/quote';
-import { createFixedFigures, type ReportFigure } from './figures';
+import { createFixedFigures, getFigure, type ReportFigure, sumValues } from './figures';
+import { calculatePercent } from './proportion';
 
 const QUOTE_OUTCOMES = ['won', 'open', 'lost'] as const;
 export type QuoteOutcome = (typeof QUOTE_OUTCOMES)[number];
@@ -36,4 +37,10 @@ export function calculateQuoteOutcomes(
       outcome: OUTCOMES_BY_STATUS[getQuoteStatus(quote, today)],
     }));
   return createFixedFigures(QUOTE_OUTCOMES, entries, ({ outcome }) => outcome);
+}
+
+export function summarizeQuoteOutcomes(figures: readonly ReportFigure<QuoteOutcome>[]) {
+  const wonCount = getFigure(figures, 'won').value;
+  const quoteCount = sumValues(figures);
+  return { wonCount, quoteCount, wonPercent: calculatePercent(wonCount, quoteCount) };
 }

@@ -1,7 +1,8 @@
 import { sumAmounts } from '../balances';
+import { compareByDate } from '../compare-by-date';
 import { type DateRange, isInRange } from '../dates';
 import { getInvoiceRefunds } from '../indexes';
-import { compareStrings, findRecord, groupBy } from '../records';
+import { findRecord, groupBy } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice } from '../schemas/invoice';
 import type { Refund } from '../schemas/payment';
@@ -20,9 +21,7 @@ function createInvoiceEntry(invoice: Invoice): SaleEntry {
 
 /** The invoiced tax after refunds is the tax within the total that they leave. */
 function createCreditEntry(document: BusinessDocument, refund: Refund, sale: Invoice): SaleEntry {
-  const refunds = [...getInvoiceRefunds(document.refunds, sale.id)].sort((left, right) =>
-    compareStrings(left.date, right.date),
-  );
+  const refunds = [...getInvoiceRefunds(document.refunds, sale.id)].sort(compareByDate);
   const totals = getSaleTotals(sale);
   const remainder = sale.total - sumAmounts(refunds.slice(0, refunds.indexOf(refund)));
   const tax =

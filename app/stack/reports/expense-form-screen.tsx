@@ -1,0 +1,107 @@
+import { useState } from 'react';
+
+import { CategoryField } from '@/components/expenses/CategoryField';
+import { DisposalFields } from '@/components/expenses/DisposalFields';
+import { TruckField } from '@/components/fleet/TruckField';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/fields/DateField';
+import { MoneyField } from '@/components/ui/fields/MoneyField';
+import { PhotoField } from '@/components/ui/fields/PhotoField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { MenuButton } from '@/components/ui/Menu';
+import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
+import { useToday } from '@/context/ClockProvider';
+import { useServices } from '@/context/services-context';
+import {
+  expenseInputSchema,
+  getNewExpenseInput,
+  toExpenseInput,
+} from '@/domain/expenses/expense-input';
+import { deleteExpense, saveExpense } from '@/domain/expenses/expense-rules';
+import { findRecord } from '@/domain/records';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCommit } from '@/hooks/useCommit';
+import { useDocumentGetter } from '@/hooks/useDocument';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useRecordId } from '@/hooks/useRecordId';
+
+export function ExpenseFormScreen({ route }: StackScreenProps<'ExpenseForm'>) {
+  const { expenseId, jobId } = route.params;
+  const navigation = useAppNavigation();
+  const commit = useCommit();
+  const getDocument = useDocumentGetter();
+  const { dialogs } = useServices();
+  const { runAction } = useFeedback();
+  const today = useToday();
+  const id = useRecordId(expenseId);
+  const [{ expense, defaultValues }] = useState(() => {
+    const document = getDocument();
+    const record = findRecord(document.expenses, expenseId);
+    return {
+      expense: record,
+      defaultValues: record
+        ? toExpenseInput(document, record)
+        : getNewExpenseInput(document, { id, today, jobId }),
+    };
+  });
+  const form = useRecordForm({ schema: expenseInputSchema, defaultValues });
+  const { control } = form;
+  if (expenseId && !expense) return <MissingRecordScreen recordName="Expense" />;
+
+  const save = () =>
+    form.submit((input) => commit(saveExpense, input), {
+      successMessage: 'Expense saved',
+      onSaved: () => navigation.goBack(),
+    });
+
+  async function confirmDeletion() {
+    const isConfirmed = await dialogs.confirm({
+      title: 'Delete this expense?',
+      message: 'It will no longer count in your reports.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const isDeleted = await runAction(() => commit(deleteExpense, id), {
+      successMessage: 'Expense deleted',
+    });
+    if (!isDeleted) return;
+    form.discardChanges();
+    navigation.goBack();
+  }
+
+  const menuButton = (
+    <MenuButton
+      title="Expense"
+      items={[
+        { label: 'Delete expense', icon: 'trash-2', isDestructive: true, onPress: confirmDeletion },
+      ]}
+    />
+  );
+
+  return (
+    <FormScreen
+      form={form}
+      title={expense ? 'Edit expense' : 'New expense'}
+      headerActions={expense && menuButton}
+      footer={<Button label="Save expense" onPress={save} />}
+    >
+      <MoneyField
+        control={control}
+        name="amount"
+        label="Amount"
+        isLarge
+        isRequired
+        autoFocus={!expense}
+      />
+      <CategoryField control={control} />
+      <DateField control={control} name="date" label="Date" />
+      <TruckField control={control} name="truckId" />
+      <DisposalFields form={form} />
+      <TextField control={control} name="note" label="Note" kind="notes" />
+      <PhotoField control={control} name="receiptUri" label="Receipt" />
+    </FormScreen>
+  );
+}

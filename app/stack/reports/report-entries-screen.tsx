@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+
+import { EntryRow } from '@/components/reports/EntryRow';
+import {
+  formatSectionValue,
+  getFigureLabel,
+  SECTION_FORMATS,
+} from '@/components/reports/section-formats';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Figure } from '@/components/ui/Figure';
+import { RecordList } from '@/components/ui/RecordList';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/context/ClockProvider';
+import { useFormatter } from '@/context/FormatterProvider';
+import { formatCount, joinDetails } from '@/domain/formatter';
+import { compareStrings } from '@/domain/records';
+import { getFigure } from '@/domain/reports/figures';
+import { formatPeriod } from '@/domain/reports/period';
+import { calculateReport } from '@/domain/reports/report';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDocument } from '@/hooks/useDocument';
+
+export function ReportEntriesScreen({ route }: StackScreenProps<'ReportEntries'>) {
+  const { period, section, figureKey } = route.params;
+  const navigation = useAppNavigation();
+  const document = useDocument();
+  const formatter = useFormatter();
+  const today = useToday();
+  const figure = getFigure(calculateReport(document, period.range, today)[section], figureKey);
+  const entries = [...figure.entries].sort((left, right) => compareStrings(right.date, left.date));
+  const { title, note, isAsOfToday } = SECTION_FORMATS[section];
+  const periodText = isAsOfToday ? 'As of today' : formatPeriod(period, formatter);
+
+  const header = (
+    <View className="gap-0.5">
+      <Text variant="row">{getFigureLabel(document, section, figureKey)}</Text>
+      <Figure value={formatSectionValue(section, figure.value, formatter)} />
+      <Text variant="detail">
+        {joinDetails(periodText, formatCount(entries.length, 'record'), note)}
+      </Text>
+    </View>
+  );
+
+  return (
+    <Screen title={title}>
+      <RecordList
+        data={entries}
+        keyExtractor={({ type, recordId }) => `${type} ${recordId}`}
+        renderItem={({ item }) => <EntryRow document={document} section={section} entry={item} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            icon="inbox"
+            title="No records"
+            hint="Nothing counts toward this figure."
+            action={{ label: 'Go back', variant: 'secondary', onPress: () => navigation.goBack() }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+
+import { MenuChip } from '@/components/ui/MenuChip';
+import { EXPENSE_CATEGORY_LABELS } from '@/domain/expenses/expense-labels';
+import type { ExpenseFilter } from '@/domain/expenses/expense-list';
+import { formatResourceName, sortResources } from '@/domain/fleet/resources';
+import { EXPENSE_CATEGORIES } from '@/domain/schemas/expense';
+import { useDocumentValue } from '@/hooks/useDocument';
+
+const CATEGORY_OPTIONS = [
+  { value: null, label: 'All categories' },
+  ...EXPENSE_CATEGORIES.map((value) => ({ value, label: EXPENSE_CATEGORY_LABELS[value] })),
+];
+
+interface ExpenseFilterChipsProps {
+  filter: ExpenseFilter;
+  onChange: (filter: ExpenseFilter) => void;
+}
+
+export function ExpenseFilterChips({ filter, onChange }: ExpenseFilterChipsProps) {
+  const trucks = useDocumentValue((document) => document.trucks);
+  const truckOptions = sortResources(trucks).map((truck) => ({
+    value: truck.id,
+    label: formatResourceName(truck),
+  }));
+
+  return (
+    <View className="flex-row gap-2">
+      <MenuChip
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        value={filter.category}
+        onChange={(category) => onChange({ ...filter, category })}
+      />
+      {trucks.length > 0 && (
+        <MenuChip
+          label="Truck"
+          icon="truck"
+          options={[{ value: null, label: 'All trucks' }, ...truckOptions]}
+          value={filter.truckId}
+          onChange={(truckId) => onChange({ ...filter, truckId })}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { memo } from 'react';
+
+import { IconCircle } from '@/components/ui/IconCircle';
+import { CardRow } from '@/components/ui/Row';
+import { useToday } from '@/context/ClockProvider';
+import { useFormatter } from '@/context/FormatterProvider';
+import { getExpenseTitle } from '@/domain/expenses/expense-labels';
+import { joinDetails } from '@/domain/formatter';
+import { findRecord } from '@/domain/records';
+import type { Expense } from '@/domain/schemas/expense';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDocumentValue } from '@/hooks/useDocument';
+
+import { EXPENSE_ICONS } from './expense-icons';
+
+export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expense }) {
+  const navigation = useAppNavigation();
+  const { formatAmount, formatRelativeDate } = useFormatter();
+  const today = useToday();
+  const truckName = useDocumentValue(({ trucks }) => findRecord(trucks, expense.truckId)?.name);
+
+  return (
+    <CardRow
+      leading={<IconCircle icon={EXPENSE_ICONS[expense.category]} />}
+      title={getExpenseTitle(expense)}
+      detail={joinDetails(
+        formatRelativeDate(expense.date, today),
+        truckName,
+        expense.note || expense.disposal?.facility,
+      )}
+      value={formatAmount(expense.amount)}
+      onPress={() => navigation.navigate('ExpenseForm', { expenseId: expense.id })}
+    />
+  );
+});

@@ -1,0 +1,50 @@
+import { addDays } from '../dates';
+import { getJobItems, getJobsOnDate } from '../indexes';
+import { compareStrings, findRecord, sumBy } from '../records';
+import type { BusinessDocument } from '../schemas/document';
+import type { Expense } from '../schemas/expense';
+import type { Job } from '../schemas/job';
+import { getJobDisposalShares } from './disposal-costs';
+
+type DisposalTrip = Pick<Expense, 'id' | 'date' | 'truckId'>;
+
+function compareByStart(left: Job, right: Job): number {
+  return compareStrings(left.start, right.start);
+}
+
+/** The truck's started jobs of the day that no other disposal expense carried, earliest first. */
+export function suggestJobIds(document: BusinessDocument, trip: DisposalTrip): string[] {
+  if (trip.truckId === null) return [];
+  const isOnOtherTrip = (jobId: string) =>
+    getJobDisposalShares(document.expenses, jobId).some(({ expense }) => expense.id !== trip.id);
+
+  return getJobsOnDate(document.jobs, trip.date)
+    .filter(({ status }) => status === 'completed' || status === 'in_progress')
+    .filter(({ id, truckId }) => truckId === trip.truckId && !isOnOtherTrip(id))
+    .sort(compareByStart)
+    .map(({ id }) => id);
+}
+
+/**
+ * Lists the jobs in selectedIds and those that the truck can have carried on date or in the
+ * earlierDayCount days before it, earliest first. A job without a truck matches every truck.
+ */
+export function listCandidateJobs(
+  { jobs }: BusinessDocument,
+  { date, truckId }: DisposalTrip,
+  { selectedIds, earlierDayCount }: { selectedIds: readonly string[]; earlierDayCount: number },
+): Job[] {
+  const datedJobs = Array.from({ length: earlierDayCount + 1 }, (_, dayCount) =>
+    getJobsOnDate(jobs, addDays(date, -dayCount)),
+  )
+    .flat()
+    .filter((job) => job.status !== 'cancelled')
+    .filter((job) => !truckId || !job.truckId || job.truckId === truckId);
+  const selectedJobs = selectedIds.flatMap((id) => findRecord(jobs, id) ?? []);
+  return [...new Set([...datedJobs, ...selectedJobs])].sort(compareByStart);
+}
+
+export function sumItemFees({ haulItems }: BusinessDocument, jobIds: readonly string[]): number {
+  const items = jobIds.flatMap((jobId) => getJobItems(haulItems, jobId));
+  return sumBy(items, ({ disposalFee }) => disposalFee ?? 0);
+}

@@ -1,0 +1,34 @@
+import { sumAmounts } from '../balances';
+import { getMonthPart } from '../dates';
+import { memoizeByIdentity } from '../memoize';
+import { compareStrings, groupBy } from '../records';
+import type { Expense, ExpenseCategory } from '../schemas/expense';
+
+/** A null field matches every expense. */
+export interface ExpenseFilter {
+  category: ExpenseCategory | null;
+  truckId: string | null;
+}
+
+export interface MonthTotal {
+  /** `YYYY-MM` */
+  month: string;
+  amount: number;
+}
+
+const sortNewestFirst = memoizeByIdentity((expenses: readonly Expense[]) =>
+  [...expenses].reverse().sort((left, right) => compareStrings(right.date, left.date)),
+);
+
+/** Lists the matching expenses newest first, with each month's total before its expenses. */
+export function listExpensesByMonth(
+  expenses: readonly Expense[],
+  { category, truckId }: ExpenseFilter,
+): (Expense | MonthTotal)[] {
+  const matches = sortNewestFirst(expenses).filter(
+    (expense) =>
+      (!category || expense.category === category) && (!truckId || expense.truckId === truckId),
+  );
+  const groups = groupBy(matches, ({ date }) => getMonthPart(date));
+  return [...groups].flatMap(([month, group]) => [{ month, amount: sumAmounts(group) }, ...group]);
+}

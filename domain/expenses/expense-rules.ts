@@ -1,0 +1,39 @@
+import { sumAmounts } from '../balances';
+import { DomainError } from '../errors/domain-error';
+import { findRecord, getRecord, removeRecord, upsertRecord } from '../records';
+import type { Rule } from '../rule';
+import type { BusinessDocument } from '../schemas/document';
+import { type ExpenseInput, getSelectedJobIds } from './expense-input';
+import { createEvenShares, type JobShare } from './shares';
+
+function createShares(document: BusinessDocument, input: ExpenseInput): JobShare[] {
+  const { amount, shareAmounts } = input;
+  const jobIds = getSelectedJobIds(document, input).map((id) => getRecord(document.jobs, id).id);
+  if (shareAmounts.length === 0) return createEvenShares(amount, jobIds);
+
+  const shares = jobIds.map((jobId, index) => ({ jobId, amount: shareAmounts[index] ?? 0 }));
+  const shareSum = sumAmounts(shares);
+  if (shareSum !== amount) {
+    const message = `shareSum (${shareSum}) differs from amount (${amount})`;
+    throw new DomainError('sharesDifferFromAmount', message, { amount, shareSum });
+  }
+  return shares;
+}
+
+function createDisposalDetails(document: BusinessDocument, input: ExpenseInput) {
+  const { facility, weight, weightUnit, includesItemFees } = input;
+  return { facility, weight, weightUnit, shares: createShares(document, input), includesItemFees };
+}
+
+export const saveExpense: Rule<ExpenseInput> = (document, input) => {
+  const { id, date, category, amount, note, receiptUri } = input;
+  const truckId = input.truckId && getRecord(document.trucks, input.truckId).id;
+  const disposal = category === 'disposal' ? createDisposalDetails(document, input) : null;
+  const expense = { id, date, category, amount, truckId, note, receiptUri, disposal };
+  return { ...document, expenses: upsertRecord(document.expenses, expense) };
+};
+
+export const deleteExpense: Rule<string> = (document, expenseId) =>
+  findRecord(document.expenses, expenseId)
+    ? { ...document, expenses: removeRecord(document.expenses, expenseId) }
+    : document;
