@@ -1,0 +1,85 @@
+import { toDateString } from '../dates';
+import { DomainError } from '../errors/domain-error';
+import { formatDocumentNumber, QUOTE_PREFIX } from '../numbering';
+import { findRecord, getRecord, removeRecord, upsertRecord } from '../records';
+import type { Rule } from '../rule';
+import type { BusinessDocument } from '../schemas/document';
+import type { Quote } from '../schemas/quote';
+import { assertValidPricing } from '../totals';
+import { createQuoteInput, type QuoteInput } from './quote-input';
+import { invalidatesSignature } from './quote-signature';
+import { assertNotConverted } from './quote-status';
+
+type IdentifiedInput = QuoteInput & { id: string };
+
+function addQuote(document: BusinessDocument, input: IdentifiedInput, now: Date) {
+  const { profile, quotes } = document;
+  const quote: Quote = {
+    ...input,
+    number: formatDocumentNumber(QUOTE_PREFIX, profile.nextQuoteNo),
+    status: 'draft',
+    jobId: null,
+    createdAt: now.toISOString(),
+    signature: null,
+  };
+  return {
+    ...document,
+    profile: { ...profile, nextQuoteNo: profile.nextQuoteNo + 1 },
+    quotes: [...quotes, quote],
+  };
+}
+
+function applyChanges(quote: Quote, input: QuoteInput): Quote {
+  const nextQuote = { ...quote, ...input };
+  // An imported backup may store 'expired', which would otherwise outlast a new validUntil.
+  if (quote.status === 'expired' && input.validUntil > quote.validUntil) nextQuote.status = 'sent';
+  if (invalidatesSignature(quote, input)) {
+    nextQuote.signature = null;
+    // The customer has not seen the new offer.
+    nextQuote.status = 'draft';
+  }
+  return nextQuote;
+}
+
+/** Adds a draft with the next number, or updates the quote that has input.id. */
+export const saveQuote: Rule<IdentifiedInput> = (document, input, { now }) => {
+  assertValidPricing(input);
+  const fields = {
+    ...input,
+    customerId: getRecord(document.customers, input.customerId).id,
+    // A rate that the owner entered overrides the customer's exemption.
+    taxExempt: input.taxExempt && input.taxRatePct === 0,
+  };
+  const quote = findRecord(document.quotes, input.id);
+  if (!quote) return addQuote(document, fields, now);
+
+  assertNotConverted(quote);
+  const nextQuote = applyChanges(quote, fields);
+  if (JSON.stringify(nextQuote) === JSON.stringify(quote)) return document;
+  return { ...document, quotes: upsertRecord(document.quotes, nextQuote) };
+};
+
+/** The copy is a new draft: it keeps the prices, and takes the current tax rate and a new date. */
+export const duplicateQuote: Rule<{ quoteId: string; copyId: string }> = (
+  document,
+  { quoteId, copyId },
+  { now },
+) => {
+  if (findRecord(document.quotes, copyId)) return document;
+  const { customerId, lines, discount, address, notes } = getRecord(document.quotes, quoteId);
+  const defaults = createQuoteInput(document, { customerId, today: toDateString(now) });
+  const input = { ...defaults, id: copyId, lines, discount, address, notes };
+  assertValidPricing(input);
+  return addQuote(document, input, now);
+};
+
+/** Leaves nextQuoteNo unchanged, so the draft's number is never reused. */
+export const deleteQuote: Rule<string> = (document, quoteId) => {
+  const quote = findRecord(document.quotes, quoteId);
+  if (!quote) return document;
+  if (quote.status !== 'draft') {
+    const message = `status (${quote.status}) of quote ${quote.number} is not draft`;
+    throw new DomainError('quoteNotDraft', message, {});
+  }
+  return { ...document, quotes: removeRecord(document.quotes, quoteId) };
+};
