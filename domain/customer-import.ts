@@ -1,0 +1,73 @@
+import { hasCustomerHistory } from './customers/customer-rules';
+import { getCustomerQuotes } from './indexes';
+import { memoizeByIdentity } from './memoize';
+import { getPhoneKey } from './phone-number';
+import { findRecord } from './records';
+import type { Rule } from './rule';
+import type { Customer } from './schemas/customer';
+import { normalizeText } from './text-search';
+
+export type ImportedCustomer = Pick<Customer, 'name' | 'phone' | 'email' | 'address' | 'notes'>;
+
+/** Records that share a key are one customer: the same name with the same phone or email. */
+export function listContactKeys(name: string, phones: string[], emails: string[]): string[] {
+  const nameKey = normalizeText(name);
+  return [...phones.map(getPhoneKey), ...emails.map(normalizeText)]
+    .filter(Boolean)
+    .map((contactKey) => `${nameKey}\n${contactKey}`);
+}
+
+function getAddressKey({ name, address }: ImportedCustomer): string {
+  return normalizeText(`${name}\n\n${address.replace(/[\s,]+/g, ' ')}`);
+}
+
+const getCustomerKeys = memoizeByIdentity((customers: readonly Customer[]) => {
+  const keys = new Set<string>();
+  for (const customer of customers) {
+    const { name, phone, email } = customer;
+    for (const key of listContactKeys(name, [phone], [email])) keys.add(key);
+    keys.add(getAddressKey(customer));
+  }
+  return keys;
+});
+
+/** A candidate without phone and email is matched by name and address. */
+export function isExistingCustomer(customers: readonly Customer[], candidate: ImportedCustomer) {
+  const customerKeys = getCustomerKeys(customers);
+  const contactKeys = listContactKeys(candidate.name, [candidate.phone], [candidate.email]);
+  const keys = contactKeys.length > 0 ? contactKeys : [getAddressKey(candidate)];
+  return keys.some((key) => customerKeys.has(key));
+}
+
+/** Adds the candidates that are not on file. Existing customers never change. */
+export const importCustomers: Rule<(ImportedCustomer & { id: string })[]> = (
+  document,
+  candidates,
+  { now },
+) => {
+  const { customers } = document;
+  const defaults = {
+    archived: false,
+    createdAt: now.toISOString(),
+    taxExempt: false,
+    paymentTermsDays: null,
+  };
+  const newCustomers = candidates
+    .filter((candidate) => !findRecord(customers, candidate.id))
+    .filter((candidate) => !isExistingCustomer(customers, candidate))
+    .map((candidate) => ({ ...candidate, ...defaults }));
+  if (newCustomers.length === 0) return document;
+  return { ...document, customers: customers.concat(newCustomers) };
+};
+
+/** Removes the imported customers, except those that now have a quote, job or invoice. */
+export const undoCustomerImport: Rule<string[]> = (document, customerIds) => {
+  const importedIds = new Set(customerIds);
+  const customers = document.customers.filter(
+    ({ id }) =>
+      !importedIds.has(id) ||
+      hasCustomerHistory(document, id) ||
+      getCustomerQuotes(document.quotes, id).length > 0,
+  );
+  return customers.length === document.customers.length ? document : { ...document, customers };
+};

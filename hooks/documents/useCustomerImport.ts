@@ -1,0 +1,91 @@
+import { useState } from 'react';
+
+import { useServices } from '@/context/services-context';
+import { importCustomers, undoCustomerImport } from '@/domain/customer-import';
+import {
+  type ColumnMapping,
+  detectColumnMapping,
+  hasNameColumn,
+} from '@/lib/csv/import/column-mapping';
+import { assertCsvSize, type CsvTable, readCsvTable } from '@/lib/csv/import/csv-table';
+import { createImportPreview, type ImportPreview } from '@/lib/csv/import/import-preview';
+import { yieldToUi } from '@/lib/yield-to-ui';
+
+import { useCommit } from '../useCommit';
+import { useDocumentGetter } from '../useDocument';
+import { useFeedback } from '../useFeedback';
+
+export interface MappedFile {
+  name: string;
+  table: CsvTable;
+  columnMapping: ColumnMapping;
+}
+
+type ImportState =
+  | { step: 'start'; error?: unknown }
+  | { step: 'working'; label: string; fraction: number }
+  | { step: 'mapping'; file: MappedFile }
+  | { step: 'preview'; file: MappedFile; preview: ImportPreview }
+  | { step: 'done'; customerIds: string[] };
+
+export function useCustomerImport() {
+  const { filePicker, createId, haptics } = useServices();
+  const getDocument = useDocumentGetter();
+  const commit = useCommit();
+  const { runAction } = useFeedback();
+  const [state, setState] = useState<ImportState>({ step: 'start' });
+
+  function startWork(label: string) {
+    const showProgress = (fraction: number) => setState({ step: 'working', label, fraction });
+    showProgress(0);
+    return showProgress;
+  }
+
+  function showFileError(error: unknown) {
+    haptics.playFeedback('error');
+    setState({ step: 'start', error });
+  }
+
+  async function previewFile(file: MappedFile) {
+    if (!hasNameColumn(file.columnMapping)) return setState({ step: 'mapping', file });
+    const preview = await createImportPreview(file.table, file.columnMapping, {
+      existingCustomers: getDocument().customers,
+      createId,
+      onProgress: startWork('Checking for duplicates'),
+    });
+    setState({ step: 'preview', file, preview });
+  }
+
+  async function pickFile() {
+    const [pickedFile] = await filePicker.pickFiles({ multiple: false });
+    if (!pickedFile) return;
+    assertCsvSize(pickedFile.byteCount);
+    const onProgress = startWork('Reading your file');
+    const table = await readCsvTable(await pickedFile.readBytes(), onProgress);
+    const columnMapping = detectColumnMapping(table.headers);
+    await previewFile({ name: pickedFile.name, table, columnMapping });
+  }
+
+  async function importPreview({ newCustomers }: ImportPreview) {
+    // The button shows its busy state before the rule and the save occupy the thread.
+    await yieldToUi();
+    await commit(importCustomers, newCustomers);
+    haptics.playFeedback('success');
+    setState({ step: 'done', customerIds: newCustomers.map(({ id }) => id) });
+  }
+
+  async function undoImport(customerIds: string[]) {
+    await commit(undoCustomerImport, customerIds);
+    setState({ step: 'start' });
+  }
+
+  return {
+    state,
+    pickFile: () => pickFile().catch(showFileError),
+    editMapping: (file: MappedFile) => setState({ step: 'mapping', file }),
+    previewFile: (file: MappedFile) => previewFile(file).catch(showFileError),
+    importPreview: (preview: ImportPreview) => runAction(() => importPreview(preview)),
+    undoImport: (customerIds: string[]) =>
+      runAction(() => undoImport(customerIds), { successMessage: 'Import undone' }),
+  };
+}

@@ -1,0 +1,30 @@
+import { calculateCustomerBalance } from '@/domain/balances';
+import { groupBy } from '@/domain/records';
+import { listCashEntries, type SaleEntry } from '@/domain/reports/cash-entries';
+import { sumValues } from '@/domain/reports/figures';
+import { listInvoicedEntries } from '@/domain/reports/sales-tax';
+import type { Customer } from '@/domain/schemas/customer';
+import { sortByName } from '@/domain/text-search';
+
+import { createExportTable, type ExportQuery } from './export-table';
+
+function createTotalReader(entries: readonly SaleEntry[]) {
+  const entriesByCustomer = groupBy(entries, ({ sale }) => sale.customerId);
+  return ({ id }: Customer) => ({ amount: sumValues(entriesByCustomer.get(id) ?? []) });
+}
+
+/** Lists every customer, so that the balances sum to the outstanding balance. */
+export function createCustomerTable({ document, range }: ExportQuery) {
+  return createExportTable(sortByName(document.customers), {
+    Name: ({ name }) => name,
+    Phone: ({ phone }) => phone,
+    Email: ({ email }) => email,
+    Address: ({ address }) => address,
+    Notes: ({ notes }) => notes,
+    'Tax exempt': ({ taxExempt }) => (taxExempt ? 'Yes' : 'No'),
+    Archived: ({ archived }) => (archived ? 'Yes' : 'No'),
+    'Invoiced in period': createTotalReader(listInvoicedEntries(document, range)),
+    'Paid in period': createTotalReader(listCashEntries(document, range)),
+    'Balance today': ({ id }) => ({ amount: calculateCustomerBalance(document, id) }),
+  });
+}

@@ -1,0 +1,44 @@
+import { type ImportedCustomer, isExistingCustomer } from '@/domain/customer-import';
+import type { Customer } from '@/domain/schemas/customer';
+import type { ProgressListener } from '@/lib/yield-to-ui';
+
+import { extractCustomers, type MergedRow, type SkippedRow } from '../customer-import';
+import { createStepListener, processInBatches } from '../process-in-batches';
+import type { ColumnMapping } from './column-mapping';
+import type { CsvTable } from './csv-table';
+
+export interface ImportPreview {
+  newCustomers: (ImportedCustomer & { id: string })[];
+  duplicates: (ImportedCustomer | MergedRow)[];
+  skippedRows: SkippedRow[];
+}
+
+interface PreviewOptions {
+  existingCustomers: readonly Customer[];
+  createId: () => string;
+  onProgress: ProgressListener;
+}
+
+/** Assigns the ids here, so that a repeated commit of one preview adds nothing. */
+export async function createImportPreview(
+  table: CsvTable,
+  columnMapping: ColumnMapping,
+  { existingCustomers, createId, onProgress }: PreviewOptions,
+): Promise<ImportPreview> {
+  const { customers, mergedRows, skippedRows } = await extractCustomers(
+    table,
+    columnMapping,
+    createStepListener(onProgress, 0, 2),
+  );
+  const newCustomers: ImportPreview['newCustomers'] = [];
+  const duplicates: ImportPreview['duplicates'] = [];
+  await processInBatches(
+    customers,
+    (customer) => {
+      if (isExistingCustomer(existingCustomers, customer)) duplicates.push(customer);
+      else newCustomers.push({ id: createId(), ...customer });
+    },
+    createStepListener(onProgress, 1, 2),
+  );
+  return { newCustomers, duplicates: duplicates.concat(mergedRows), skippedRows };
+}

@@ -1,0 +1,27 @@
+import { type ProgressListener, yieldToUi } from '@/lib/yield-to-ui';
+
+const BATCH_SIZE = 1_000;
+
+/** Calls processItem for each item in order, and yields to the UI between batches. */
+export async function processInBatches<Item>(
+  items: readonly Item[],
+  processItem: (item: Item) => void,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    if (start > 0) {
+      onProgress?.(start / items.length);
+      await yieldToUi();
+    }
+    for (const item of items.slice(start, start + BATCH_SIZE)) processItem(item);
+  }
+}
+
+/** Reports the progress of one step, whose index counts from 0, as a part of the whole task. */
+export function createStepListener(
+  onProgress: ProgressListener | undefined,
+  stepIndex: number,
+  stepCount: number,
+): ProgressListener {
+  return (fraction) => onProgress?.((stepIndex + fraction) / stepCount);
+}
