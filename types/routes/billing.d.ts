@@ -1,12 +1,23 @@
 interface TabRoutes {
-  Invoices: { filter?: 'unpaid' | 'overdue' | 'paid' | 'all' } | undefined;
+  Invoices: { filter?: import('@/domain/billing/invoice-lists').InvoiceFilter } | undefined;
 }
 
 interface StackRoutes {
   InvoiceDetail: { invoiceId: string };
+  InvoiceForm: { invoiceId: string };
   UninvoicedJobs: undefined;
+  ExcessDeposit: { jobId: string; nextStep: 'invoice' | 'payment' };
   Payments: undefined;
+  PaymentDetail: { paymentId: string };
   /** Records a payment on an invoice, records a deposit on a job, or edits a payment. */
   PaymentForm: { invoiceId: string } | { jobId: string } | { paymentId: string };
-  BatchPaymentForm: { customerId: string };
+  /** batchId selects the stored batch to edit. */
+  BatchPaymentForm: { customerId: string; batchId?: string };
+  /** Refunds an invoice, refunds the deposit of a job, or edits a refund. */
+  RefundForm: { invoiceId: string } | { jobId: string } | { refundId: string };
+}
+
+interface ScreenResults {
+  /** The id of the saved refund. */
+  RefundForm: string;
 }

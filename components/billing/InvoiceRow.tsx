@@ -1,0 +1,58 @@
+import { memo } from 'react';
+
+import { CardRow, Row } from '@/components/ui/Row';
+import { useToday } from '@/context/ClockProvider';
+import { useFormatter } from '@/context/FormatterProvider';
+import { calculateInvoiceBalance, isInvoiceOpen, isInvoiceOverdue } from '@/domain/balances';
+import { countDaysBetween } from '@/domain/dates';
+import { formatCount, joinDetails } from '@/domain/formatter';
+import { findRecord } from '@/domain/records';
+import type { Invoice } from '@/domain/schemas/invoice';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDocumentValue } from '@/hooks/useDocument';
+
+import { getInvoiceBadge } from './invoice-badge';
+
+interface InvoiceRowProps {
+  invoice: Invoice;
+  /** False where the customer is already named. The row is then titled by its number. */
+  showsCustomer?: boolean;
+  /** False for a row inside a card. */
+  isCard?: boolean;
+}
+
+/** Shows the balance of an open invoice, and the total of any other. */
+export const InvoiceRow = memo(function InvoiceRow({
+  invoice,
+  showsCustomer = true,
+  isCard = true,
+}: InvoiceRowProps) {
+  const navigation = useAppNavigation();
+  const { formatAmount, formatShortDate } = useFormatter();
+  const today = useToday();
+  const customerName = useDocumentValue(
+    ({ customers }) => findRecord(customers, invoice.customerId)?.name ?? '',
+  );
+  const balance = useDocumentValue((document) => calculateInvoiceBalance(document, invoice));
+  const isOpen = isInvoiceOpen(invoice);
+
+  function getDateText() {
+    if (!isOpen) return formatShortDate(invoice.issueDate, today);
+    if (isInvoiceOverdue(invoice, today))
+      return `${formatCount(countDaysBetween(invoice.dueDate, today), 'day')} late`;
+    const dueText = invoice.dueDate === today ? 'today' : formatShortDate(invoice.dueDate, today);
+    return `${showsCustomer ? 'due' : 'Due'} ${dueText}`;
+  }
+
+  const Container = isCard ? CardRow : Row;
+  return (
+    <Container
+      title={showsCustomer ? customerName : invoice.number}
+      detail={joinDetails(showsCustomer && invoice.number, getDateText())}
+      value={formatAmount(isOpen ? balance : invoice.total)}
+      valueColor={invoice.status === 'void' ? 'muted' : 'foreground'}
+      badge={getInvoiceBadge(invoice, today)}
+      onPress={() => navigation.push('InvoiceDetail', { invoiceId: invoice.id })}
+    />
+  );
+});

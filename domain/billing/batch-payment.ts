@@ -1,0 +1,111 @@
+import * as z from 'zod';
+
+import { calculateInvoiceBalance, isInvoiceOpen, sumAmounts } from '../balances';
+import { DomainError } from '../errors/domain-error';
+import { getCustomerInvoices } from '../indexes';
+import { compareStrings, upsertRecord } from '../records';
+import type { Rule } from '../rule';
+import type { BusinessDocument } from '../schemas/document';
+import { amountSchema, idSchema } from '../schemas/fields';
+import type { Invoice } from '../schemas/invoice';
+import { type Payment, paymentSchema } from '../schemas/payment';
+import { assertNotFutureDate } from './date-checks';
+import { assertTargetEditable, reconcileTargets } from './ledger-changes';
+import { mergeChanges } from './merge-changes';
+import { getBatchPayments } from './payment-lists';
+import { assertPositivePayment, assertWithinBalance } from './payment-rules';
+
+export const batchInputSchema = paymentSchema
+  .pick({ amount: true, tip: true, date: true, method: true, note: true })
+  .extend({
+    batchId: idSchema,
+    customerId: idSchema,
+    allocations: z.array(z.object({ invoiceId: idSchema, amount: amountSchema })),
+  });
+export type BatchInput = z.infer<typeof batchInputSchema>;
+type Allocation = BatchInput['allocations'][number];
+
+export interface PayableInvoice {
+  invoice: Invoice;
+  /** The balance without this batch. */
+  amount: number;
+  /** The part of this batch that is stored on the invoice. */
+  storedPart: Payment | undefined;
+}
+
+/** The customer's invoices that are open or already in the batch, oldest first. */
+export function getPayableInvoices(
+  document: BusinessDocument,
+  { customerId, batchId }: Pick<BatchInput, 'customerId' | 'batchId'>,
+): PayableInvoice[] {
+  const storedParts = getBatchPayments(document.payments, batchId);
+  return getCustomerInvoices(document.invoices, customerId)
+    .map((invoice) => {
+      const storedPart = storedParts.find(({ invoiceId }) => invoiceId === invoice.id);
+      const amount = calculateInvoiceBalance(document, invoice) + (storedPart?.amount ?? 0);
+      return { invoice, amount, storedPart };
+    })
+    .filter(({ invoice, storedPart }) => isInvoiceOpen(invoice) || storedPart)
+    .sort((left, right) => compareStrings(left.invoice.issueDate, right.invoice.issueDate));
+}
+
+/** Fills each invoice in order until amount is used up. */
+export function allocateAmount(payableInvoices: PayableInvoice[], amount: number): Allocation[] {
+  let remainder = amount;
+  return payableInvoices.map((payable) => {
+    const share = Math.min(remainder, payable.amount);
+    remainder -= share;
+    return { invoiceId: payable.invoice.id, amount: share };
+  });
+}
+
+function getAllocatedAmount(
+  { allocations }: BatchInput,
+  { invoice, amount: balance }: PayableInvoice,
+): number {
+  const amount = sumAmounts(allocations.filter(({ invoiceId }) => invoiceId === invoice.id));
+  if (amount <= balance) return amount;
+  const { number } = invoice;
+  throw new DomainError(
+    'allocationExceedsBalance',
+    `amount (${amount}) exceeds balance (${balance}) of invoice ${number}`,
+    { number, balance },
+  );
+}
+
+/** Stores one payment for each invoice with a share, in place of the batch's earlier parts. */
+export const recordBatchPayment: Rule<BatchInput> = (document, input, { now, createId }) => {
+  const { batchId, amount, tip, date, method, note } = input;
+  const storedParts = getBatchPayments(document.payments, batchId);
+  for (const part of storedParts) assertTargetEditable(document, part);
+  const payableInvoices = getPayableInvoices(document, input);
+  assertPositivePayment(amount);
+  assertWithinBalance(amount, sumAmounts(payableInvoices));
+  assertNotFutureDate(date, now);
+
+  const parts = payableInvoices
+    .map((payable) => ({ ...payable, amount: getAllocatedAmount(input, payable) }))
+    .filter((share) => share.amount > 0)
+    .map(({ invoice, amount: partAmount, storedPart }, index): Payment => {
+      const fields = { amount: partAmount, tip: index === 0 ? tip : 0, date, method, note };
+      if (storedPart) return mergeChanges(storedPart, fields);
+      return { id: createId(), invoiceId: invoice.id, jobId: null, batchId, ...fields };
+    });
+  const allocatedAmount = sumAmounts(parts);
+  if (allocatedAmount !== amount) {
+    throw new DomainError(
+      'allocationMismatch',
+      `allocatedAmount (${allocatedAmount}) differs from amount (${amount})`,
+      { amount, allocatedAmount },
+    );
+  }
+  if (parts.length === storedParts.length && parts.every((part) => storedParts.includes(part)))
+    return document;
+
+  const partIds = new Set(parts.map(({ id }) => id));
+  const keptPayments = document.payments.filter(
+    (payment) => payment.batchId !== batchId || partIds.has(payment.id),
+  );
+  const payments = parts.reduce(upsertRecord, keptPayments);
+  return reconcileTargets({ ...document, payments }, [...storedParts, ...parts]);
+};

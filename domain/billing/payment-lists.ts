@@ -1,0 +1,64 @@
+import { getMonthPart } from '../dates';
+import { getCustomerInvoices, getCustomerJobs } from '../indexes';
+import { compareStrings, createGroupLookup, groupBy } from '../records';
+import type { BusinessDocument } from '../schemas/document';
+import type { Payment, Refund } from '../schemas/payment';
+import { getDepositLedger, getInvoiceLedger, type Ledger } from './payment-targets';
+
+/** Money received or returned. */
+export type LedgerEntry = Payment | Refund;
+
+export function isPayment(entry: LedgerEntry): entry is Payment {
+  return 'tip' in entry;
+}
+
+export const getBatchPayments = createGroupLookup<Payment>((payment) => payment.batchId);
+
+/** Every part of the payment's batch, or the payment alone. */
+export function getPaymentParts(
+  payments: readonly Payment[],
+  payment: Payment,
+): readonly Payment[] {
+  return payment.batchId ? getBatchPayments(payments, payment.batchId) : [payment];
+}
+
+/** Of the entries with one date, the last in entries comes first. */
+export function sortNewestFirst<Entry extends LedgerEntry>(entries: readonly Entry[]): Entry[] {
+  return [...entries].reverse().sort((left, right) => compareStrings(right.date, left.date));
+}
+
+/** Newest first. */
+export function listLedgerEntries({ payments, refunds }: Ledger): LedgerEntry[] {
+  return sortNewestFirst([...payments, ...refunds]);
+}
+
+/** The customer's payments, deposits and refunds, newest first. */
+export function getCustomerPayments(document: BusinessDocument, customerId: string): LedgerEntry[] {
+  const ledgers = [
+    ...getCustomerInvoices(document.invoices, customerId).map((invoice) =>
+      getInvoiceLedger(document, invoice),
+    ),
+    ...getCustomerJobs(document.jobs, customerId)
+      .filter((job) => job.invoiceId === null)
+      .map((job) => getDepositLedger(document, job.id)),
+  ];
+  return listLedgerEntries({
+    payments: ledgers.flatMap(({ payments }) => payments),
+    refunds: ledgers.flatMap(({ refunds }) => refunds),
+  });
+}
+
+/** Splits ledger by `YYYY-MM`, newest month first. */
+export function groupLedgerByMonth({ payments, refunds }: Ledger): (Ledger & { month: string })[] {
+  const getMonth = ({ date }: LedgerEntry) => getMonthPart(date);
+  const paymentsByMonth = groupBy(payments, getMonth);
+  const refundsByMonth = groupBy(refunds, getMonth);
+  return [...new Set([...paymentsByMonth.keys(), ...refundsByMonth.keys()])]
+    .sort()
+    .reverse()
+    .map((month) => ({
+      month,
+      payments: paymentsByMonth.get(month) ?? [],
+      refunds: refundsByMonth.get(month) ?? [],
+    }));
+}

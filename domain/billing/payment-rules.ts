@@ -1,0 +1,88 @@
+import type * as z from 'zod';
+
+import { calculateInvoiceBalance, calculateNetDeposit } from '../balances';
+import { DomainError } from '../errors/domain-error';
+import { assertNotInvoiced } from '../jobs/job-locks';
+import { findRecord, getRecord, upsertRecord } from '../records';
+import type { Rule } from '../rule';
+import type { BusinessDocument } from '../schemas/document';
+import { paymentSchema } from '../schemas/payment';
+import { calculateTotals } from '../totals';
+import { assertNotFutureDate } from './date-checks';
+import { assertTargetEditable, reconcileTargets } from './ledger-changes';
+import { mergeChanges } from './merge-changes';
+import { getPaymentParts } from './payment-lists';
+import { findTargetInvoice, type PaymentTarget } from './payment-targets';
+
+export const paymentInputSchema = paymentSchema.omit({ batchId: true });
+export type PaymentInput = z.infer<typeof paymentInputSchema>;
+
+/** The invoice's balance, or for a job without an invoice its total less the net deposit. */
+export function calculateTargetBalance(document: BusinessDocument, target: PaymentTarget): number {
+  const invoice = findTargetInvoice(document, target);
+  if (invoice) return calculateInvoiceBalance(document, invoice);
+  const job = findRecord(document.jobs, target.jobId);
+  return job ? Math.max(0, calculateTotals(job).total - calculateNetDeposit(document, job.id)) : 0;
+}
+
+/** The largest amount that the payment with this id can have, whether it is stored or new. */
+export function calculatePaymentLimit(
+  document: BusinessDocument,
+  payment: PaymentTarget & { id: string },
+): number {
+  return (
+    calculateTargetBalance(document, payment) +
+    (findRecord(document.payments, payment.id)?.amount ?? 0)
+  );
+}
+
+export function assertPositivePayment(amount: number): void {
+  if (amount > 0) return;
+  throw new DomainError('paymentNotPositive', `amount (${amount}) is not positive`, {});
+}
+
+export function assertWithinBalance(amount: number, balance: number): void {
+  if (amount <= balance) return;
+  throw new DomainError(
+    'paymentExceedsBalance',
+    `amount (${amount}) exceeds balance (${balance})`,
+    { balance },
+  );
+}
+
+/** Adds a payment on invoiceId or a deposit on jobId. For a stored id it edits that payment. */
+export const recordPayment: Rule<PaymentInput> = (document, input, { now }) => {
+  const { jobId, amount, tip, date, method, note } = input;
+  const storedPayment = findRecord(document.payments, input.id);
+  const payment = storedPayment
+    ? mergeChanges(storedPayment, { amount, tip, date, method, note })
+    : { ...input, batchId: null };
+  if (payment === storedPayment) return document;
+
+  if (payment.batchId) {
+    throw new DomainError(
+      'paymentInBatch',
+      `payment ${payment.id} is in batch ${payment.batchId}`,
+      {},
+    );
+  }
+  if (!storedPayment && jobId) assertNotInvoiced(getRecord(document.jobs, jobId));
+  assertTargetEditable(document, payment);
+  // A deposit that was converted to a tip in full keeps its zero amount.
+  if (storedPayment?.amount !== 0) assertPositivePayment(amount);
+  assertWithinBalance(amount, calculatePaymentLimit(document, payment));
+  assertNotFutureDate(date, now);
+
+  return reconcileTargets({ ...document, payments: upsertRecord(document.payments, payment) }, [
+    payment,
+  ]);
+};
+
+/** Deletes the payment with every other part of its batch. */
+export const deletePayment: Rule<{ paymentId: string }> = (document, { paymentId }) => {
+  const payment = findRecord(document.payments, paymentId);
+  if (!payment) return document;
+  const parts = getPaymentParts(document.payments, payment);
+  const payments = document.payments.filter((candidate) => !parts.includes(candidate));
+  return reconcileTargets({ ...document, payments }, parts);
+};
