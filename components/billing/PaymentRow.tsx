@@ -7,12 +7,10 @@ import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { isPayment, type LedgerEntry } from '@/domain/billing/payment-lists';
 import { PAYMENT_METHOD_LABELS } from '@/domain/billing/payment-methods';
-import { findTargetCustomerId, findTargetInvoice } from '@/domain/billing/payment-targets';
 import { joinDetails } from '@/domain/formatter';
-import { findRecord } from '@/domain/records';
 import type { PaymentMethod } from '@/domain/schemas/payment';
+import { useTargetNames } from '@/hooks/billing/useTargetNames';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDocumentValue } from '@/hooks/useDocument';
 
 const METHOD_ICONS: Record<PaymentMethod, IconName> = {
   cash: 'dollar-sign',
@@ -45,10 +43,7 @@ export const PaymentRow = memo(function PaymentRow({
   const navigation = useAppNavigation();
   const { formatAmount, formatShortDate } = useFormatter();
   const today = useToday();
-  const invoiceNumber = useDocumentValue((document) => findTargetInvoice(document, entry)?.number);
-  const customerName = useDocumentValue(
-    (document) => findRecord(document.customers, findTargetCustomerId(document, entry))?.name ?? '',
-  );
+  const { invoiceNumber, customerName } = useTargetNames(entry);
   const isReceived = isPayment(entry);
   const description = joinDetails(getKindLabel(entry), PAYMENT_METHOD_LABELS[entry.method]);
 

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { calculateInvoiceBalance, isInvoiceOpen, sumAmounts } from '../balances';
 import { DomainError } from '../errors/domain-error';
 import { getCustomerInvoices } from '../indexes';
-import { compareStrings, upsertRecord } from '../records';
+import { compareStrings, sumBy, upsertRecord } from '../records';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import { amountSchema, idSchema } from '../schemas/fields';
@@ -13,6 +13,7 @@ import { assertNotFutureDate } from './date-checks';
 import { assertTargetEditable, reconcileTargets } from './ledger-changes';
 import { mergeChanges } from './merge-changes';
 import { getBatchPayments } from './payment-lists';
+import { getLastUsedMethod } from './payment-methods';
 import { assertPositivePayment, assertWithinBalance } from './payment-rules';
 
 export const batchInputSchema = paymentSchema
@@ -57,6 +58,24 @@ export function allocateAmount(payableInvoices: PayableInvoice[], amount: number
     remainder -= share;
     return { invoiceId: payable.invoice.id, amount: share };
   });
+}
+
+/** The stored batch, or for a new batchId a payment of every open invoice. */
+export function getBatchInput(
+  document: BusinessDocument,
+  batch: Pick<BatchInput, 'customerId' | 'batchId'>,
+  today: string,
+): BatchInput {
+  const storedParts = getBatchPayments(document.payments, batch.batchId);
+  const allocations = getPayableInvoices(document, batch).map(
+    ({ invoice, amount, storedPart }) => ({
+      invoiceId: invoice.id,
+      amount: storedParts.length > 0 ? (storedPart?.amount ?? 0) : amount,
+    }),
+  );
+  const { date = today, method = getLastUsedMethod(document), note = '' } = storedParts[0] ?? {};
+  const tip = sumBy(storedParts, (part) => part.tip);
+  return { ...batch, amount: sumAmounts(allocations), tip, date, method, note, allocations };
 }
 
 function getAllocatedAmount(

@@ -48,8 +48,13 @@ export function getCustomerPayments(document: BusinessDocument, customerId: stri
   });
 }
 
-/** Splits ledger by `YYYY-MM`, newest month first. */
-export function groupLedgerByMonth({ payments, refunds }: Ledger): (Ledger & { month: string })[] {
+export interface MonthLedger extends Ledger {
+  /** `YYYY-MM` */
+  month: string;
+}
+
+/** Newest month first. */
+export function groupLedgerByMonth({ payments, refunds }: Ledger): MonthLedger[] {
   const getMonth = ({ date }: LedgerEntry) => getMonthPart(date);
   const paymentsByMonth = groupBy(payments, getMonth);
   const refundsByMonth = groupBy(refunds, getMonth);

@@ -12,6 +12,7 @@ import { assertNotFutureDate } from './date-checks';
 import { assertTargetEditable, reconcileTargets } from './ledger-changes';
 import { mergeChanges } from './merge-changes';
 import { getPaymentParts } from './payment-lists';
+import { getLastUsedMethod } from './payment-methods';
 import { findTargetInvoice, type PaymentTarget } from './payment-targets';
 
 export const paymentInputSchema = paymentSchema.omit({ batchId: true });
@@ -34,6 +35,16 @@ export function calculatePaymentLimit(
     calculateTargetBalance(document, payment) +
     (findRecord(document.payments, payment.id)?.amount ?? 0)
   );
+}
+
+/** The whole balance of an invoice, or no amount for a deposit, by the last-used method. */
+export function getNewPaymentInput(
+  document: BusinessDocument,
+  target: PaymentTarget,
+  today: string,
+) {
+  const amount = target.jobId ? undefined : calculateTargetBalance(document, target);
+  return { ...target, amount, tip: 0, date: today, method: getLastUsedMethod(document), note: '' };
 }
 
 export function assertPositivePayment(amount: number): void {
@@ -86,3 +97,12 @@ export const deletePayment: Rule<{ paymentId: string }> = (document, { paymentId
   const payments = document.payments.filter((candidate) => !parts.includes(candidate));
   return reconcileTargets({ ...document, payments }, parts);
 };
+
+/** Keeps the sum of amount and tip. Null when there is no excess over limit, or nothing to pay. */
+export function moveExcessToTip(
+  { amount, tip }: Pick<PaymentInput, 'amount' | 'tip'>,
+  limit: number,
+) {
+  const nextTip = tip + amount - limit;
+  return limit > 0 && amount > limit && nextTip > 0 ? { amount: limit, tip: nextTip } : null;
+}

@@ -17,6 +17,13 @@ export interface Ledger {
   refunds: readonly Refund[];
 }
 
+export function toPaymentTarget({
+  invoiceId = null,
+  jobId = null,
+}: Partial<PaymentTarget>): PaymentTarget {
+  return { invoiceId, jobId };
+}
+
 /** Undefined for the deposit of a job that has no invoice yet. */
 export function findTargetInvoice(
   { invoices, jobs }: BusinessDocument,

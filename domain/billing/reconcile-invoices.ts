@@ -10,7 +10,8 @@ function calculateStatus(total: number, paidAmount: number): InvoiceStatus {
   return paidAmount > 0 ? 'partial' : 'unpaid';
 }
 
-function reconcileInvoice(document: BusinessDocument, invoice: Invoice): Invoice {
+/** Returns invoice itself when its total and status already agree with document. */
+export function reconcileInvoice(document: BusinessDocument, invoice: Invoice): Invoice {
   const { total } = calculateTotals(invoice);
   const paidAmount = calculatePaidAmount(document, invoice);
   if (total < paidAmount) {

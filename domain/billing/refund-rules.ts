@@ -21,6 +21,17 @@ export function calculateRefundableAmount(
   return netAmounts.length > 0 ? Math.min(...netAmounts) : 0;
 }
 
+/** The largest amount that the refund with this id can have, whether it is stored or new. */
+export function calculateRefundLimit(
+  document: BusinessDocument,
+  refund: PaymentTarget & { id: string },
+): number {
+  return (
+    calculateRefundableAmount(document, refund) +
+    (findRecord(document.refunds, refund.id)?.amount ?? 0)
+  );
+}
+
 /** A full refund, by the method of the last payment. */
 export function getNewRefundInput(
   document: BusinessDocument,
@@ -61,8 +72,7 @@ export const saveRefund: Rule<Refund> = (document, input, { now }) => {
 
   if (!storedRefund && jobId) assertNotInvoiced(getRecord(document.jobs, jobId));
   assertTargetEditable(document, refund);
-  const storedAmount = storedRefund?.amount ?? 0;
-  const refundableAmount = calculateRefundableAmount(document, refund) + storedAmount;
+  const refundableAmount = calculateRefundLimit(document, refund);
   if (amount > refundableAmount) {
     throw new DomainError(
       'refundExceedsPaid',
@@ -70,7 +80,7 @@ export const saveRefund: Rule<Refund> = (document, input, { now }) => {
       { refundableAmount },
     );
   }
-  assertReductionFitsBalance(document, refund, storedAmount - amount);
+  if (storedRefund) assertReductionFitsBalance(document, refund, storedRefund.amount - amount);
   assertNotFutureDate(date, now);
 
   return reconcileTargets({ ...document, refunds: upsertRecord(document.refunds, refund) }, [

@@ -9,12 +9,12 @@ interface StackRoutes {
   ExcessDeposit: { jobId: string; nextStep: 'invoice' | 'payment' };
   Payments: undefined;
   PaymentDetail: { paymentId: string };
-  /** Records a payment on an invoice, records a deposit on a job, or edits a payment. */
-  PaymentForm: { invoiceId: string } | { jobId: string } | { paymentId: string };
+  /** Records a payment on an invoice, records a deposit on a job, or edits a payment. Pass one id. */
+  PaymentForm: { invoiceId?: string; jobId?: string; paymentId?: string };
   /** batchId selects the stored batch to edit. */
   BatchPaymentForm: { customerId: string; batchId?: string };
-  /** Refunds an invoice, refunds the deposit of a job, or edits a refund. */
-  RefundForm: { invoiceId: string } | { jobId: string } | { refundId: string };
+  /** Refunds an invoice, refunds the deposit of a job, or edits a refund. Pass one id. */
+  RefundForm: { invoiceId?: string; jobId?: string; refundId?: string };
 }
 
 interface ScreenResults {

@@ -1,0 +1,43 @@
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { DividedRows } from '@/components/ui/Divider';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Row } from '@/components/ui/Row';
+import { useToday } from '@/context/ClockProvider';
+import { useFormatter } from '@/context/FormatterProvider';
+import { findRecord } from '@/domain/records';
+import type { Invoice } from '@/domain/schemas/invoice';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDocumentValue } from '@/hooks/useDocument';
+
+/** The customer and the job of an invoice. */
+export function InvoiceLinksCard({ invoice }: { invoice: Invoice }) {
+  const navigation = useAppNavigation();
+  const { formatShortDate } = useFormatter();
+  const today = useToday();
+  const customer = useDocumentValue(({ customers }) => findRecord(customers, invoice.customerId));
+  const job = useDocumentValue(({ jobs }) => findRecord(jobs, invoice.jobId));
+
+  return (
+    <Card className="py-3">
+      <DividedRows>
+        {customer && (
+          <Row
+            leading={<Avatar name={customer.name} />}
+            title={customer.name}
+            detail={customer.phone || customer.email}
+            onPress={() => navigation.push('CustomerDetail', { customerId: customer.id })}
+          />
+        )}
+        {job && (
+          <Row
+            leading={<IconCircle icon="truck" />}
+            title={`Job on ${formatShortDate(job.start, today)}`}
+            detail={job.address}
+            onPress={() => navigation.push('JobDetail', { jobId: job.id })}
+          />
+        )}
+      </DividedRows>
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import { JobRow } from '@/components/jobs/JobRow';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Row } from '@/components/ui/Row';
+import { useToday } from '@/context/ClockProvider';
+import { useFormatter } from '@/context/FormatterProvider';
+import { findRecord } from '@/domain/records';
+import type { Payment } from '@/domain/schemas/payment';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDocumentValue } from '@/hooks/useDocument';
+
+import { getInvoiceBadge } from './invoice-badge';
+
+/** The invoice that a payment was applied to, or the job that holds it as a deposit. */
+export function PaymentTargetRow({ payment }: { payment: Payment }) {
+  const navigation = useAppNavigation();
+  const { formatAmount } = useFormatter();
+  const today = useToday();
+  const invoice = useDocumentValue(({ invoices }) => findRecord(invoices, payment.invoiceId));
+  const job = useDocumentValue(({ jobs }) => findRecord(jobs, payment.jobId));
+  if (!invoice) return job && <JobRow job={job} variant="history" isCard={false} />;
+
+  return (
+    <Row
+      leading={<IconCircle icon="file-text" />}
+      title={invoice.number}
+      detail={`Total ${formatAmount(invoice.total)}`}
+      value={formatAmount(payment.amount)}
+      badge={getInvoiceBadge(invoice, today)}
+      onPress={() => navigation.push('InvoiceDetail', { invoiceId: invoice.id })}
+    />
+  );
+}
