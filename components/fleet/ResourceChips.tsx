@@ -2,7 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { getSelectableResources, type Resource } from '@/domain/fleet/resources';
+import {
+  formatResourceName,
+  getSelectableResources,
+  type Resource,
+} from '@/domain/fleet/resources';
 
 const COLLAPSED_CHIP_COUNT = 8;
 
@@ -33,13 +37,13 @@ export function ResourceChips({
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      {visibleOptions.map(({ id, name, active }) => (
+      {visibleOptions.map((resource) => (
         <Chip
-          key={id}
+          key={resource.id}
           role="checkbox"
-          label={active ? name : `${name} (inactive)`}
-          isSelected={selectedIds.includes(id)}
-          onPress={() => onToggle(id)}
+          label={formatResourceName(resource)}
+          isSelected={selectedIds.includes(resource.id)}
+          onPress={() => onToggle(resource.id)}
         />
       ))}
       {visibleOptions.length < options.length && (

@@ -3,5 +3,4 @@ import type { NoDetails } from './common-errors';
 export interface FleetErrors {
   itemNotSellable: NoDetails;
   itemAlreadySold: NoDetails;
-  saleDateInFuture: NoDetails;
 }

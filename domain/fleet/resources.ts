@@ -22,3 +22,7 @@ export function getSelectableResources<Item extends Resource>(
 ): Item[] {
   return sortResources(resources.filter(({ id, active }) => active || assignedIds.includes(id)));
 }
+
+export function formatResourceName({ name, active }: Resource): string {
+  return active ? name : `${name} (inactive)`;
+}

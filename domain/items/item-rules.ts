@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
-import { toDateString } from '../dates';
+import { assertNotFutureDate } from '../billing/date-checks';
 import { DomainError } from '../errors/domain-error';
 import { findRecord, getRecord, removeRecord, updateRecord, upsertRecord } from '../records';
 import type { Rule } from '../rule';
 import { amountSchema, dateSchema, idSchema } from '../schemas/fields';
-import { haulItemSchema, type ItemFate } from '../schemas/haul-item';
+import { type HaulItem, haulItemSchema, type ItemFate } from '../schemas/haul-item';
 
 export const itemInputSchema = haulItemSchema.omit({ sold: true, salePrice: true, saleDate: true });
 type ItemInput = z.infer<typeof itemInputSchema>;
@@ -69,14 +69,7 @@ export const markItemSold: Rule<ItemSale> = (
       {},
     );
   }
-  const today = toDateString(now);
-  if (saleDate > today) {
-    throw new DomainError(
-      'saleDateInFuture',
-      `saleDate (${saleDate}) is after today (${today})`,
-      {},
-    );
-  }
+  assertNotFutureDate(saleDate, now);
   const changes = { sold: true, salePrice, saleDate };
   return { ...document, haulItems: updateRecord(document.haulItems, itemId, changes) };
 };
@@ -84,4 +77,10 @@ export const markItemSold: Rule<ItemSale> = (
 export const markItemUnsold: Rule<{ itemId: string }> = (document, { itemId }) => ({
   ...document,
   haulItems: updateRecord(document.haulItems, itemId, UNSOLD_FIELDS),
+});
+
+/** Puts back an earlier version of an item, for Undo. */
+export const restoreItem: Rule<HaulItem> = (document, item) => ({
+  ...document,
+  haulItems: upsertRecord(document.haulItems, item),
 });

@@ -1,9 +1,12 @@
+import { sortResources } from '../fleet/resources';
 import type { Formatter } from '../formatter';
 import { getJobsOnDate } from '../indexes';
 import { formatJobTime } from '../jobs/job-time';
-import { compareStrings, findRecord, getRecord } from '../records';
+import { findRecord, getRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Job } from '../schemas/job';
+import { compareByStart } from './active-jobs';
+import { isJobBooked } from './schedule-jobs';
 
 export const UNASSIGNED_LABEL = 'Unassigned';
 
@@ -31,13 +34,30 @@ export interface TruckSchedule {
 }
 
 /** The jobs that start on date and are not cancelled, earliest first. */
-export function getTruckScheduleJobs(
-  jobs: readonly Job[],
-  { truckId, date }: TruckScheduleQuery,
-): Job[] {
+function getTruckScheduleJobs(jobs: readonly Job[], { truckId, date }: TruckScheduleQuery): Job[] {
   return getJobsOnDate(jobs, date)
-    .filter((job) => job.truckId === truckId && job.status !== 'cancelled')
-    .sort((left, right) => compareStrings(left.start, right.start));
+    .filter((job) => job.truckId === truckId && isJobBooked(job))
+    .sort(compareByStart);
+}
+
+export interface TruckScheduleSummary {
+  truckId: string | null;
+  truckName: string;
+  jobCount: number;
+}
+
+/** One summary for each truck that has jobs on date, then one for the jobs without a truck. */
+export function listTruckSchedules(
+  { trucks, jobs }: BusinessDocument,
+  date: string,
+): TruckScheduleSummary[] {
+  return [...sortResources(trucks), { id: null, name: UNASSIGNED_LABEL }]
+    .map(({ id: truckId, name }) => ({
+      truckId,
+      truckName: name,
+      jobCount: getTruckScheduleJobs(jobs, { truckId, date }).length,
+    }))
+    .filter(({ jobCount }) => jobCount > 0);
 }
 
 function createEntry(

@@ -5,5 +5,4 @@ import type { MessageTable } from './message-table';
 export const fleetMessages: MessageTable<FleetErrors> = {
   itemNotSellable: () => 'Only an item kept for resale or recycling can be sold.',
   itemAlreadySold: () => 'This item is sold. Mark it unsold first.',
-  saleDateInFuture: () => 'The sale date can’t be in the future.',
 };

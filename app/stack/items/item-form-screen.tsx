@@ -1,0 +1,70 @@
+import { FateField } from '@/components/items/FateField';
+import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
+import { MoneyField } from '@/components/ui/fields/MoneyField';
+import { PhotoField } from '@/components/ui/fields/PhotoField';
+import { QuantityField } from '@/components/ui/fields/QuantityField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { getNewItemInput, itemInputSchema, saveItem } from '@/domain/items/item-rules';
+import { findRecord } from '@/domain/records';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCommit } from '@/hooks/useCommit';
+import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useRecordId } from '@/hooks/useRecordId';
+
+export function ItemFormScreen({ route }: StackScreenProps<'ItemForm'>) {
+  const { jobId, itemId } = route.params;
+  const navigation = useAppNavigation();
+  const commit = useCommit();
+  const id = useRecordId(itemId);
+  const item = useDocumentValue(({ haulItems }) => findRecord(haulItems, itemId));
+  const form = useRecordForm({
+    schema: itemInputSchema,
+    defaultValues: item ?? getNewItemInput(id, jobId),
+    errorFields: { itemAlreadySold: 'fate' },
+  });
+  const { control } = form;
+
+  const save = (onSaved: () => void) =>
+    form.submit((input) => commit(saveItem, input), { successMessage: 'Item saved', onSaved });
+
+  const footer = (
+    <Columns>
+      {!item && (
+        <Button
+          label="Add another"
+          accessibilityLabel="Save and add another"
+          variant="secondary"
+          onPress={() => save(() => navigation.replace('ItemForm', { jobId }))}
+        />
+      )}
+      <Button label="Save item" onPress={() => save(() => navigation.goBack())} />
+    </Columns>
+  );
+
+  return (
+    <FormScreen form={form} title={item ? 'Edit item' : 'New item'} footer={footer}>
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="Sofa, fridge, scrap metal"
+        isRequired
+        autoFocus={!item}
+      />
+      <FateField control={control} name="fate" label="Where it goes" />
+      <Columns>
+        <QuantityField control={control} name="qty" label="Quantity" decimalCount={0} isRequired />
+        <MoneyField
+          control={control}
+          name="disposalFee"
+          label="Disposal fee"
+          hint="For all of them."
+        />
+      </Columns>
+      <PhotoField control={control} name="photoUri" label="Photo" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,107 @@
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { MonthButton } from '@/components/schedule/MonthButton';
+import { ScheduleContent, type ScheduleView } from '@/components/schedule/ScheduleContent';
+import { ScheduleFilterChips } from '@/components/schedule/ScheduleFilterChips';
+import { TruckScheduleButton } from '@/components/schedule/TruckScheduleButton';
+import { WeekStrip } from '@/components/schedule/WeekStrip';
+import { AddButton } from '@/components/ui/AddButton';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useToday } from '@/context/ClockProvider';
+import { useServices } from '@/context/services-context';
+import { getScheduleWeek, NO_SCHEDULE_FILTER } from '@/domain/schedule/schedule-jobs';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDocumentValue } from '@/hooks/useDocument';
+
+const PERIOD_OPTIONS = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+] as const;
+
+export function ScheduleScreen({ route }: TabScreenProps<'Schedule'>) {
+  const navigation = useAppNavigation();
+  const tabNavigation = useNavigation<NavigationProp<TabParamList, 'Schedule'>>();
+  const { firstWeekday } = useServices().region;
+  const today = useToday();
+  const jobs = useDocumentValue((document) => document.jobs);
+  const [period, setPeriod] = useState<'day' | 'week'>('day');
+  const [dayView, setDayView] = useState<ScheduleView>('timeline');
+  const [filter, setFilter] = useState(NO_SCHEDULE_FILTER);
+
+  const date = route.params?.date ?? today;
+  const week = getScheduleWeek(jobs, { date, firstWeekday, filter });
+  const dayJobs = week.days.find((day) => day.date === date)?.jobs ?? [];
+  const view = period === 'week' ? 'weekList' : dayView;
+
+  const selectDate = (nextDate: string) =>
+    tabNavigation.setParams({ date: nextDate === today ? undefined : nextDate });
+  const addJob = () =>
+    navigation.navigate('JobForm', { date, truckId: filter.truckId ?? undefined });
+
+  const headerActions = (
+    <>
+      {date !== today && (
+        <Button
+          variant="link"
+          size="small"
+          label="Today"
+          accessibilityLabel="Back to today"
+          onPress={() => selectDate(today)}
+        />
+      )}
+      <TruckScheduleButton date={date} truckId={filter.truckId} />
+    </>
+  );
+
+  return (
+    <Screen isTab title="Schedule" headerActions={headerActions}>
+      <View className="flex-row items-center justify-between gap-2 px-5 pb-2 pt-3">
+        <MonthButton date={date} onSelectDate={selectDate} />
+        <SegmentedControl
+          options={PERIOD_OPTIONS}
+          value={period}
+          onChange={setPeriod}
+          className="min-w-28"
+        />
+      </View>
+      <WeekStrip days={week.days} selectedDate={date} onSelectDate={selectDate} />
+      <View className="flex-row gap-2 py-2.5 pl-5 pr-2.5">
+        <ScheduleFilterChips filter={filter} onChange={setFilter} />
+        {view === 'timeline' && (
+          <IconButton
+            icon="list"
+            color="muted"
+            accessibilityLabel="Show list"
+            className="ml-auto"
+            onPress={() => setDayView('dayList')}
+          />
+        )}
+        {view === 'dayList' && (
+          <IconButton
+            icon="columns"
+            color="muted"
+            accessibilityLabel="Show day board"
+            className="ml-auto"
+            onPress={() => setDayView('timeline')}
+          />
+        )}
+      </View>
+      <ScheduleContent
+        // Remounting resets the scroll position.
+        key={[view, date, filter.truckId, filter.crewMemberId].join()}
+        view={view}
+        date={date}
+        jobs={period === 'week' ? week.jobs : dayJobs}
+        filter={filter}
+        onClearFilter={() => setFilter(NO_SCHEDULE_FILTER)}
+        onAddJob={addJob}
+      />
+      <AddButton accessibilityLabel="New job" onPress={addJob} />
+    </Screen>
+  );
+}

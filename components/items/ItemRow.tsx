@@ -1,0 +1,47 @@
+import { memo } from 'react';
+
+import { IconCircle } from '@/components/ui/IconCircle';
+import { CardRow } from '@/components/ui/Row';
+import { StoredImage } from '@/components/ui/StoredImage';
+import { useToday } from '@/context/ClockProvider';
+import { useFormatter } from '@/context/FormatterProvider';
+import { joinDetails } from '@/domain/formatter';
+import { formatItemTitle } from '@/domain/items/item-text';
+import { findRecord } from '@/domain/records';
+import type { HaulItem } from '@/domain/schemas/haul-item';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDocumentValue } from '@/hooks/useDocument';
+
+import { getItemBadge, ITEM_FATE_STYLES } from './item-badges';
+
+const THUMBNAIL_STYLE = { width: 40, height: 40, borderRadius: 10 };
+
+export const ItemRow = memo(function ItemRow({ item }: { item: HaulItem }) {
+  const navigation = useAppNavigation();
+  const { formatAmount, formatRelativeDate } = useFormatter();
+  const today = useToday();
+  const job = useDocumentValue(({ jobs }) => findRecord(jobs, item.jobId));
+  const customer = useDocumentValue(({ customers }) => findRecord(customers, job?.customerId));
+  const feeText = item.disposalFee ? `${formatAmount(item.disposalFee)} fee` : null;
+
+  return (
+    <CardRow
+      leading={
+        item.photoUri ? (
+          <StoredImage
+            imageName={item.photoUri}
+            accessibilityLabel="Photo"
+            style={THUMBNAIL_STYLE}
+          />
+        ) : (
+          <IconCircle {...ITEM_FATE_STYLES[item.fate]} />
+        )
+      }
+      title={formatItemTitle(item)}
+      detail={joinDetails(job && formatRelativeDate(job.start, today), feeText, customer?.name)}
+      value={item.sold ? formatAmount(item.salePrice ?? 0) : undefined}
+      badge={getItemBadge(item)}
+      onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
+    />
+  );
+});

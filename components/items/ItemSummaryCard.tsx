@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Text } from '@/components/ui/Text';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { useFormatter } from '@/context/FormatterProvider';
+import { ITEM_FATE_LABELS } from '@/domain/items/item-text';
+import type { HaulItem } from '@/domain/schemas/haul-item';
+
+import { getItemBadge, ITEM_FATE_STYLES } from './item-badges';
+
+export function ItemSummaryCard({ item }: { item: HaulItem }) {
+  const { formatAmount, formatDate } = useFormatter();
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconCircle {...ITEM_FATE_STYLES[item.fate]} size={48} />
+        <Text variant="header" role="heading" className="flex-1">
+          {item.description}
+        </Text>
+        {item.sold && <Badge {...getItemBadge(item)} />}
+      </View>
+      <Divider />
+      <ValueRow label="Quantity" value={String(item.qty)} />
+      <ValueRow label="Where it goes" value={ITEM_FATE_LABELS[item.fate]} />
+      {item.disposalFee !== null && (
+        <ValueRow label="Disposal fee" value={formatAmount(item.disposalFee)} />
+      )}
+      {item.sold && item.saleDate !== null && (
+        <ValueRow label="Sale date" value={formatDate(item.saleDate)} />
+      )}
+      {item.sold && (
+        <ValueRow label="Sale price" value={formatAmount(item.salePrice ?? 0)} isTotal />
+      )}
+    </Card>
+  );
+}

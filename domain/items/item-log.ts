@@ -1,0 +1,53 @@
+import { searchCustomers } from '../customer-search';
+import { addDays } from '../dates';
+import { memoizeByIdentity } from '../memoize';
+import { sumBy } from '../records';
+import { compareByStart } from '../schedule/active-jobs';
+import { isJobBooked } from '../schedule/schedule-jobs';
+import type { BusinessDocument } from '../schemas/document';
+import type { HaulItem, ItemFate } from '../schemas/haul-item';
+import type { Job } from '../schemas/job';
+
+export interface ItemFilter {
+  /** Null matches every fate. */
+  fate: ItemFate | null;
+  sale: 'all' | 'sold' | 'unsold';
+}
+
+export const NO_ITEM_FILTER: ItemFilter = { fate: null, sale: 'all' };
+
+/** The matching items, most recently logged first. */
+export function filterItems(items: readonly HaulItem[], { fate, sale }: ItemFilter): HaulItem[] {
+  return items
+    .filter(
+      (item) =>
+        (fate === null || item.fate === fate) &&
+        (sale === 'all' || item.sold === (sale === 'sold')),
+    )
+    .reverse();
+}
+
+export function calculateItemTotals(items: readonly HaulItem[]) {
+  return {
+    quantity: sumBy(items, ({ qty }) => qty),
+    sales: sumBy(items, ({ sold, salePrice }) => (sold ? (salePrice ?? 0) : 0)),
+    disposalFees: sumBy(items, ({ disposalFee }) => disposalFee ?? 0),
+  };
+}
+
+const getBookedJobsLatestFirst = memoizeByIdentity((jobs: readonly Job[]) =>
+  jobs.filter(isJobBooked).sort(compareByStart).reverse(),
+);
+
+/** The jobs that can have hauled items by today, latest first. query matches the customer. */
+export function searchHauledJobs(
+  { jobs, customers }: BusinessDocument,
+  { query, today }: { query: string; today: string },
+): Job[] {
+  const tomorrow = addDays(today, 1);
+  const customerIds = new Set(searchCustomers(customers, query).map(({ id }) => id));
+  return getBookedJobsLatestFirst(jobs).filter(
+    (job) =>
+      customerIds.has(job.customerId) && (job.start < tomorrow || job.status !== 'scheduled'),
+  );
+}
