@@ -6,6 +6,7 @@ import { useFormatter } from '@/context/FormatterProvider';
 import { getDatePart } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatter';
 import { getJobPricing } from '@/domain/jobs/job-pricing';
+import { getShortAddress } from '@/domain/jobs/short-address';
 import { findRecord } from '@/domain/records';
 import type { Job } from '@/domain/schemas/job';
 import { calculateTotals } from '@/domain/totals';
@@ -42,16 +43,17 @@ export const JobRow = memo(function JobRow({
 
   function getContent() {
     const date = getDatePart(job.start);
+    const address = getShortAddress(job.address);
     const title = customer?.name ?? '';
     if (variant === 'day' || variant === 'upNext') {
       const dateText = variant === 'upNext' && date !== today && formatRelativeDate(date, today);
-      const detail = joinDetails(dateText, job.address, truck?.name);
+      const detail = joinDetails(dateText, address, truck?.name);
       return { title, detail, leading: <JobStartTime start={job.start} /> };
     }
     const value = pricing.lines.length > 0 ? formatAmount(calculateTotals(pricing).total) : '';
     return variant === 'history'
-      ? { title: formatShortDate(date, today), detail: job.address, value }
-      : { title, detail: joinDetails(formatRelativeDate(date, today), job.address), value };
+      ? { title: formatShortDate(date, today), detail: address, value }
+      : { title, detail: joinDetails(formatRelativeDate(date, today), address), value };
   }
 
   const Container = isCard ? CardRow : Row;

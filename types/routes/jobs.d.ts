@@ -12,4 +12,6 @@ interface StackRoutes {
   };
   /** nextStep runs after the price is saved. */
   JobPrice: { jobId: string; nextStep?: 'invoice' | 'payment' };
+  JobFee: { jobId: string; kind: 'trip' | 'cancellation' };
+  JobPhotos: { jobId: string; initialIndex: number };
 }

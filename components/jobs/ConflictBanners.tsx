@@ -1,0 +1,52 @@
+import { ScrollView } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { useToday } from '@/context/ClockProvider';
+import { useFormatter } from '@/context/FormatterProvider';
+import { formatCount, joinDetails } from '@/domain/formatter';
+import { type Booking, type Conflict, findConflicts } from '@/domain/jobs/job-conflicts';
+import { getJobEnd } from '@/domain/jobs/job-time';
+import { findRecord } from '@/domain/records';
+import { useDocument } from '@/hooks/useDocument';
+
+const MAX_BANNER_COUNT = 3;
+
+function formatTitle({ resourceNames }: Conflict): string {
+  const leadingNames = resourceNames.slice(0, -1).join(', ');
+  return leadingNames
+    ? `${leadingNames} and ${resourceNames.at(-1)} are already booked`
+    : `${resourceNames[0]} is already booked`;
+}
+
+/** Warns of each job that shares a truck or crew member with one of bookings at the same time. */
+export function ConflictBanners({ bookings }: { bookings: Booking[] }) {
+  const document = useDocument();
+  const { formatRelativeDate, formatTime } = useFormatter();
+  const today = useToday();
+  const conflicts = bookings.flatMap((booking) => findConflicts(document, booking));
+  const hiddenCount = conflicts.length - MAX_BANNER_COUNT;
+
+  function formatDetail({ job }: Conflict): string {
+    const timeRange = `${formatTime(job.start)} – ${formatTime(getJobEnd(job))}`;
+    return joinDetails(
+      findRecord(document.customers, job.customerId)?.name,
+      `${formatRelativeDate(job.start, today)}, ${timeRange}`,
+    );
+  }
+
+  if (conflicts.length === 0) return null;
+  return (
+    <ScrollView nestedScrollEnabled className="max-h-40 grow-0" contentContainerClassName="gap-2">
+      {conflicts.slice(0, MAX_BANNER_COUNT).map((conflict) => (
+        <Banner
+          key={conflict.job.id}
+          title={formatTitle(conflict)}
+          detail={formatDetail(conflict)}
+        />
+      ))}
+      {hiddenCount > 0 && (
+        <Banner title={`And ${formatCount(hiddenCount, 'more double booking')}`} />
+      )}
+    </ScrollView>
+  );
+}

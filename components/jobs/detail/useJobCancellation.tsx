@@ -1,0 +1,70 @@
+import { Menu, type MenuItem } from '@/components/ui/Menu';
+import { useFormatter } from '@/context/FormatterProvider';
+import { useServices } from '@/context/services-context';
+import { calculateNetDeposit } from '@/domain/balances';
+import { getLaterScheduledVisits } from '@/domain/jobs/job-series';
+import type { Job } from '@/domain/schemas/job';
+import { useJobStatusActions } from '@/hooks/jobs/useJobStatusActions';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDocumentGetter } from '@/hooks/useDocument';
+import { useScreenRequest } from '@/hooks/useScreenResult';
+import { useSheet } from '@/hooks/useSheet';
+
+import { getSeriesScopeItems } from '../series-scope-items';
+
+/** Returns a function that asks about the deposit, the series or confirmation, and then cancels. */
+export function useJobCancellation(job: Job) {
+  const navigation = useAppNavigation();
+  const requestResult = useScreenRequest();
+  const getDocument = useDocumentGetter();
+  const { cancelJob } = useJobStatusActions(job);
+  const { formatAmount } = useFormatter();
+  const { dialogs } = useServices();
+  const { showSheet } = useSheet();
+
+  function askAboutDeposit(deposit: number) {
+    const items: MenuItem[] = [
+      {
+        icon: 'corner-up-left',
+        label: 'Refund the deposit',
+        detail: 'Give it back, then cancel the job',
+        onPress: () => requestResult('RefundForm', { jobId: job.id }, requestCancellation),
+      },
+      {
+        icon: 'file-text',
+        label: 'Charge a cancellation fee',
+        detail: 'The deposit pays toward the fee’s invoice',
+        onPress: () => navigation.navigate('JobFee', { jobId: job.id, kind: 'cancellation' }),
+      },
+    ];
+    const title = `This job holds a ${formatAmount(deposit)} deposit`;
+    showSheet({ title, content: <Menu items={items} /> });
+  }
+
+  function askAboutSeries(laterVisitCount: number) {
+    const items = getSeriesScopeItems(laterVisitCount, cancelJob).map((item) => ({
+      ...item,
+      isDestructive: true,
+    }));
+    showSheet({ title: 'Cancel which visits?', content: <Menu items={items} /> });
+  }
+
+  async function requestCancellation() {
+    const document = getDocument();
+    const deposit = calculateNetDeposit(document, job.id);
+    if (deposit > 0) return askAboutDeposit(deposit);
+    const laterVisitCount = getLaterScheduledVisits(document.jobs, job).length;
+    if (laterVisitCount > 0) return askAboutSeries(laterVisitCount);
+
+    const isConfirmed = await dialogs.confirm({
+      title: 'Cancel this job?',
+      message: 'Its time is freed up and its reminder is removed. You can put it back later.',
+      confirmLabel: 'Cancel job',
+      cancelLabel: 'Keep job',
+      isDestructive: true,
+    });
+    if (isConfirmed) await cancelJob('single');
+  }
+
+  return requestCancellation;
+}

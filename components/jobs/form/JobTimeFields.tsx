@@ -1,0 +1,39 @@
+import type { Control } from 'react-hook-form';
+
+import { Columns } from '@/components/ui/Columns';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { DateField } from '@/components/ui/fields/DateField';
+import { TimeField } from '@/components/ui/fields/TimeField';
+import type { JobInput } from '@/domain/jobs/job-input';
+
+import { getArrivalWindowOptions, getDurationOptions } from './job-options';
+
+interface JobTimeFieldsProps {
+  control: Control<JobInput>;
+  initialInput: JobInput;
+}
+
+export function JobTimeFields({ control, initialInput }: JobTimeFieldsProps) {
+  return (
+    <>
+      <Columns>
+        <DateField control={control} name="date" label="Date" />
+        <TimeField control={control} name="time" label="Start time" />
+      </Columns>
+      <Columns>
+        <ChoiceField
+          control={control}
+          name="durationMin"
+          label="Duration"
+          options={getDurationOptions(initialInput.durationMin)}
+        />
+        <ChoiceField
+          control={control}
+          name="arrivalWindowMin"
+          label="Arrival window"
+          options={getArrivalWindowOptions(initialInput.arrivalWindowMin)}
+        />
+      </Columns>
+    </>
+  );
+}
