@@ -5,3 +5,12 @@ export type ProgressListener = (fraction: number) => void;
 export function yieldToUi(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
+
+/** Maps the progress of the step at index onto a task of stepCount equal steps. */
+export function scaleProgress(
+  onProgress: ProgressListener,
+  index: number,
+  stepCount: number,
+): ProgressListener {
+  return (fraction) => onProgress((index + fraction) / stepCount);
+}

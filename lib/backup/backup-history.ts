@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { instantSchema } from '@/domain/schemas/fields';
 import type { KeyValueStore } from '@/services/key-value-store';
 
-import { readOptionalJson } from '../storage/optional-json';
+import { parseOptionalJson } from '../storage/optional-json';
 
 const HISTORY_KEY = 'backup-history';
 
@@ -16,7 +16,7 @@ export type BackupHistory = z.infer<typeof historySchema>;
 export const RECORDS_FILE_ID = 'records';
 
 export async function loadBackupHistory(store: KeyValueStore): Promise<BackupHistory> {
-  return (await readOptionalJson(historySchema, store.getItem(HISTORY_KEY))) ?? {};
+  return parseOptionalJson(historySchema, await store.getItem(HISTORY_KEY)) ?? {};
 }
 
 export function saveBackupHistory(store: KeyValueStore, history: BackupHistory): Promise<void> {

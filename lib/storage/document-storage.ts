@@ -122,5 +122,3 @@ export function createDocumentStorage(store: KeyValueStore) {
       enqueueTask(() => saveDocument(document, options)),
   };
 }
-
-export type DocumentStorage = ReturnType<typeof createDocumentStorage>;

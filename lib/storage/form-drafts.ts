@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import type { KeyValueStore } from '@/services/key-value-store';
 
-import { readOptionalJson } from './optional-json';
+import { parseOptionalJson } from './optional-json';
 
 export const DRAFT_KINDS = ['quote', 'job'] as const;
 export type DraftKind = (typeof DRAFT_KINDS)[number];
@@ -27,8 +27,6 @@ export function removeDrafts(store: KeyValueStore, kinds: readonly DraftKind[]):
 }
 
 export async function loadDrafts(store: KeyValueStore): Promise<FormDraft[]> {
-  const drafts = await Promise.all(
-    DRAFT_KINDS.map((kind) => readOptionalJson(draftSchema, store.getItem(getDraftKey(kind)))),
-  );
-  return drafts.filter((draft) => draft !== null);
+  const entries = await store.multiGet(DRAFT_KINDS.map(getDraftKey));
+  return entries.flatMap(([, text]) => parseOptionalJson(draftSchema, text) ?? []);
 }

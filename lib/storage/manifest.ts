@@ -4,6 +4,7 @@ import { DOCUMENT_VERSION } from '@/domain/schemas/document';
 import type { KeyValueStore } from '@/services/key-value-store';
 
 import { assertSupportedVersion } from './document-version';
+import { parseOptionalJson } from './optional-json';
 
 export const MANIFEST_KEY = 'manifest';
 export const PREVIOUS_MANIFEST_KEY = 'previous-manifest';
@@ -41,11 +42,7 @@ export function parseManifest(text: string): Manifest {
 
 /** Returns null when text is null or not a manifest, which must not block a recovering save. */
 export function tryParseManifest(text: string | null): Manifest | null {
-  try {
-    return text === null ? null : parseManifest(text);
-  } catch {
-    return null;
-  }
+  return parseOptionalJson(manifestSchema, text);
 }
 
 /** Removes key when text is null. */

@@ -1,12 +1,12 @@
 import type * as z from 'zod';
 
-/** Resolves to null when text is null or fails to load, parse or match schema. For optional data. */
-export async function readOptionalJson<Value>(
+/** Returns null when text is null, is not JSON or does not match schema. */
+export function parseOptionalJson<Value>(
   schema: z.ZodType<Value>,
-  text: Promise<string | null>,
-): Promise<Value | null> {
+  text: string | null,
+): Value | null {
   try {
-    return schema.parse(JSON.parse((await text) ?? 'null'));
+    return text === null ? null : schema.parse(JSON.parse(text));
   } catch {
     return null;
   }

@@ -1,0 +1,58 @@
+import { StackActions } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import { Menu } from '@/components/ui/Menu';
+import { useServices } from '@/context/services-context';
+import { findRecord } from '@/domain/records';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDocumentGetter } from '@/hooks/useDocument';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useSheet } from '@/hooks/useSheet';
+import { type FormDraft, loadDrafts, removeDrafts } from '@/lib/storage/form-drafts';
+
+/** Offers, at launch, the drafts that useFormDraft left. Closing the sheet keeps them. */
+export function DraftPrompt() {
+  const { keyValueStore } = useServices();
+  const navigation = useAppNavigation();
+  const getDocument = useDocumentGetter();
+  const { showSheet } = useSheet();
+  const { runAction } = useFeedback();
+
+  const offerDrafts = useEffectEvent((drafts: FormDraft[]) => {
+    if (drafts.length === 0) return;
+    const resumeItems = drafts.map(({ kind, routeName, routeParams, values }) => ({
+      label: `Continue the ${kind}`,
+      detail:
+        findRecord(getDocument().customers, String(values.customerId))?.name ?? 'No customer yet',
+      icon: 'edit-3' as const,
+      onPress: () =>
+        navigation.dispatch(StackActions.push(routeName, { ...routeParams, draftValues: values })),
+    }));
+    const discardItem = {
+      label: 'Discard',
+      icon: 'trash-2' as const,
+      isDestructive: true,
+      onPress: () =>
+        runAction(() =>
+          removeDrafts(
+            keyValueStore,
+            drafts.map(({ kind }) => kind),
+          ),
+        ),
+    };
+    showSheet({
+      title: 'Pick up where you left off',
+      content: <Menu items={[...resumeItems, discardItem]} />,
+    });
+  });
+
+  useEffect(() => {
+    // An unreadable draft stays stored, and the next launch reads it again.
+    loadDrafts(keyValueStore).then(
+      (drafts) => offerDrafts(drafts),
+      () => undefined,
+    );
+  }, [keyValueStore]);
+
+  return null;
+}

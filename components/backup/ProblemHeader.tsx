@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+
+import type { IconName } from '@/components/ui/Icon';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/components/ui/tones';
+
+interface ProblemHeaderProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+}
+
+export function ProblemHeader({ icon, tone = 'warning', title, message }: ProblemHeaderProps) {
+  return (
+    <View role="alert" className="items-center gap-4 pb-3 pt-6">
+      <IconCircle icon={icon} tone={tone} size={72} />
+      <View className="gap-1.5 self-stretch">
+        <Text variant="title" role="heading" className="text-center">
+          {title}
+        </Text>
+        <Text color="muted" className="text-center">
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+}
