@@ -73,7 +73,9 @@ export function BatchPaymentFormScreen({ route }: StackScreenProps<'BatchPayment
         detail={`${formatAmount(limit)} on ${formatCount(payableInvoices.length, 'invoice')}`}
       />
       <PaymentFields form={form} limit={limit} onSave={save} />
-      <AllocationFields control={form.control} payableInvoices={payableInvoices} />
+      {payableInvoices.length > 1 && (
+        <AllocationFields control={form.control} payableInvoices={payableInvoices} />
+      )}
     </FormScreen>
   );
 }
