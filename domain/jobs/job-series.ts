@@ -1,8 +1,8 @@
 import { addDays, addMonths, countDaysBetween, getDatePart, getTimePart } from '../dates';
 import { compareStrings, createGroupLookup } from '../records';
-import type { Job, SeriesInterval } from '../schemas/job';
+import type { Job, JobStatus, SeriesInterval } from '../schemas/job';
 
-/** Whether a change applies to one visit, or also to the later scheduled visits of its series. */
+/** Whether a change applies to one visit, or also to the later visits of its series. */
 export type SeriesScope = 'single' | 'following';
 
 const getSeriesJobs = createGroupLookup<Job>((job) => job.seriesId);
@@ -28,10 +28,8 @@ export function getVisits(jobs: readonly Job[], { seriesId }: Job): Job[] {
   );
 }
 
-export function getLaterScheduledVisits(jobs: readonly Job[], job: Job): Job[] {
-  return getVisits(jobs, job).filter(
-    ({ start, status }) => start > job.start && status === 'scheduled',
-  );
+export function getLaterVisits(jobs: readonly Job[], job: Job, status: JobStatus): Job[] {
+  return getVisits(jobs, job).filter((visit) => visit.start > job.start && visit.status === status);
 }
 
 function getMonthIndex(date: string): number {

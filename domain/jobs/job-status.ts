@@ -7,7 +7,7 @@ import type { BusinessDocument } from '../schemas/document';
 import type { Job, JobStatus } from '../schemas/job';
 import { replaceJobs, updateJob } from './job-changes';
 import { assertNotInvoiced } from './job-locks';
-import { getLaterScheduledVisits, type SeriesScope } from './job-series';
+import { getLaterVisits, type SeriesScope } from './job-series';
 
 const ACTIVE_STATUSES: readonly JobStatus[] = ['scheduled', 'in_progress'];
 
@@ -48,7 +48,7 @@ interface Cancellation {
 export function getJobsToCancel({ jobs }: BusinessDocument, { jobId, scope }: Cancellation): Job[] {
   const job = getRecord(jobs, jobId);
   assertJobStatus(job, [...ACTIVE_STATUSES, 'cancelled']);
-  const laterVisits = scope === 'following' ? getLaterScheduledVisits(jobs, job) : [];
+  const laterVisits = scope === 'following' ? getLaterVisits(jobs, job, 'scheduled') : [];
   return [job, ...laterVisits].filter(isJobActive);
 }
 

@@ -9,12 +9,7 @@ import { getChangedFields, replaceJobs, updateJob } from './job-changes';
 import type { JobInput } from './job-input';
 import { assertCustomerUnlocked, assertNotInvoiced } from './job-locks';
 import { getPricingFields } from './job-pricing';
-import {
-  getLaterScheduledVisits,
-  getMovedVisitStart,
-  getVisitDates,
-  type SeriesScope,
-} from './job-series';
+import { getLaterVisits, getMovedVisitStart, getVisitDates, type SeriesScope } from './job-series';
 
 type JobFields = Omit<JobInput, 'date' | 'time' | 'repeat' | 'visitCount'> & { start: string };
 
@@ -43,7 +38,7 @@ function editJob(document: BusinessDocument, job: Job, fields: JobFields, scope:
 
   const pricing = getPricingFields(fields);
   const isPricingChanged = Object.keys(pricing).some((name) => name in changes);
-  const laterVisits = scope === 'following' ? getLaterScheduledVisits(document.jobs, job) : [];
+  const laterVisits = scope === 'following' ? getLaterVisits(document.jobs, job, 'scheduled') : [];
   if (isPricingChanged) assertNotInvoiced(job);
   if (changes.customerId) {
     for (const visit of [job, ...laterVisits]) assertCustomerUnlocked(document, visit);

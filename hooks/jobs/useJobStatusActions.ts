@@ -25,8 +25,9 @@ export function useJobStatusActions(job: Job) {
     return runAction(() => commit(rule, { jobId }), { successMessage, undo });
   }
 
-  function revertStatus(status: JobStatus, successMessage: string) {
-    return runAction(() => commit(reopenJobs, [{ id: jobId, status }]), { successMessage });
+  function revertStatus(jobs: Job[], status: JobStatus, successMessage: string) {
+    const targets = jobs.map(({ id }) => ({ id, status }));
+    return runAction(() => commit(reopenJobs, targets), { successMessage });
   }
 
   async function cancelInScope(scope: SeriesScope) {
@@ -41,7 +42,8 @@ export function useJobStatusActions(job: Job) {
     completeJob: () => advanceStatus(completeJob, 'Job completed'),
     startAndCompleteJob: () => advanceStatus(startAndCompleteJob, 'Job completed'),
     cancelJob: (scope: SeriesScope) => runAction(() => cancelInScope(scope)),
-    restoreJob: () => revertStatus('scheduled', 'Job is back on the schedule'),
-    reopenJob: () => revertStatus('in_progress', 'Job reopened'),
+    restoreJob: (laterVisits: Job[] = []) =>
+      revertStatus([job, ...laterVisits], 'scheduled', 'Back on the schedule'),
+    reopenJob: () => revertStatus([job], 'in_progress', 'Job reopened'),
   };
 }

@@ -7,6 +7,8 @@ import { useInvoiceJob } from '@/hooks/billing/useInvoiceJob';
 import { useJobStatusActions } from '@/hooks/jobs/useJobStatusActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
+import { RestoreJobButton } from './RestoreJobButton';
+
 /** The next step of the job. */
 export function JobFooter({ job, invoice }: { job: Job; invoice: Invoice | undefined }) {
   const navigation = useAppNavigation();
@@ -19,9 +21,7 @@ export function JobFooter({ job, invoice }: { job: Job; invoice: Invoice | undef
   if (job.status === 'in_progress') {
     return <Button icon="check" label="Complete job" onPress={actions.completeJob} />;
   }
-  if (job.status === 'cancelled') {
-    return <Button icon="rotate-ccw" label="Put back on schedule" onPress={actions.restoreJob} />;
-  }
+  if (job.status === 'cancelled') return <RestoreJobButton job={job} />;
   if (!invoice) {
     return (
       <Columns>

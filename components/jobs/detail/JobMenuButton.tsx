@@ -28,7 +28,7 @@ export function JobMenuButton({ job }: { job: Job }) {
     status === 'in_progress' && {
       icon: 'rotate-ccw',
       label: 'Mark as not started',
-      onPress: actions.restoreJob,
+      onPress: () => actions.restoreJob(),
     },
     status === 'completed' &&
       job.invoiceId === null && {

@@ -2,7 +2,7 @@ import { Menu, type MenuItem } from '@/components/ui/Menu';
 import { useFormatter } from '@/context/FormatterProvider';
 import { useServices } from '@/context/services-context';
 import { calculateNetDeposit } from '@/domain/balances';
-import { getLaterScheduledVisits } from '@/domain/jobs/job-series';
+import { getLaterVisits } from '@/domain/jobs/job-series';
 import type { Job } from '@/domain/schemas/job';
 import { useJobStatusActions } from '@/hooks/jobs/useJobStatusActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -53,7 +53,7 @@ export function useJobCancellation(job: Job) {
     const document = getDocument();
     const deposit = calculateNetDeposit(document, job.id);
     if (deposit > 0) return askAboutDeposit(deposit);
-    const laterVisitCount = getLaterScheduledVisits(document.jobs, job).length;
+    const laterVisitCount = getLaterVisits(document.jobs, job, 'scheduled').length;
     if (laterVisitCount > 0) return askAboutSeries(laterVisitCount);
 
     const isConfirmed = await dialogs.confirm({

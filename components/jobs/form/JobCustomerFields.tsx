@@ -2,6 +2,7 @@ import { CustomerCard } from '@/components/customers/CustomerCard';
 import { CustomerField } from '@/components/customers/CustomerField';
 import { TextField } from '@/components/ui/fields/TextField';
 import { getDefaultTax } from '@/domain/customer-terms';
+import { getCustomerAddresses } from '@/domain/jobs/customer-addresses';
 import type { JobInput } from '@/domain/jobs/job-input';
 import type { Customer } from '@/domain/schemas/customer';
 import { useDocumentGetter } from '@/hooks/useDocument';
@@ -21,7 +22,8 @@ export function JobCustomerFields({ form, lockedCustomerId }: JobCustomerFieldsP
   /** A typed address and a typed tax rate are kept unless they cannot apply to customer. */
   function applyCustomerDefaults(customer: Customer, previousCustomer: Customer | undefined) {
     const { address, taxExempt } = form.getValues();
-    if (address === '' || address === previousCustomer?.address) {
+    const previousAddresses = getCustomerAddresses(getDocument(), previousCustomer?.id ?? '');
+    if (address === '' || previousAddresses.includes(address)) {
       form.changeValue('address', customer.address);
     }
     if (taxExempt !== customer.taxExempt) {

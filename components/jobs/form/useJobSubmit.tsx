@@ -1,6 +1,6 @@
 import { Menu } from '@/components/ui/Menu';
 import type { JobInput } from '@/domain/jobs/job-input';
-import { getLaterScheduledVisits, type SeriesScope } from '@/domain/jobs/job-series';
+import { getLaterVisits, type SeriesScope } from '@/domain/jobs/job-series';
 import { isJobActive } from '@/domain/jobs/job-status';
 import { saveJob } from '@/domain/jobs/save-job';
 import type { Job } from '@/domain/schemas/job';
@@ -29,7 +29,7 @@ export function useJobSubmit(form: RecordForm<JobInput>, job: Job | undefined) {
 
   return function submitJob() {
     const laterVisits =
-      job && isJobActive(job) ? getLaterScheduledVisits(getDocument().jobs, job) : [];
+      job && isJobActive(job) ? getLaterVisits(getDocument().jobs, job, 'scheduled') : [];
     if (laterVisits.length === 0 || !form.hasUnsavedChanges()) return saveInScope('single');
     const items = getSeriesScopeItems(laterVisits.length, saveInScope);
     return showSheet({ title: 'Change which visits?', content: <Menu items={items} /> });

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,6 +16,7 @@ interface PhotoPagerProps {
 /** One photo a page. The buttons serve gloved hands and screen readers, which cannot swipe. */
 export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps) {
   const { width } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
   const listRef = useRef<FlatList<JobPhoto>>(null);
 
   function showPage(nextIndex: number) {
@@ -28,7 +29,10 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps) {
   }
 
   return (
-    <View className="flex-1 justify-center bg-black">
+    <View
+      className="flex-1 justify-center bg-black"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       <FlatList
         ref={listRef}
         horizontal
@@ -46,7 +50,7 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps) {
             imageName={item.imageUri}
             accessibilityLabel={`${PHOTO_STAGE_LABELS[item.stage]} photo`}
             contentFit="contain"
-            style={{ width, flexGrow: 1 }}
+            style={{ width, height }}
           />
         )}
       />

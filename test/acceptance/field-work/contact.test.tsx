@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { createCustomer, createDocument, createInvoice, createJob } from '@/test/helpers/factories';
+import { renderJobDetail } from '@/test/helpers/job-screens';
+import { renderApp } from '@/test/helpers/render-app';
+import { countTaps, tap } from '@/test/helpers/screen-actions';
+
+/** Reads the body as a URL parser does: it ends at the first `&` or `#`. */
+function readTextBody({ links }) {
+  return decodeURIComponent(/[?&]body=([^&#]*)/.exec(links.openedUrls[0])[1]);
+}
+
+test('the on-my-way text for the next job is 3 taps from the Dashboard', async () => {
+  const document = createDocument({ customers: [createCustomer()], jobs: [createJob()] });
+  const { services } = await renderApp({ document });
+
+  const tapCount = await countTaps(async () => {
+    await tap(/Dana Whitfield/);
+    await tap('Text');
+    await tap(/^On my way/);
+  });
+
+  expect(tapCount).toBe(3);
+  expect(readTextBody(services)).toBe(
+    'Hi Dana Whitfield, this is Haul Co. We’re on our way to 418 Alder St, Springfield. See you soon!',
+  );
+});
+
+test('a booking confirmation keeps its ampersand, hash and line breaks', async () => {
+  const { services } = await renderJobDetail({ address: '5 Oak & Elm #2' });
+
+  await tap('Text');
+  await tap(/^Booking confirmation/);
+
+  expect(readTextBody(services)).toMatch(
+    /\nAddress: 5 Oak & Elm #2\nReply here if anything changes\.$/,
+  );
+});
+
+test('an invoiced job offers a payment reminder', async () => {
+  const invoices = [createInvoice({ jobId: 'job-1' })];
+  const job = { status: 'completed', invoiceId: 'invoice-1' };
+  const { services } = await renderJobDetail(job, { invoices });
+
+  await tap('Text');
+  await tap(/^Payment reminder/);
+
+  expect(readTextBody(services)).toContain('$330.00 on invoice INV-0001 is due Mar 29, 2027');
+});
+
+test('Call dials the customer', async () => {
+  const { services } = await renderJobDetail();
+
+  await tap('Call');
+
+  expect(services.links.openedUrls).toEqual(['tel:5550100111']);
+});
+
+test('Directions passes the whole pickup address to the maps app', async () => {
+  const { services } = await renderJobDetail({ address: '5 Oak & Elm #2' });
+
+  await tap('Directions');
+
+  expect(services.links.openedUrls).toEqual([
+    Platform.select({
+      ios: 'https://maps.apple.com/?daddr=5%20Oak%20%26%20Elm%20%232',
+      android: 'geo:0,0?q=5%20Oak%20%26%20Elm%20%232',
+    }),
+  ]);
+});
+
+test('a missing app gets a message', async () => {
+  const { services } = await renderJobDetail();
+  services.links.unhandledPrefixes.push('tel:');
+
+  await tap('Call');
+
+  expect(screen.getByText('There’s no phone app on this device.')).toBeOnTheScreen();
+});
+
+test('a missing phone number gets a message', async () => {
+  await renderJobDetail({}, { customers: [createCustomer({ phone: '' })] });
+
+  await tap('Text');
+
+  expect(screen.getByText('There’s no phone number yet. Add one first.')).toBeOnTheScreen();
+});
+
+test('a missing address gets a message', async () => {
+  await renderJobDetail({ address: '' });
+
+  await tap('Directions');
+
+  expect(screen.getByText('There’s no address yet. Add one first.')).toBeOnTheScreen();
+});

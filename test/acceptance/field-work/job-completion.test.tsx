@@ -1,0 +1,161 @@
+import { screen } from '@testing-library/react-native';
+
+import { createLineItem, createPayment } from '@/test/helpers/factories';
+import { renderJobDetail } from '@/test/helpers/job-screens';
+import { countTaps, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
+
+describe('close-out', () => {
+  test('a job in progress reaches the payment form in 2 taps', async () => {
+    await renderJobDetail({ status: 'in_progress' });
+
+    const tapCount = await countTaps(async () => {
+      await tap('Complete job');
+      await tap('Take payment');
+    });
+
+    expect(tapCount).toBe(2);
+    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('330.00');
+  });
+
+  test('a job in progress is paid in full in 3 taps', async () => {
+    const { readSavedDocument } = await renderJobDetail({ status: 'in_progress' });
+
+    const tapCount = await countTaps(async () => {
+      await tap('Complete job');
+      await tap('Take payment');
+      await tap('Save payment');
+    });
+
+    expect(tapCount).toBe(3);
+    expect((await readSavedDocument()).invoices).toMatchObject([{ total: 33000, status: 'paid' }]);
+  });
+
+  test('Undo does not reverse Complete once the job is invoiced', async () => {
+    const { readSavedJobs } = await renderJobDetail({ status: 'in_progress' });
+    await tap('Complete job');
+    await tap('Take payment');
+
+    await tap('Undo');
+
+    expect(screen.getByText(/^This job has been invoiced/)).toBeOnTheScreen();
+    expect((await readSavedJobs())[0].status).toBe('completed');
+  });
+
+  test('Take payment on a job without lines opens the load picker first', async () => {
+    await renderJobDetail({ status: 'completed', lines: [] });
+
+    await tap('Take payment');
+    await tap('1/2 truck load');
+    await tap('Save and take payment');
+
+    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('350.00');
+  });
+
+  test('an invoice is not created without a line', async () => {
+    await renderJobDetail({ status: 'completed', lines: [] });
+
+    await tap('Create invoice');
+    await tap('Save and create invoice');
+
+    expect(screen.getByText('Pick a load size or add a line.')).toBeOnTheScreen();
+  });
+
+  test('a price changed on site is invoiced with its discount and tax', async () => {
+    const lines = [createLineItem({ unitPrice: 40000 })];
+    const app = await renderJobDetail({ status: 'completed', lines, taxRatePct: 10 });
+
+    await tap('Edit price');
+    await typeText('Discount', '40');
+    await tap('Save price');
+    await tap('Create invoice');
+
+    expect((await app.readSavedDocument()).invoices).toMatchObject([{ total: 39600 }]);
+  });
+
+  test('the time on site can be corrected', async () => {
+    const { readSavedJobs } = await renderJobDetail({ status: 'completed' });
+
+    await tap('Less time on site');
+    await tap('Less time on site');
+
+    expect((await readSavedJobs())[0].durationMin).toBe(90);
+  });
+});
+
+describe('a trip fee', () => {
+  async function chargeTripFee(amountText) {
+    await tapMenuItem(/^Charge a trip fee/);
+    await typeText('Fee', amountText);
+    await tap('Charge trip fee');
+  }
+
+  test('completes the job with that one line', async () => {
+    const { readSavedJobs } = await renderJobDetail();
+
+    await chargeTripFee('75');
+
+    expect(await readSavedJobs()).toMatchObject([
+      { status: 'completed', lines: [{ description: 'Trip fee', unitPrice: 7500 }] },
+    ]);
+  });
+
+  test('can be undone', async () => {
+    const { readSavedJobs } = await renderJobDetail();
+    await chargeTripFee('75');
+
+    await tap('Undo');
+
+    expect(await readSavedJobs()).toMatchObject([
+      { status: 'scheduled', lines: [{ unitPrice: 33000 }] },
+    ]);
+  });
+
+  test('requires an amount above zero', async () => {
+    await renderJobDetail();
+
+    await chargeTripFee('0');
+
+    expect(screen.getByText('Enter more than zero.')).toBeOnTheScreen();
+  });
+});
+
+describe('cancelling a job with a deposit', () => {
+  const payments = [createPayment({ invoiceId: null, jobId: 'job-1', amount: 11000 })];
+
+  test('refunds the deposit and then cancels', async () => {
+    const { readSavedDocument } = await renderJobDetail({}, { payments });
+
+    await tapMenuItem('Cancel job');
+    await tap(/^Refund the deposit/);
+    await tap('Save refund');
+
+    expect(await readSavedDocument()).toMatchObject({
+      jobs: [{ status: 'cancelled' }],
+      refunds: [{ jobId: 'job-1', amount: 11000 }],
+    });
+  });
+
+  test('keeps the job when only part of the deposit is refunded', async () => {
+    await renderJobDetail({}, { payments });
+
+    await tapMenuItem('Cancel job');
+    await tap(/^Refund the deposit/);
+    await typeText('Amount', '60');
+    await tap('Save refund');
+
+    expect(screen.getByText('This job holds a $50.00 deposit')).toBeOnTheScreen();
+  });
+
+  test('charges a cancellation fee that the deposit pays', async () => {
+    const { readSavedDocument } = await renderJobDetail({ taxRatePct: 10 }, { payments });
+
+    await tapMenuItem('Cancel job');
+    await tap(/^Charge a cancellation fee/);
+    await tap('Charge and invoice');
+
+    expect(await readSavedDocument()).toMatchObject({
+      jobs: [{ status: 'completed' }],
+      invoices: [{ status: 'paid', total: 11000, lines: [{ description: 'Cancellation fee' }] }],
+    });
+  });
+});

@@ -1,0 +1,175 @@
+import { screen } from '@testing-library/react-native';
+
+import * as jobInput from '@/domain/jobs/job-input';
+import * as jobLocks from '@/domain/jobs/job-locks';
+import {
+  createCrewMember,
+  createCustomer,
+  createDocument,
+  createJob,
+  createLineItem,
+  createProfile,
+  createTruck,
+} from '@/test/helpers/factories';
+import { renderJobDetail } from '@/test/helpers/job-screens';
+import { renderApp } from '@/test/helpers/render-app';
+import { chooseOption, countTaps, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
+
+async function openNewJob(overrides = {}) {
+  const app = await renderApp({
+    document: createDocument({ customers: [createCustomer()], ...overrides }),
+  });
+  await tap('New job');
+  return { ...app, readLastJob: async () => (await app.readSavedDocument()).jobs.at(-1) };
+}
+
+test('saves every field of a new job', async () => {
+  const { pickDateTime, readLastJob } = await openNewJob({
+    trucks: [createTruck(), createTruck({ id: 'truck-2', name: 'Truck 2' })],
+    crewMembers: [createCrewMember(), createCrewMember({ id: 'crew-2', name: 'Teo' })],
+  });
+
+  await tap('Dana Whitfield');
+  await pickDateTime('Date', new Date(2027, 2, 25, 12));
+  await pickDateTime('Start time', new Date(2027, 2, 25, 8, 7));
+  await chooseOption('Duration', 90);
+  await chooseOption('Arrival window', 60);
+  await tap('Truck 2');
+  await tap('Marcus');
+  await tap('Teo');
+  await typeText('Notes for the crew', 'Side gate');
+  await tap('1/2 truck load');
+  await typeText('PO number', 'PO-77');
+  await chooseOption('Reminder', 1440);
+  await tap('Save job');
+
+  expect(await readLastJob()).toMatchObject({
+    address: '418 Alder St, Springfield',
+    start: '2027-03-25T08:07',
+    durationMin: 90,
+    arrivalWindowMin: 60,
+    truckId: 'truck-2',
+    crewIds: ['crew-1', 'crew-2'],
+    notes: 'Side gate',
+    lines: [{ description: '1/2 truck load', unitPrice: 35000 }],
+    poNumber: 'PO-77',
+    reminderLeadMin: 1440,
+  });
+});
+
+test('books a first-time caller in 4 taps', async () => {
+  const document = createDocument({ customers: [createCustomer()] });
+  const { readSavedDocument } = await renderApp({ document });
+
+  const tapCount = await countTaps(async () => {
+    await tap('New job');
+    await tap('New customer');
+    await typeText('Name', 'Rita Okafor');
+    await typeText('Address', '7 Mill Ct');
+    await tap('Save customer');
+    await tap('Save job');
+  });
+
+  expect(tapCount).toBe(4);
+  expect((await readSavedDocument()).jobs).toMatchObject([
+    { address: '7 Mill Ct', start: '2027-03-23T10:00' },
+  ]);
+});
+
+test('requires a customer', async () => {
+  await openNewJob();
+
+  await tap('Save job');
+
+  expect(screen.getByText('Choose a customer.')).toBeOnTheScreen();
+});
+
+test('offers the earlier addresses of the customer', async () => {
+  const { readLastJob } = await openNewJob({
+    jobs: [createJob({ address: '14 Canal St', status: 'completed' })],
+  });
+
+  await tap('Dana Whitfield');
+  await tap('14 Canal St');
+  await tap('Save job');
+
+  expect((await readLastJob()).address).toBe('14 Canal St');
+});
+
+test('removes the tax when an exempt customer is chosen', async () => {
+  const { readLastJob } = await openNewJob({
+    profile: createProfile({ taxRatePct: 10 }),
+    customers: [createCustomer({ taxExempt: true })],
+  });
+
+  await tap('Dana Whitfield');
+  await tap('Save job');
+
+  expect(await readLastJob()).toMatchObject({ taxRatePct: 0, taxExempt: true });
+});
+
+test('warns of a double-booked crew member until the time changes', async () => {
+  const { pickDateTime } = await openNewJob({
+    crewMembers: [createCrewMember()],
+    jobs: [createJob({ crewIds: ['crew-1'] })],
+  });
+
+  await tap('Marcus');
+  expect(screen.getByText('Marcus is already booked')).toBeOnTheScreen();
+
+  await pickDateTime('Start time', new Date(2027, 2, 23, 12, 30));
+  expect(screen.queryByText('Marcus is already booked')).toBeNull();
+});
+
+test('keeps the input when the save fails', async () => {
+  const { services } = await openNewJob();
+  await tap('Dana Whitfield');
+  await typeText('Notes for the crew', 'Side gate');
+  services.keyValueStore.faults.isWriteFailing = true;
+
+  await tap('Save job');
+
+  expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Notes for the crew')).toHaveDisplayValue('Side gate');
+});
+
+test('typing notes renders neither the form nor the conflict check', async () => {
+  await renderJobDetail();
+  await tapMenuItem('Edit or reschedule');
+  await typeText('Notes for the crew', 'S');
+  const spies = [
+    jest.spyOn(jobInput, 'getPlannedDates'),
+    jest.spyOn(jobLocks, 'isJobCustomerLocked'),
+  ];
+
+  await typeText('Notes for the crew', 'Side gate');
+
+  expect(spies.map((spy) => spy.mock.calls.length)).toEqual([0, 0]);
+});
+
+test('rescheduling shows the new time on the job', async () => {
+  const { pickDateTime } = await renderJobDetail();
+
+  await tapMenuItem('Edit or reschedule');
+  await pickDateTime('Date', new Date(2027, 2, 24, 12));
+  await tap('Save job');
+
+  expect(screen.getByText('Tomorrow, 10:30 AM – 12:30 PM')).toBeOnTheScreen();
+});
+
+test('Book again copies the address and the lines to a new job', async () => {
+  const lines = [createLineItem({ unitPrice: 22500 })];
+  const { readSavedJobs } = await renderJobDetail({
+    status: 'completed',
+    address: '14 Canal St',
+    lines,
+  });
+
+  await tapMenuItem('Book again');
+  await tap('Save job');
+
+  expect(await readSavedJobs()).toMatchObject([
+    { status: 'completed' },
+    { status: 'scheduled', address: '14 Canal St', lines },
+  ]);
+});
