@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AppErrorBoundary } from '@/components/backup/AppErrorBoundary';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useOverlayStore } from '@/context/OverlayProvider';
@@ -16,6 +17,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 export function AppContent() {
   const { systemUi } = useServices();
   const status = useStore(useAppStore(), (state) => state.status);
+  const replacementCount = useStore(useAppStore(), (state) => state.replacementCount);
   const appearance = useStore(useAppStore(), (state) => state.document?.profile.appearance);
   const isSheetOpen = useStore(useOverlayStore(), (state) => state.sheet?.isOpen ?? false);
   const areFontsSettled = useAppFonts();
@@ -28,10 +30,13 @@ export function AppContent() {
   if (!isLoaded) return null;
   return (
     <ThemeProvider appearance={appearance ?? 'system'}>
-      <View aria-hidden={isSheetOpen} collapsable={false} className="flex-1">
-        <RootNavigator status={status} />
-      </View>
-      <SheetHost />
+      <AppErrorBoundary>
+        <View aria-hidden={isSheetOpen} collapsable={false} className="flex-1">
+          {/* A replaced document invalidates the record ids in the navigation state. */}
+          <RootNavigator key={`${status}:${replacementCount}`} status={status} />
+        </View>
+        <SheetHost />
+      </AppErrorBoundary>
       <ToastHost />
     </ThemeProvider>
   );

@@ -6,6 +6,8 @@ export const MAX_QUANTITY = 9_999;
 export const QUANTITY_DECIMAL_COUNT = 3;
 export const TAX_RATE_DECIMAL_COUNT = 4;
 export const MAX_LINE_COUNT = 200;
+export const MAX_LOAD_STEP_COUNT = 20;
+export const MAX_EXTRA_COUNT = 100;
 
 export const MAX_NAME_LENGTH = 200;
 export const MAX_DESCRIPTION_LENGTH = 1_000;

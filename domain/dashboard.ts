@@ -1,8 +1,7 @@
 import { calculateOutstandingBalance, getOpenInvoices, isInvoiceOverdue } from './balances';
-import { addMonths, getDatePart, getMonthPart, getMonthRange, toDateString } from './dates';
-import { memoizeByIdentity } from './memoize';
-import { compareStrings } from './records';
+import { addMonths, getMonthPart, getMonthRange, toDateString } from './dates';
 import { calculateRevenue } from './revenue';
+import { getUpcomingJobs } from './schedule/active-jobs';
 import type { BusinessDocument } from './schemas/document';
 import type { Job } from './schemas/job';
 
@@ -47,15 +46,7 @@ export function calculateDashboard(document: BusinessDocument, now: Date) {
 
 export type Dashboard = ReturnType<typeof calculateDashboard>;
 
-const getUnfinishedJobs = memoizeByIdentity((jobs: readonly Job[]) =>
-  jobs
-    .filter(({ status }) => status === 'scheduled' || status === 'in_progress')
-    .sort((left, right) => compareStrings(left.start, right.start)),
-);
-
 /** The first unfinished jobs from today onward. */
 export function getNextJobs(jobs: readonly Job[], today: string): Job[] {
-  return getUnfinishedJobs(jobs)
-    .filter(({ start }) => getDatePart(start) >= today)
-    .slice(0, UP_NEXT_JOB_COUNT);
+  return getUpcomingJobs(jobs, today).slice(0, UP_NEXT_JOB_COUNT);
 }

@@ -2,9 +2,14 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import { BackgroundMaintenance } from '@/components/backup/BackgroundMaintenance';
+import { DraftPrompt } from '@/components/backup/DraftPrompt';
+import { ReminderSync } from '@/components/reminders/ReminderSync';
 import { useTheme } from '@/context/ThemeProvider';
 import type { AppState } from '@/store/app-store';
 
+import { alertScreens } from '../stack/alerts/screens';
+import { RecoveryScreen } from '../stack/backup/recovery-screen';
 import { backupScreens } from '../stack/backup/screens';
 import { billingScreens } from '../stack/billing/screens';
 import { customerScreens } from '../stack/customers/screens';
@@ -14,6 +19,7 @@ import { itemScreens } from '../stack/items/screens';
 import { jobScreens } from '../stack/jobs/screens';
 import { pricingScreens } from '../stack/pricing/screens';
 import { quoteScreens } from '../stack/quotes/screens';
+import { reminderScreens } from '../stack/reminders/screens';
 import { reportScreens } from '../stack/reports/screens';
 import { settingsScreens } from '../stack/settings/screens';
 import { SetupScreen } from '../stack/settings/setup-screen';
@@ -24,10 +30,11 @@ type ScreenTable = { [Name in keyof StackParamList]?: ComponentType<StackScreenP
 
 /** The first screen of each table is the initial route. */
 const SCREENS_BY_STATUS: Record<LoadedStatus, ScreenTable> = {
-  firstLaunch: { Setup: SetupScreen },
-  recovery: { Setup: SetupScreen },
+  firstLaunch: { Setup: SetupScreen, BackupImport: backupScreens.BackupImport },
+  recovery: { Recovery: RecoveryScreen, BackupImport: backupScreens.BackupImport },
   ready: {
     Main: MainNavigator,
+    ...alertScreens,
     ...backupScreens,
     ...billingScreens,
     ...customerScreens,
@@ -37,6 +44,7 @@ const SCREENS_BY_STATUS: Record<LoadedStatus, ScreenTable> = {
     ...jobScreens,
     ...pricingScreens,
     ...quoteScreens,
+    ...reminderScreens,
     ...reportScreens,
     ...settingsScreens,
   },
@@ -60,12 +68,19 @@ export function RootNavigator({ status }: { status: LoadedStatus }) {
   };
 
   return (
-    <NavigationContainer key={status} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(SCREENS_BY_STATUS[status]).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />
         ))}
       </Stack.Navigator>
+      {status === 'ready' && (
+        <>
+          <ReminderSync />
+          <BackgroundMaintenance />
+          <DraftPrompt />
+        </>
+      )}
     </NavigationContainer>
   );
 }

@@ -1,10 +1,13 @@
 import { View } from 'react-native';
 
+import { AlertsButton } from '@/components/alerts/AlertsButton';
+import { AlertsCard } from '@/components/alerts/AlertsCard';
 import { DashboardTiles } from '@/components/dashboard/DashboardTiles';
 import { FirstCustomerCard } from '@/components/dashboard/FirstCustomerCard';
 import { RevenueCard } from '@/components/dashboard/RevenueCard';
 import { ShortcutGrid } from '@/components/dashboard/ShortcutGrid';
 import { UpNextCard } from '@/components/dashboard/UpNextCard';
+import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { ScrollScreen } from '@/components/ui/Screen';
@@ -24,13 +27,14 @@ export function DashboardScreen() {
   const dashboard = calculateDashboard(document, toInstant(today));
 
   return (
-    <ScrollScreen isTab title="Clearload">
+    <ScrollScreen isTab title="Clearload" headerActions={<AlertsButton />}>
       <View>
         <Text variant="title" role="heading" numberOfLines={2}>
           {document.profile.name}
         </Text>
         <Text variant="detail">{formatLongDate(today)}</Text>
       </View>
+      <ReminderBanner />
       <DashboardTiles dashboard={dashboard} />
       {document.customers.length === 0 ? (
         <FirstCustomerCard />
@@ -53,6 +57,7 @@ export function DashboardScreen() {
           <RevenueCard revenueByMonth={dashboard.revenueByMonth} />
         </>
       )}
+      <AlertsCard />
       <ShortcutGrid />
     </ScrollScreen>
   );

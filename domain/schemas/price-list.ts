@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { MAX_EXTRA_COUNT, MAX_LOAD_STEP_COUNT } from '@/constants/limits';
+
 import { amountSchema, idSchema, nameSchema, shortTextSchema } from './fields';
 
 export const loadStepSchema = z.object({
@@ -22,7 +24,7 @@ export type Extra = z.infer<typeof extraSchema>;
 export const priceListSchema = z.object({
   /** Null selects the capacity of the first truck. */
   fullLoadYd3: z.number().positive().max(999).nullable(),
-  loadSteps: z.array(loadStepSchema).max(20),
-  extras: z.array(extraSchema).max(100),
+  loadSteps: z.array(loadStepSchema).max(MAX_LOAD_STEP_COUNT),
+  extras: z.array(extraSchema).max(MAX_EXTRA_COUNT),
 });
 export type PriceList = z.infer<typeof priceListSchema>;

@@ -2,12 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 const PRESSABLE_ROLES = /^(button|tab|radio|checkbox)$/;
+/** The tab navigator sets state in a timer shortly after a tab change. */
+const TAB_TRANSITION_MS = 40;
 
 let tapCount = 0;
 
 /** Lets pending promises and the renders that follow them finish. */
-export async function flushUpdates() {
-  await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+export async function flushUpdates(delayMs = 0) {
+  await act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
 }
 
 /** Presses the one visible button, tab or chip whose accessible name or text matches name. */
@@ -32,7 +34,7 @@ export async function tapMenuItem(name) {
 
 export async function openTab(name) {
   fireEvent.press(await screen.findByRole('tab', { name }));
-  await flushUpdates();
+  await flushUpdates(TAB_TRANSITION_MS);
 }
 
 /** Replaces the text of the input whose label is label. */

@@ -1,6 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { TextDecoder } from 'node:util';
+
 import { configure } from '@testing-library/react-native';
+
+// Where Node's Buffer exists, @exodus/bytes assumes that the global TextDecoder is Node's too.
+Object.assign(globalThis, { TextDecoder });
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -28,3 +33,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // The first render of a test file transforms lazily loaded modules when the cache is cold.
 configure({ asyncUtilTimeout: 15_000 });
+
+// react-native-drawer-layout reads this deprecated API at import, which warns in every test file.
+const printWarning = console.warn;
+console.warn = (message, ...values) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated'))
+    printWarning(message, ...values);
+};

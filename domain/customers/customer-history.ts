@@ -1,0 +1,41 @@
+import { sumAmounts } from '../balances';
+import { getCustomerPayments, isPayment } from '../billing/payment-lists';
+import { getCustomerInvoices, getCustomerJobs, getCustomerQuotes } from '../indexes';
+import { compareStrings } from '../records';
+import type { BusinessDocument } from '../schemas/document';
+
+export type HistoryKind = 'jobs' | 'payments' | 'invoices' | 'quotes';
+
+/** The customer's records of one kind, newest first. */
+export function listCustomerHistory(
+  document: BusinessDocument,
+  customerId: string,
+  kind: HistoryKind,
+) {
+  switch (kind) {
+    case 'jobs':
+      return [...getCustomerJobs(document.jobs, customerId)]
+        .sort((left, right) => compareStrings(right.start, left.start))
+        .map((record) => ({ kind, record }));
+    case 'payments':
+      return getCustomerPayments(document, customerId).map((record) => ({ kind, record }));
+    case 'invoices':
+      return getCustomerInvoices(document.invoices, customerId)
+        .map((record) => ({ kind, record }))
+        .reverse();
+    case 'quotes':
+      return getCustomerQuotes(document.quotes, customerId)
+        .map((record) => ({ kind, record }))
+        .reverse();
+  }
+}
+
+export type HistoryEntry = ReturnType<typeof listCustomerHistory>[number];
+
+/** Payments and deposits less refunds. Tips are excluded. */
+export function calculatePaidToDate(document: BusinessDocument, customerId: string): number {
+  const entries = getCustomerPayments(document, customerId);
+  return (
+    sumAmounts(entries.filter(isPayment)) - sumAmounts(entries.filter((entry) => !isPayment(entry)))
+  );
+}

@@ -1,0 +1,192 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createCustomer,
+  createDocument,
+  createInvoice,
+  createJob,
+  createPayment,
+  createQuote,
+} from '@/test/helpers/factories';
+import { renderApp } from '@/test/helpers/render-app';
+import { openTab, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
+
+const ELODIE = createCustomer({ id: 'customer-2', name: 'Élodie Núñez', phone: '(555) 010-0142' });
+const PARTLY_PAID = {
+  invoices: [createInvoice({ status: 'partial' })],
+  payments: [createPayment()],
+};
+
+async function openCustomers(records = {}) {
+  const app = await renderApp({
+    document: createDocument({ customers: [createCustomer(), ELODIE], ...records }),
+  });
+  await openTab('Customers');
+  return app;
+}
+
+describe('list', () => {
+  test('shows the balance that each customer owes', async () => {
+    await openCustomers(PARTLY_PAID);
+
+    expect(screen.getByRole('button', { name: 'Dana Whitfield' })).toHaveTextContent(/\$230\.00/);
+  });
+
+  test('filters by unformatted phone number', async () => {
+    await openCustomers();
+
+    await typeText('Search by name or phone', '5550100142');
+
+    expect(screen.getAllByText(/Dana|Élodie/)).toEqual([screen.getByText('Élodie Núñez')]);
+  });
+
+  test('names a search that has no match', async () => {
+    await openCustomers();
+
+    await typeText('Search by name or phone', 'zz');
+
+    expect(screen.getByText('No customers match “zz”.')).toBeOnTheScreen();
+  });
+
+  test('shows an edited name after going back', async () => {
+    await openCustomers();
+    await tap('Dana Whitfield');
+
+    await tapMenuItem('Edit');
+    await typeText('Name', 'Łucja 王 Коваль 🚚');
+    await tap('Save customer');
+    await tap('Back');
+
+    expect(screen.getByText('Łucja 王 Коваль 🚚')).toBeOnTheScreen();
+  });
+});
+
+describe('form', () => {
+  async function fillNewCustomer() {
+    const app = await openCustomers();
+    await tap('New customer');
+    await typeText('Name', 'Ray Okafor');
+    return app;
+  }
+
+  test('warns of a phone number that is already on file', async () => {
+    await fillNewCustomer();
+
+    await typeText('Phone', '555.010.0142');
+
+    expect(screen.getByText('Élodie Núñez has this number too')).toBeOnTheScreen();
+  });
+
+  test('saves a customer whose phone number is already on file', async () => {
+    const { readSavedDocument } = await fillNewCustomer();
+
+    await typeText('Phone', '555.010.0142');
+    await tap('Save customer');
+
+    expect((await readSavedDocument()).customers).toHaveLength(3);
+  });
+
+  test('names the length limit of a name', async () => {
+    await fillNewCustomer();
+
+    await typeText('Name', 'x'.repeat(201));
+    await tap('Save customer');
+
+    expect(screen.getByText('Keep this to 200 characters or fewer.')).toBeOnTheScreen();
+  });
+
+  test('keeps the typed input when the save fails', async () => {
+    const { services } = await fillNewCustomer();
+    services.keyValueStore.faults.isWriteFailing = true;
+
+    await tap('Save customer');
+
+    expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ray Okafor');
+  });
+
+  test('stays open when the user declines to discard changes', async () => {
+    const { services } = await fillNewCustomer();
+    services.dialogs.queueAnswer(false);
+
+    await tap('Back');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ray Okafor');
+  });
+
+  test('does not ask about discarding after a save', async () => {
+    const { services } = await fillNewCustomer();
+
+    await tap('Save customer');
+
+    expect(screen.getByRole('heading', { name: 'Ray Okafor' })).toBeOnTheScreen();
+    expect(services.dialogs.confirmations).toEqual([]);
+  });
+
+  test('adds a customer from inside the picker without losing the job form', async () => {
+    await renderApp({ document: createDocument({ customers: [createCustomer()] }) });
+    await tap('New job');
+    await typeText('PO number', 'PO-7');
+
+    await tap('Customer, Choose a customer');
+    await typeText('Search by name or phone', 'Ray Okafor');
+    await tap('New customer');
+    await tap('Save customer');
+
+    expect(screen.getByRole('button', { name: 'Customer, Ray Okafor' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('PO number')).toHaveDisplayValue('PO-7');
+  });
+});
+
+describe('detail', () => {
+  test('lists each job with its date, status and total', async () => {
+    await openCustomers({ jobs: [createJob()] });
+
+    await tap('Dana Whitfield');
+
+    expect(screen.getByRole('button', { name: 'Mar 23' })).toHaveTextContent(/\$330\.00Scheduled/);
+  });
+
+  test('lists each payment with its method, date and amount', async () => {
+    await openCustomers(PARTLY_PAID);
+    await tap('Dana Whitfield');
+
+    await tap('Payments');
+
+    expect(screen.getByRole('button', { name: 'Cash' })).toHaveTextContent(/Mar 15.*\$100\.00/);
+  });
+
+  test('says how many quotes are deleted with the customer', async () => {
+    const { services } = await openCustomers({
+      quotes: [createQuote(), createQuote({ id: 'quote-2', number: 'Q-0002' })],
+    });
+    await tap('Dana Whitfield');
+
+    await tapMenuItem('Delete');
+
+    expect(services.dialogs.confirmations[0].message).toMatch(
+      'Their 2 quotes will be deleted too.',
+    );
+  });
+
+  test('returns to the list without the deleted customer', async () => {
+    await openCustomers();
+    await tap('Dana Whitfield');
+
+    await tapMenuItem('Delete');
+
+    expect(screen.getAllByText(/Dana|Élodie/)).toEqual([screen.getByText('Élodie Núñez')]);
+  });
+
+  test('restores an archived customer', async () => {
+    const { readSavedDocument } = await openCustomers({
+      customers: [createCustomer({ archived: true })],
+    });
+    await tap('Archived');
+    await tap('Dana Whitfield');
+
+    await tap('Restore customer');
+
+    expect((await readSavedDocument()).customers[0].archived).toBe(false);
+  });
+});

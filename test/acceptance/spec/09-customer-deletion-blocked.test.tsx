@@ -1,0 +1,19 @@
+import { createCustomer, createDocument, createInvoice } from '@/test/helpers/factories';
+import { renderApp } from '@/test/helpers/render-app';
+import { openTab, tap, tapMenuItem } from '@/test/helpers/screen-actions';
+
+test('deleting a customer with an invoice is blocked, and Archive is offered', async () => {
+  const document = createDocument({ customers: [createCustomer()], invoices: [createInvoice()] });
+  const { services, readSavedDocument } = await renderApp({ document });
+  await openTab('Customers');
+  await tap('Dana Whitfield');
+
+  await tapMenuItem('Delete');
+
+  expect(services.dialogs.confirmations).toMatchObject([
+    { title: 'This customer can’t be deleted', confirmLabel: 'Archive' },
+  ]);
+  expect((await readSavedDocument()).customers).toMatchObject([
+    { name: 'Dana Whitfield', archived: true },
+  ]);
+});
