@@ -1,5 +1,5 @@
 import { calculateNetDeposit, calculatePaidAmount, sumAmounts } from '../balances';
-import { reconcileInvoices } from '../billing/reconcile-invoices';
+import { reconcileInvoice } from '../billing/reconcile-invoices';
 import type { RecordProblem } from '../errors/backup-errors';
 import { getInvoiceRefunds } from '../indexes';
 import { findRecord, type Identified } from '../records';
@@ -36,7 +36,7 @@ function matchesPayments(invoice: Invoice, document: BusinessDocument): boolean 
     paidAmount >= sumAmounts(getInvoiceRefunds(document.refunds, id)) &&
     (status !== 'void' || paidAmount === 0) &&
     (!writeOff || writeOff.amount === total - paidAmount) &&
-    reconcileInvoices(document, [invoice]) === document
+    reconcileInvoice(document, invoice).status === status
   );
 }
 
