@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { MonthButton } from '@/components/schedule/MonthButton';
-import { ScheduleContent, type ScheduleView } from '@/components/schedule/ScheduleContent';
+import { ScheduleContent } from '@/components/schedule/ScheduleContent';
 import { ScheduleFilterChips } from '@/components/schedule/ScheduleFilterChips';
 import { TruckScheduleButton } from '@/components/schedule/TruckScheduleButton';
 import { WeekStrip } from '@/components/schedule/WeekStrip';
@@ -12,9 +12,11 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/ClockProvider';
 import { useServices } from '@/context/services-context';
-import { getScheduleWeek, NO_SCHEDULE_FILTER } from '@/domain/schedule/schedule-jobs';
+import { formatCount } from '@/domain/formatter';
+import { getScheduleWeek, isJobBooked, NO_SCHEDULE_FILTER } from '@/domain/schedule/schedule-jobs';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentValue } from '@/hooks/useDocument';
 
@@ -23,6 +25,12 @@ const PERIOD_OPTIONS = [
   { value: 'week', label: 'Week' },
 ] as const;
 
+/** The button that leaves each day view. */
+const DAY_VIEW_BUTTONS = {
+  timeline: { icon: 'list', accessibilityLabel: 'Show list' },
+  dayList: { icon: 'columns', accessibilityLabel: 'Show day board' },
+} as const;
+
 export function ScheduleScreen({ route }: TabScreenProps<'Schedule'>) {
   const navigation = useAppNavigation();
   const tabNavigation = useNavigation<NavigationProp<TabParamList, 'Schedule'>>();
@@ -30,7 +38,7 @@ export function ScheduleScreen({ route }: TabScreenProps<'Schedule'>) {
   const today = useToday();
   const jobs = useDocumentValue((document) => document.jobs);
   const [period, setPeriod] = useState<'day' | 'week'>('day');
-  const [dayView, setDayView] = useState<ScheduleView>('timeline');
+  const [dayView, setDayView] = useState<'timeline' | 'dayList'>('timeline');
   const [filter, setFilter] = useState(NO_SCHEDULE_FILTER);
 
   const date = route.params?.date ?? today;
@@ -40,6 +48,7 @@ export function ScheduleScreen({ route }: TabScreenProps<'Schedule'>) {
 
   const selectDate = (nextDate: string) =>
     tabNavigation.setParams({ date: nextDate === today ? undefined : nextDate });
+  const toggleDayView = () => setDayView(dayView === 'timeline' ? 'dayList' : 'timeline');
   const addJob = () =>
     navigation.navigate('JobForm', { date, truckId: filter.truckId ?? undefined });
 
@@ -72,24 +81,15 @@ export function ScheduleScreen({ route }: TabScreenProps<'Schedule'>) {
       <WeekStrip days={week.days} selectedDate={date} onSelectDate={selectDate} />
       <View className="flex-row gap-2 py-2.5 pl-5 pr-2.5">
         <ScheduleFilterChips filter={filter} onChange={setFilter} />
-        {view === 'timeline' && (
-          <IconButton
-            icon="list"
-            color="muted"
-            accessibilityLabel="Show list"
-            className="ml-auto"
-            onPress={() => setDayView('dayList')}
-          />
-        )}
-        {view === 'dayList' && (
-          <IconButton
-            icon="columns"
-            color="muted"
-            accessibilityLabel="Show day board"
-            className="ml-auto"
-            onPress={() => setDayView('timeline')}
-          />
-        )}
+        <View className="ml-auto justify-center">
+          {period === 'day' ? (
+            <IconButton color="muted" {...DAY_VIEW_BUTTONS[dayView]} onPress={toggleDayView} />
+          ) : (
+            <Text variant="detail" className="pr-2.5">
+              {formatCount(week.jobs.filter(isJobBooked).length, 'job')}
+            </Text>
+          )}
+        </View>
       </View>
       <ScheduleContent
         // Remounting resets the scroll position.

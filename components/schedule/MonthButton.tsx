@@ -1,9 +1,11 @@
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useDateTimePicker } from '@/components/ui/useDateTimePicker';
 import { useFormatter } from '@/context/FormatterProvider';
+
+const FULL_MONTH_MIN_WINDOW_WIDTH = 375;
 
 interface MonthButtonProps {
   date: string;
@@ -12,7 +14,11 @@ interface MonthButtonProps {
 
 /** Shows the month of date and opens the date picker. */
 export function MonthButton({ date, onSelectDate }: MonthButtonProps) {
-  const monthText = useFormatter().formatMonthYear(date);
+  const { formatMonthYear, formatShortMonth } = useFormatter();
+  const isNarrow = useWindowDimensions().width < FULL_MONTH_MIN_WINDOW_WIDTH;
+  const monthText = isNarrow
+    ? `${formatShortMonth(date)} ${date.slice(0, 4)}`
+    : formatMonthYear(date);
   const { pickDate } = useDateTimePicker();
 
   return (

@@ -11,10 +11,8 @@ import { useDocumentValue } from '@/hooks/useDocument';
 import { JobsByDateList } from './JobsByDateList';
 import { ScheduleTimelineView } from './ScheduleTimelineView';
 
-export type ScheduleView = 'timeline' | 'dayList' | 'weekList';
-
 interface ScheduleContentProps {
-  view: ScheduleView;
+  view: 'timeline' | 'dayList' | 'weekList';
   date: string;
   /** The jobs of the view's day or week that match filter. */
   jobs: readonly Job[];

@@ -8,6 +8,7 @@ import { TONES } from '@/components/ui/tones';
 import { useFormatter } from '@/context/FormatterProvider';
 import { useTheme } from '@/context/ThemeProvider';
 import { formatJobTime } from '@/domain/jobs/job-time';
+import { getShortAddress } from '@/domain/jobs/short-address';
 import { findRecord } from '@/domain/records';
 import type { Job } from '@/domain/schemas/job';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -62,7 +63,7 @@ export const TimelineJobBlock = memo(function TimelineJobBlock({
           </Text>
           {lineCount > 2 && job.address !== '' && (
             <Text variant="caption" numberOfLines={lineCount > 4 ? 2 : 1} {...textProps}>
-              {job.address}
+              {getShortAddress(job.address)}
             </Text>
           )}
           <Text variant="caption" numberOfLines={1} {...textProps}>

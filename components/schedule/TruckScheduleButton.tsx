@@ -1,5 +1,6 @@
 import { IconButton } from '@/components/ui/IconButton';
 import { Menu, type MenuItem } from '@/components/ui/Menu';
+import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { useServices } from '@/context/services-context';
 import { formatCount } from '@/domain/formatter';
@@ -26,6 +27,7 @@ export function TruckScheduleButton({ date, truckId }: TruckScheduleButtonProps)
   const navigation = useAppNavigation();
   const getDocument = useDocumentGetter();
   const formatter = useFormatter();
+  const today = useToday();
   const sharePdf = useSharePdf();
   const { shareSheet } = useServices();
   const { showSheet } = useSheet();
@@ -75,7 +77,7 @@ export function TruckScheduleButton({ date, truckId }: TruckScheduleButtonProps)
       onPress: () => chooseFormat(summary),
     }));
     showSheet({
-      title: `Run sheet for ${formatter.formatLongDate(date)}`,
+      title: `Run sheets: ${formatter.formatRelativeDate(date, today)}`,
       content: <Menu items={items} />,
     });
   }

@@ -1,18 +1,27 @@
-import { FateField } from '@/components/items/FateField';
+import { ITEM_FATE_STYLES } from '@/components/items/item-badges';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
+import { ChipField } from '@/components/ui/fields/ChipField';
 import { MoneyField } from '@/components/ui/fields/MoneyField';
 import { PhotoField } from '@/components/ui/fields/PhotoField';
 import { QuantityField } from '@/components/ui/fields/QuantityField';
 import { TextField } from '@/components/ui/fields/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { getNewItemInput, itemInputSchema, saveItem } from '@/domain/items/item-rules';
+import { ITEM_FATE_LABELS } from '@/domain/items/item-text';
 import { findRecord } from '@/domain/records';
+import { ITEM_FATES } from '@/domain/schemas/haul-item';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
 import { useDocumentValue } from '@/hooks/useDocument';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRecordId } from '@/hooks/useRecordId';
+
+const FATE_OPTIONS = ITEM_FATES.map((fate) => ({
+  value: fate,
+  label: ITEM_FATE_LABELS[fate],
+  icon: ITEM_FATE_STYLES[fate].icon,
+}));
 
 export function ItemFormScreen({ route }: StackScreenProps<'ItemForm'>) {
   const { jobId, itemId } = route.params;
@@ -54,7 +63,13 @@ export function ItemFormScreen({ route }: StackScreenProps<'ItemForm'>) {
         isRequired
         autoFocus={!item}
       />
-      <FateField control={control} name="fate" label="Where it goes" />
+      <ChipField
+        control={control}
+        name="fate"
+        label="Where it goes"
+        options={FATE_OPTIONS}
+        chipClassName="min-h-[52px] grow basis-2/5"
+      />
       <Columns>
         <QuantityField control={control} name="qty" label="Quantity" decimalCount={0} isRequired />
         <MoneyField

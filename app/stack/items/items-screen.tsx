@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { ItemFilterControls } from '@/components/items/ItemFilterControls';
 import { ItemRow } from '@/components/items/ItemRow';
-import { ItemTotalsCard } from '@/components/items/ItemTotalsCard';
+import { ItemTotals } from '@/components/items/ItemTotals';
 import { AddButton } from '@/components/ui/AddButton';
 import { EmptyState, NoMatchState } from '@/components/ui/EmptyState';
 import { RecordList } from '@/components/ui/RecordList';
@@ -55,7 +55,7 @@ export function ItemsScreen() {
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ItemRow item={item} />}
-        ListHeaderComponent={items.length > 0 ? <ItemTotalsCard items={items} /> : null}
+        ListHeaderComponent={items.length > 0 ? <ItemTotals items={items} /> : null}
         ListEmptyComponent={emptyState}
       />
       <AddButton accessibilityLabel="New item" onPress={addItem} />

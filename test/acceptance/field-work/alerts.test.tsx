@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createCustomer,
+  createDocument,
+  createInvoice,
+  createJob,
+  createQuote,
+  createTruck,
+} from '@/test/helpers/factories';
+import { renderApp } from '@/test/helpers/render-app';
+import { tap } from '@/test/helpers/screen-actions';
+
+const SENT_AT = '2027-03-01T12:00:00.000Z';
+
+function renderDashboard(collections) {
+  return renderApp({ document: createDocument({ customers: [createCustomer()], ...collections }) });
+}
+
+test.each([
+  {
+    title: '1 invoice overdue',
+    detail: '$330.00 · 3 days late',
+    heading: 'INV-0001',
+    collections: { invoices: [createInvoice({ dueDate: '2027-03-20', sentAt: SENT_AT })] },
+  },
+  {
+    title: '1 invoice not sent',
+    detail: '$330.00 unpaid',
+    heading: 'INV-0001',
+    collections: { invoices: [createInvoice()] },
+  },
+  {
+    title: '1 job to invoice',
+    detail: '$330.00 · finished today',
+    heading: 'Job',
+    collections: { jobs: [createJob({ status: 'completed' })] },
+  },
+  {
+    title: '1 past job not finished',
+    detail: 'Dana Whitfield · Mar 19',
+    heading: 'Job',
+    collections: { jobs: [createJob({ start: '2027-03-19T09:00' })] },
+  },
+  {
+    title: '1 job needs a truck or crew',
+    detail: 'Dana Whitfield · today',
+    heading: 'Edit job',
+    collections: { jobs: [createJob()], trucks: [createTruck()] },
+  },
+  {
+    title: '1 quote about to expire',
+    detail: '$330.00 · ends Mar 25',
+    heading: 'Quote Q-0001',
+    collections: { quotes: [createQuote({ status: 'sent', validUntil: '2027-03-25' })] },
+  },
+  {
+    title: '1 truck renewal due',
+    detail: 'Truck 1 · Insurance due Apr 2',
+    heading: 'Edit truck',
+    collections: { trucks: [createTruck({ insuranceDueDate: '2027-04-02' })] },
+  },
+  {
+    title: 'Time to back up',
+    detail: 'Your records are only on this phone',
+    heading: 'Backup',
+    collections: { customers: [createCustomer({ createdAt: SENT_AT })] },
+  },
+])('"$title" opens the screen "$heading"', async ({ title, detail, heading, collections }) => {
+  await renderDashboard(collections);
+  expect(screen.getByText(detail)).toBeOnTheScreen();
+
+  await tap(title);
+
+  expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
+});
+
+test('an alert with several records opens their list', async () => {
+  await renderDashboard({
+    invoices: [
+      createInvoice({ dueDate: '2027-03-20', sentAt: SENT_AT }),
+      createInvoice({
+        id: 'invoice-2',
+        number: 'INV-0002',
+        dueDate: '2027-03-11',
+        sentAt: SENT_AT,
+      }),
+    ],
+  });
+  expect(screen.getByText('$660.00 · oldest 12 days')).toBeOnTheScreen();
+
+  await tap('2 invoices overdue');
+
+  expect(screen.getAllByText(/^INV-/).map(({ props }) => props.children)).toEqual([
+    'INV-0002 · 12 days late',
+    'INV-0001 · 3 days late',
+  ]);
+});
+
+test('the bell counts the alerts and opens those that the Dashboard omits', async () => {
+  await renderDashboard({
+    invoices: [createInvoice({ dueDate: '2027-03-20' })],
+    jobs: [createJob({ status: 'completed' })],
+    trucks: [createTruck({ registrationDueDate: '2027-03-21' })],
+  });
+  expect(screen.queryByText('1 truck renewal due')).toBeNull();
+
+  await tap('Needs attention, 4');
+
+  expect(screen.getByText('Truck 1 · Registration 2 days overdue')).toBeOnTheScreen();
+});
+
+test('an alert disappears once its cause is resolved', async () => {
+  const { pickDateTime } = await renderDashboard({
+    trucks: [createTruck({ insuranceDueDate: '2027-04-02' })],
+  });
+  await tap('Needs attention, 1');
+
+  await tap('1 truck renewal due');
+  await pickDateTime('Insurance due', new Date(2028, 3, 2, 12));
+  await tap('Save truck');
+
+  expect(screen.getByText('You’re all caught up')).toBeOnTheScreen();
+});
+
+test('an alert appears at midnight without a restart', async () => {
+  const { setNow } = await renderDashboard({ jobs: [createJob()] });
+  expect(screen.queryByText('Needs attention')).toBeNull();
+
+  await setNow(new Date(2027, 2, 24, 0, 0));
+
+  expect(screen.getByText('1 past job not finished')).toBeOnTheScreen();
+});
