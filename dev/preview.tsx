@@ -1,4 +1,5 @@
 import '../global.css';
+import './preview/fonts.css';
 
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';

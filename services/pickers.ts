@@ -26,7 +26,7 @@ export interface PickedFile {
 }
 
 export interface PickedDirectory {
-  /** Copies the named file from the cache directory into the picked directory. */
+  /** Copies the named file from the cache directory into the picked directory, replacing nothing. */
   copyFromCache(name: string): Promise<void>;
 }
 

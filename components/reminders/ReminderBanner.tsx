@@ -11,7 +11,6 @@ export function ReminderBanner() {
     <Banner
       icon="bell-off"
       title="Reminders are off"
-      detail="Allow notifications to hear about pickups and overdue invoices."
       action={{ label: 'Open settings', onPress: () => links.openSystemSettings() }}
     />
   );

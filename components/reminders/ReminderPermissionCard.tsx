@@ -10,17 +10,17 @@ import { refreshPermission } from '@/lib/reminders/reminder-permission';
 const PERMISSION_ROWS = {
   granted: {
     title: 'Reminders are on',
-    detail: 'They arrive even when the app is closed.',
+    detail: 'Even when the app is closed',
     leading: <IconCircle icon="bell" />,
   },
   denied: {
     title: 'Reminders are off',
-    detail: 'Allow notifications in your phone’s settings.',
+    detail: 'Allow notifications in your phone’s settings',
     leading: <IconCircle icon="bell-off" tone="warning" />,
   },
   undetermined: {
     title: 'Turn on reminders',
-    detail: 'Your phone will ask to allow notifications.',
+    detail: 'Your phone will ask to allow notifications',
     leading: <IconCircle icon="bell" tone="info" />,
   },
 };
@@ -43,7 +43,7 @@ export function ReminderPermissionCard() {
         {permission === 'granted' && openExactAlarmSettings && (
           <Row
             title="On-time reminders"
-            detail="Allow “Alarms & reminders”, or they can be an hour late."
+            detail="Allow alarms, or they can be an hour late"
             leading={<IconCircle icon="clock" />}
             onPress={() => runAction(openExactAlarmSettings)}
           />

@@ -20,7 +20,7 @@ export function DateTimeInput({ mode, value, onChange }: InlineDateTimePickerPro
       aria-label={mode === 'date' ? 'Date picker' : 'Time picker'}
       defaultValue={parts[mode]}
       onChange={(event) => changePart(event.target)}
-      className="my-4 min-h-16 w-full rounded-2xl border border-border bg-input px-5 font-sans text-2xl font-semibold text-foreground"
+      className="my-4 min-h-16 w-full rounded-2xl border border-border bg-input px-5 text-2xl inter-semibold text-foreground"
     />
   );
 }

@@ -56,12 +56,10 @@ async function startSync({
     getDocument: () => store.getState().document,
     listPendingTimes: () => reminders.getPending().map(({ fireAt }) => toDateTimeString(fireAt)),
     async changeRecord(collection, id, changes) {
-      await store
-        .getState()
-        .commit((document) => ({
-          ...document,
-          [collection]: updateRecord(document[collection], id, changes),
-        }));
+      await store.getState().commit((document) => ({
+        ...document,
+        [collection]: updateRecord(document[collection], id, changes),
+      }));
       await flushPromises();
     },
     async setNow(nextNow) {

@@ -120,15 +120,17 @@ describe('filePicker', () => {
     expect(await filePicker.pickFiles({ multiple: true })).toEqual([]);
   });
 
-  test('copies a cache file into the picked directory', async () => {
+  test('copies a cache file into the picked directory without replacing a file', async () => {
     const directory = new Directory(Paths.document, 'picked');
     directory.create();
+    new File(directory, 'backup.json').write('earlier');
     jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);
     await files.cache.writeText('backup.json', '{}');
 
     await (await filePicker.pickDirectory()).copyFromCache('backup.json');
 
-    expect(await new File(directory, 'backup.json').text()).toBe('{}');
+    expect(await new File(directory, 'backup.json').text()).toBe('earlier');
+    expect(await new File(directory, 'backup (2).json').text()).toBe('{}');
   });
 
   test.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])(

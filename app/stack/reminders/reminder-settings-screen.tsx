@@ -1,11 +1,12 @@
 import { REMINDER_LEAD_OPTIONS } from '@/components/reminders/reminder-lead-options';
 import { ReminderPermissionCard } from '@/components/reminders/ReminderPermissionCard';
+import { UpcomingRemindersCard } from '@/components/reminders/UpcomingRemindersCard';
 import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { QuantityField } from '@/components/ui/fields/QuantityField';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { useFormatter } from '@/context/FormatterProvider';
 import { useToday } from '@/context/ClockProvider';
+import { useFormatter } from '@/context/FormatterProvider';
 import { OVERDUE_REMINDER_TIME } from '@/domain/reminder-times';
 import { useProfileForm } from '@/hooks/profile/useProfileForm';
 
@@ -35,6 +36,7 @@ export function ReminderSettingsScreen() {
         suffix="days after due"
         decimalCount={0}
       />
+      <UpcomingRemindersCard />
     </FormScreen>
   );
 }
