@@ -1,9 +1,9 @@
 import { addDays, getDatePart } from '../dates';
 import { getJobsOnDate } from '../indexes';
-import { compareStrings, findRecord } from '../records';
+import { findRecord } from '../records';
+import { getActiveJobs } from '../schedule/active-jobs';
 import type { BusinessDocument } from '../schemas/document';
 import type { Job } from '../schemas/job';
-import { isJobActive } from './job-status';
 import { getJobEnd } from './job-time';
 
 export type Booking = Pick<Job, 'id' | 'start' | 'durationMin' | 'truckId' | 'crewIds'>;
@@ -30,9 +30,8 @@ export function findConflicts(document: BusinessDocument, booking: Booking): Con
 
   // A job lasts at most one day, so an overlapping job starts within a day of booking.
   return [addDays(date, -1), date, addDays(date, 1)]
-    .flatMap((nearbyDate) => getJobsOnDate(document.jobs, nearbyDate))
-    .filter((job) => job.id !== booking.id && isJobActive(job) && job.start < end)
+    .flatMap((nearbyDate) => getJobsOnDate(getActiveJobs(document.jobs), nearbyDate))
+    .filter((job) => job.id !== booking.id && job.start < end)
     .map((job) => ({ job, resourceNames: getSharedResourceNames(document, booking, job) }))
-    .filter(({ job, resourceNames }) => resourceNames.length > 0 && getJobEnd(job) > booking.start)
-    .sort((left, right) => compareStrings(left.job.start, right.job.start));
+    .filter(({ job, resourceNames }) => resourceNames.length > 0 && getJobEnd(job) > booking.start);
 }

@@ -13,7 +13,7 @@ const DEFAULT_TIME = '09:00';
 const FIRST_SUGGESTED_TIME = '07:00';
 const LAST_SUGGESTED_TIME = '18:00';
 
-interface JobPrefill {
+export interface JobPrefill {
   customerId?: string;
   quoteId?: string;
   copiedJobId?: string;

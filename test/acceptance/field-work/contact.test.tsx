@@ -6,9 +6,12 @@ import { renderJobDetail } from '@/test/helpers/job-screens';
 import { renderApp } from '@/test/helpers/render-app';
 import { countTaps, tap } from '@/test/helpers/screen-actions';
 
-/** Reads the body as a URL parser does: it ends at the first `&` or `#`. */
+/** Reads the body as the platform's messages app does. Android's decodes it twice. */
 function readTextBody({ links }) {
-  return decodeURIComponent(/[?&]body=([^&#]*)/.exec(links.openedUrls[0])[1]);
+  const [url] = links.openedUrls;
+  const query = url.split('#')[0].replace(/^sms:\d+[?&]/, '');
+  const params = new URLSearchParams(Platform.OS === 'android' ? decodeURIComponent(query) : query);
+  return params.get('body');
 }
 
 test('the on-my-way text for the next job is 3 taps from the Dashboard', async () => {
