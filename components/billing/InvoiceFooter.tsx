@@ -29,8 +29,8 @@ export function InvoiceFooter({ invoice }: { invoice: Invoice }) {
     <View className="flex-row flex-wrap gap-3">
       <Button
         variant="secondary"
-        icon="share"
-        label="Send"
+        icon={isPaid ? undefined : 'share'}
+        label={isPaid ? 'Send invoice' : 'Send'}
         className="grow"
         onPress={() => sharePdf({ kind: 'invoice', invoiceId })}
       />

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 
+import type { BadgeProps } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { CardRow, Row } from '@/components/ui/Row';
@@ -20,9 +21,9 @@ const METHOD_ICONS: Record<PaymentMethod, IconName> = {
   other: 'circle',
 };
 
-function getKindLabel(entry: LedgerEntry): string | null {
-  if (isPayment(entry)) return entry.jobId ? 'Deposit' : null;
-  return entry.jobId ? 'Deposit refund' : 'Refund';
+function getKindBadge(entry: LedgerEntry): BadgeProps | undefined {
+  if (isPayment(entry)) return entry.jobId ? { label: 'Deposit', tone: 'info' } : undefined;
+  return { label: entry.jobId ? 'Deposit refund' : 'Refund', tone: 'danger' };
 }
 
 interface PaymentRowProps {
@@ -45,32 +46,35 @@ export const PaymentRow = memo(function PaymentRow({
   const today = useToday();
   const { invoiceNumber, customerName } = useTargetNames(entry);
   const isReceived = isPayment(entry);
-  const description = joinDetails(getKindLabel(entry), PAYMENT_METHOD_LABELS[entry.method]);
+  const methodLabel = PAYMENT_METHOD_LABELS[entry.method];
+  const badge: BadgeProps | undefined =
+    isReceived && entry.tip > 0
+      ? { label: `+${formatAmount(entry.tip)} tip`, tone: 'success' }
+      : getKindBadge(entry);
 
   function openEntry() {
     if (isReceived) navigation.push('PaymentDetail', { paymentId: entry.id });
     else navigation.push('RefundForm', { refundId: entry.id });
   }
 
+  const icon = isReceived ? (
+    <IconCircle icon={METHOD_ICONS[entry.method]} />
+  ) : (
+    <IconCircle icon="corner-up-left" tone="danger" />
+  );
   const Container = variant === 'inline' ? Row : CardRow;
   return (
     <Container
-      leading={
-        isReceived ? (
-          <IconCircle icon={METHOD_ICONS[entry.method]} />
-        ) : (
-          <IconCircle icon="corner-up-left" tone="danger" />
-        )
-      }
-      title={variant === 'summary' ? customerName : description}
+      leading={variant !== 'summary' && icon}
+      title={variant === 'summary' ? customerName : methodLabel}
       detail={joinDetails(
         formatShortDate(entry.date, today),
-        variant === 'summary' && description,
+        variant === 'summary' && methodLabel,
         variant !== 'inline' && invoiceNumber,
-        isReceived && entry.tip > 0 && `${formatAmount(entry.tip)} tip`,
       )}
       value={`${isReceived ? '' : '−'}${formatAmount(entry.amount)}`}
       valueColor={isReceived ? 'foreground' : 'danger'}
+      badge={badge}
       onPress={openEntry}
     />
   );

@@ -1,5 +1,4 @@
 import { JobRow } from '@/components/jobs/JobRow';
-import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
@@ -21,7 +20,6 @@ export function PaymentTargetRow({ payment }: { payment: Payment }) {
 
   return (
     <Row
-      leading={<IconCircle icon="file-text" />}
       title={invoice.number}
       detail={`Total ${formatAmount(invoice.total)}`}
       value={formatAmount(payment.amount)}

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import { calculateInvoiceBalance, isInvoiceOpen, sumAmounts } from '../balances';
+import { calculateInvoiceBalance, getOpenInvoices, sumAmounts } from '../balances';
 import { DomainError } from '../errors/domain-error';
 import { getCustomerInvoices } from '../indexes';
-import { compareStrings, sumBy, upsertRecord } from '../records';
+import { compareStrings, sumBy } from '../records';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import { amountSchema, idSchema } from '../schemas/fields';
@@ -15,6 +15,7 @@ import { mergeChanges } from './merge-changes';
 import { getBatchPayments } from './payment-lists';
 import { getLastUsedMethod } from './payment-methods';
 import { assertPositivePayment, assertWithinBalance } from './payment-rules';
+import { findTargetInvoice } from './payment-targets';
 
 export const batchInputSchema = paymentSchema
   .pick({ amount: true, tip: true, date: true, method: true, note: true })
@@ -40,13 +41,16 @@ export function getPayableInvoices(
   { customerId, batchId }: Pick<BatchInput, 'customerId' | 'batchId'>,
 ): PayableInvoice[] {
   const storedParts = getBatchPayments(document.payments, batchId);
-  return getCustomerInvoices(document.invoices, customerId)
+  const invoices = new Set([
+    ...storedParts.flatMap((part) => findTargetInvoice(document, part) ?? []),
+    ...getCustomerInvoices(getOpenInvoices(document.invoices), customerId),
+  ]);
+  return [...invoices]
     .map((invoice) => {
       const storedPart = storedParts.find(({ invoiceId }) => invoiceId === invoice.id);
       const amount = calculateInvoiceBalance(document, invoice) + (storedPart?.amount ?? 0);
       return { invoice, amount, storedPart };
     })
-    .filter(({ invoice, storedPart }) => isInvoiceOpen(invoice) || storedPart)
     .sort((left, right) => compareStrings(left.invoice.issueDate, right.invoice.issueDate));
 }
 
@@ -121,10 +125,9 @@ export const recordBatchPayment: Rule<BatchInput> = (document, input, { now, cre
   if (parts.length === storedParts.length && parts.every((part) => storedParts.includes(part)))
     return document;
 
-  const partIds = new Set(parts.map(({ id }) => id));
-  const keptPayments = document.payments.filter(
-    (payment) => payment.batchId !== batchId || partIds.has(payment.id),
-  );
-  const payments = parts.reduce(upsertRecord, keptPayments);
+  const payments = [
+    ...document.payments.filter((payment) => payment.batchId !== batchId),
+    ...parts,
+  ];
   return reconcileTargets({ ...document, payments }, [...storedParts, ...parts]);
 };

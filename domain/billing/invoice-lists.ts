@@ -1,11 +1,10 @@
 import { getOpenInvoices, isInvoiceOverdue, sumInvoiceBalances } from '../balances';
 import { memoizeByIdentity } from '../memoize';
-import { compareStrings, findRecord, sumBy } from '../records';
-import type { Customer } from '../schemas/customer';
+import { createRecordSearch } from '../record-search';
+import { compareStrings, sumBy } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice } from '../schemas/invoice';
 import type { Job } from '../schemas/job';
-import { createTextMatcher, normalizeText } from '../text-search';
 
 export type InvoiceFilter = 'unpaid' | 'overdue' | 'paid' | 'all';
 
@@ -35,27 +34,10 @@ export function filterInvoices(
   }
 }
 
-const getSearchTextLookup = memoizeByIdentity((customers: readonly Customer[]) =>
-  memoizeByIdentity((invoices: readonly Invoice[]) =>
-    invoices.map(({ number, customerId, billToName, poNumber }) =>
-      normalizeText(
-        `${number} ${findRecord(customers, customerId)?.name ?? ''} ${billToName} ${poNumber}`,
-      ),
-    ),
-  ),
+/** Matches by customer, number, bill-to name or PO number. */
+export const searchInvoices = createRecordSearch<Invoice>(
+  ({ number, billToName, poNumber }) => `${number} ${billToName} ${poNumber}`,
 );
-
-/** Matches by number, customer, bill-to name or PO number. Keeps the order. */
-export function searchInvoices(
-  invoices: readonly Invoice[],
-  customers: readonly Customer[],
-  query: string,
-): readonly Invoice[] {
-  if (query.trim() === '') return invoices;
-  const searchTexts = getSearchTextLookup(customers)(invoices);
-  const matchesQuery = createTextMatcher(query);
-  return invoices.filter((_invoice, index) => matchesQuery(searchTexts[index] ?? ''));
-}
 
 /** Sums the balances of an open list and the totals of any other. Void invoices are excluded. */
 export function summarizeInvoices(

@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+
+import { createInvoicedDocument } from '@/test/helpers/billing-factories';
+import { renderInvoiceDetail } from '@/test/helpers/billing-screens';
+import { createPayment, createProfile } from '@/test/helpers/factories';
+import { tap, tapMenuItem } from '@/test/helpers/screen-actions';
+
+const QR_CODE_LABEL = 'QR code of your payment link';
+const profile = createProfile({ nextInvoiceNo: 2, paymentLink: 'https://pay.example.com/haul-co' });
+
+test('Send shares the PDF and marks the invoice as sent', async () => {
+  const { services } = await renderInvoiceDetail(createInvoicedDocument());
+
+  await tap('Send');
+
+  expect(await screen.findByText('Sent Mar 23, 2027')).toBeOnTheScreen();
+  expect(services.shareSheet.sharedFiles).toMatchObject([{ name: 'INV-0001.pdf' }]);
+});
+
+test('Undo returns a sent invoice to not sent', async () => {
+  await renderInvoiceDetail(createInvoicedDocument());
+  await tap('Send');
+
+  await tap('Undo');
+
+  expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
+});
+
+test('Send in the preview marks the invoice as sent', async () => {
+  await renderInvoiceDetail(createInvoicedDocument());
+  await tapMenuItem('Preview PDF');
+
+  await tap('Send');
+  await tap('Back');
+
+  expect(screen.getByText('Sent Mar 23, 2027')).toBeOnTheScreen();
+});
+
+test('an invoice handed over in person can be marked as sent', async () => {
+  await renderInvoiceDetail(createInvoicedDocument());
+
+  await tapMenuItem('Mark as sent');
+
+  expect(screen.getByText('Sent Mar 23, 2027')).toBeOnTheScreen();
+});
+
+test('the payment reminder names the balance', async () => {
+  const { services } = await renderInvoiceDetail(
+    createInvoicedDocument({ payments: [createPayment()] }),
+  );
+
+  await tapMenuItem('Text a payment reminder');
+
+  expect(decodeURIComponent(services.links.openedUrls[0])).toContain('$230.00 on invoice INV-0001');
+});
+
+test('an open invoice shows the QR code of the payment link', async () => {
+  await renderInvoiceDetail(createInvoicedDocument({ profile }));
+
+  expect(screen.getByLabelText(QR_CODE_LABEL)).toBeOnTheScreen();
+});
+
+test('a paid invoice shows no QR code', async () => {
+  await renderInvoiceDetail(
+    createInvoicedDocument({ profile, payments: [createPayment({ amount: 33000 })] }),
+  );
+
+  expect(screen.queryByLabelText(QR_CODE_LABEL)).not.toBeOnTheScreen();
+});
+
+test('a paid invoice sends the receipt of its payment', async () => {
+  const { services } = await renderInvoiceDetail(
+    createInvoicedDocument({ payments: [createPayment({ amount: 33000 })] }),
+  );
+
+  await tap('Send receipt');
+
+  expect(services.shareSheet.sharedFiles).toMatchObject([
+    { text: expect.stringMatching(/Receipt.*\$330\.00/s) },
+  ]);
+});
+
+test.each([
+  [/^Dana Whitfield/, 'Customer'],
+  [/^Job on Mar 15/, 'Job'],
+])('the row %s opens the %s screen', async (rowName, expectedTitle) => {
+  await renderInvoiceDetail(createInvoicedDocument());
+
+  await tap(rowName);
+
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});

@@ -1,0 +1,24 @@
+import { renderApp } from './render-app';
+import { openTab, tap } from './screen-actions';
+
+export async function renderInvoiceList(document, options = {}) {
+  const app = await renderApp({ document, ...options });
+  await openTab('Invoices');
+  return app;
+}
+
+/** Launches the app on the detail screen of INV-0001. */
+export async function renderInvoiceDetail(document, options = {}) {
+  const app = await renderInvoiceList(document, options);
+  await openTab('All');
+  await tap(/INV-0001/);
+  return app;
+}
+
+/** Launches the app on the detail screen of the first customer. */
+export async function renderCustomerDetail(document) {
+  const app = await renderApp({ document });
+  await openTab('Customers');
+  await tap(new RegExp(document.customers[0].name));
+  return app;
+}
