@@ -11,7 +11,7 @@ import { RecordList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useToday } from '@/context/ClockProvider';
-import { listQuotes, type QuoteFilter, searchQuotes } from '@/domain/quotes/quote-list';
+import { listQuotes, type QuoteFilter } from '@/domain/quotes/quote-list';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentValue } from '@/hooks/useDocument';
 
@@ -27,7 +27,6 @@ export function QuotesScreen() {
   const customers = useDocumentValue((document) => document.customers);
   const [filter, setFilter] = useState<QuoteFilter>('all');
   const [query, setQuery] = useState('');
-  const filteredQuotes = listQuotes(quotes, filter, today);
   const showsSummary = query === '' && (filter === 'all' || filter === 'sent');
 
   const addQuote = () => navigation.navigate('QuoteEditor', {});
@@ -67,14 +66,14 @@ export function QuotesScreen() {
     >
       {quotes.length > 0 && (
         <View className="gap-3 px-5 pb-1 pt-4">
-          <SearchField label="Search by customer or number" value={query} onChange={setQuery} />
+          <SearchField label="Search by name or number" value={query} onChange={setQuery} />
           <QuoteFilterChips value={filter} onChange={setFilter} />
         </View>
       )}
       <RecordList
         // A new key resets the scroll offset.
         key={filter}
-        data={searchQuotes(filteredQuotes, customers, query)}
+        data={listQuotes({ quotes, customers }, { filter, query, today })}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <QuoteRow quote={item} />}
         ListHeaderComponent={showsSummary ? <SentQuotesSummary quotes={quotes} /> : null}

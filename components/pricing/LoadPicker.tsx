@@ -1,15 +1,14 @@
-import { View } from 'react-native';
-
-import { Chip } from '@/components/ui/Chip';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { TruckIllustration } from '@/components/ui/TruckIllustration';
 import { useFormatter } from '@/context/FormatterProvider';
 import { joinDetails } from '@/domain/formatter';
-import { getLoadDescription, summarizeLoads } from '@/domain/pricing/load-lines';
+import { summarizeLoads } from '@/domain/pricing/load-lines';
 import { estimateVolumeYd3, getFullLoadYd3 } from '@/domain/pricing/load-volume';
 import type { LineItem } from '@/domain/schemas/fields';
 import type { LoadStep } from '@/domain/schemas/price-list';
 import { useDocumentValue } from '@/hooks/useDocument';
+
+import { LoadStepChips } from './LoadStepChips';
 
 interface LoadPickerProps {
   lines: LineItem[];
@@ -31,19 +30,7 @@ export function LoadPicker({ lines, steps, onSelect }: LoadPickerProps) {
   return (
     <SectionCard title="Load size" detail={detail}>
       <TruckIllustration fillFraction={lastStep?.fraction} />
-      <View role="radiogroup" aria-label="Load size" className="flex-row flex-wrap gap-1.5">
-        {steps.map((step) => (
-          <Chip
-            key={step.id}
-            role="radio"
-            label={step.label}
-            accessibilityLabel={getLoadDescription(step)}
-            isSelected={step === lastStep}
-            onPress={() => onSelect(step)}
-            className="grow px-1.5"
-          />
-        ))}
-      </View>
+      <LoadStepChips steps={steps} selectedStep={lastStep} onSelect={onSelect} />
     </SectionCard>
   );
 }

@@ -19,7 +19,7 @@ export function PricingFooterTotals<Values extends Pricing>(props: { control: Co
   const totals = calculateLiveTotals({ lines, discount, taxRatePct });
   const adjustmentText = joinDetails(
     totals.discount > 0 && `Discount −${formatAmount(totals.discount)}`,
-    `Tax ${formatAmount(totals.tax)}`,
+    `Tax\u00a0${formatAmount(totals.tax)}`,
   );
 
   return (

@@ -1,7 +1,10 @@
 import { type MenuItems, MenuButton } from '@/components/ui/Menu';
 import { isConvertibleStatus } from '@/domain/quotes/quote-status';
+import { findRecord } from '@/domain/records';
 import type { Quote, QuoteStatus } from '@/domain/schemas/quote';
+import { useContactActions } from '@/hooks/contact/useContactActions';
 import type { QuoteEditor } from '@/hooks/quotes/useQuoteEditor';
+import { useDocumentValue } from '@/hooks/useDocument';
 
 interface QuoteMenuProps {
   /** Undefined until a new quote is saved. */
@@ -11,12 +14,16 @@ interface QuoteMenuProps {
 }
 
 export function QuoteMenu({ quote, status, editor }: QuoteMenuProps) {
+  const { startCall } = useContactActions();
+  const phone = useDocumentValue(
+    ({ customers }) => findRecord(customers, quote?.customerId)?.phone,
+  );
   const isExpired = status === 'expired';
   const items: MenuItems = [
     { label: 'Preview PDF', icon: 'eye', onPress: editor.openPreview },
     !isExpired &&
       !quote?.signature && {
-        label: 'Sign to accept',
+        label: 'Get a signature',
         icon: 'edit-3',
         onPress: editor.openSignature,
       },
@@ -36,6 +43,7 @@ export function QuoteMenu({ quote, status, editor }: QuoteMenuProps) {
       icon: 'truck',
       onPress: editor.openJobForm,
     },
+    phone ? { label: 'Call customer', icon: 'phone', onPress: () => startCall(phone) } : null,
     quote && { label: 'Duplicate', icon: 'copy', onPress: editor.openDuplicate },
     quote?.status === 'draft' && {
       label: 'Delete draft',

@@ -1,12 +1,11 @@
+import { MAX_EXTRA_COUNT, MAX_LOAD_STEP_COUNT } from '@/constants/limits';
+
 import { DomainError } from '../errors/domain-error';
 import { type Identified, removeRecord, upsertRecord } from '../records';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import type { Extra, LoadStep, PriceList } from '../schemas/price-list';
 import { getPriceList } from './suggested-price-list';
-
-const MAX_LOAD_STEP_COUNT = 20;
-const MAX_EXTRA_COUNT = 100;
 
 function updatePriceList(document: BusinessDocument, changes: Partial<PriceList>) {
   return { ...document, priceList: { ...getPriceList(document), ...changes } };

@@ -1,6 +1,6 @@
 import { createCustomer, createQuote } from '@/test/helpers/factories';
 
-import { listQuotes, searchQuotes, summarizeSentQuotes } from './quote-list';
+import { listQuotes, summarizeSentQuotes } from './quote-list';
 
 const TODAY = '2027-03-23';
 const customers = [createCustomer(), createCustomer({ id: 'customer-2', name: 'Élodie Núñez' })];
@@ -9,7 +9,8 @@ const quotes = [
   createQuote({ number: 'Q-0002', status: 'sent', customerId: 'customer-2' }),
   createQuote({ number: 'Q-0042', createdAt: '2027-03-23T12:00:00.000Z' }),
 ];
-const getNumbers = (records) => records.map(({ number }) => number);
+const listNumbers = ({ filter = 'all', query = '' }) =>
+  listQuotes({ quotes, customers }, { filter, query, today: TODAY }).map(({ number }) => number);
 
 test.each([
   ['all', ['Q-0042', 'Q-0002', 'Q-0001']],
@@ -17,7 +18,7 @@ test.each([
   ['expired', ['Q-0001']],
   ['declined', []],
 ])('lists the quotes of filter %s, newest first', (filter, expectedNumbers) => {
-  expect(getNumbers(listQuotes(quotes, filter, TODAY))).toEqual(expectedNumbers);
+  expect(listNumbers({ filter })).toEqual(expectedNumbers);
 });
 
 test.each([
@@ -26,7 +27,7 @@ test.each([
   [' q-0001 ', ['Q-0001']],
   ['zz', []],
 ])('finds the quotes that match %p', (query, expectedNumbers) => {
-  expect(getNumbers(searchQuotes(quotes, customers, query))).toEqual(expectedNumbers);
+  expect(listNumbers({ query })).toEqual(expectedNumbers);
 });
 
 test('sums the sent quotes that have not expired', () => {

@@ -1,44 +1,35 @@
 import { memoizeByIdentity } from '../memoize';
+import { createRecordSearch } from '../record-search';
 import { compareStrings, sumBy } from '../records';
-import type { Customer } from '../schemas/customer';
+import type { BusinessDocument } from '../schemas/document';
 import type { Quote, QuoteStatus } from '../schemas/quote';
-import { createTextMatcher, getNormalizedName } from '../text-search';
 import { calculateTotals } from '../totals';
 import { getQuoteStatus } from './quote-status';
 
 export type QuoteFilter = QuoteStatus | 'all';
 
+const searchQuotes = createRecordSearch<Quote>(({ number }) => number);
+
 const sortNewestFirst = memoizeByIdentity((quotes: readonly Quote[]) =>
-  quotes
-    .slice()
-    .sort((left, right) => compareStrings(left.createdAt, right.createdAt))
-    .reverse(),
+  [...quotes].sort((left, right) => compareStrings(left.createdAt, right.createdAt)).reverse(),
 );
 
-/** Returns the quotes that have the status on today, newest first. */
-export function listQuotes(quotes: readonly Quote[], filter: QuoteFilter, today: string): Quote[] {
-  const sortedQuotes = sortNewestFirst(quotes);
-  if (filter === 'all') return sortedQuotes;
-  return sortedQuotes.filter((quote) => getQuoteStatus(quote, today) === filter);
+function filterQuotes(quotes: readonly Quote[], filter: QuoteFilter, today: string) {
+  if (filter === 'all') return quotes;
+  return quotes.filter((quote) => getQuoteStatus(quote, today) === filter);
 }
 
-/** Matches by customer name or quote number, ignoring case and accents. Keeps the order. */
-export function searchQuotes(quotes: Quote[], customers: readonly Customer[], query: string) {
-  const numberQuery = query.trim().toUpperCase();
-  if (numberQuery === '') return quotes;
-  const matchesName = createTextMatcher(query);
-  const customerIds = new Set<string>();
-  for (const customer of customers) {
-    if (matchesName(getNormalizedName(customer))) customerIds.add(customer.id);
-  }
-  return quotes.filter(
-    ({ customerId, number }) => customerIds.has(customerId) || number.includes(numberQuery),
-  );
+/** Returns the quotes that match filter and query (customer name or number), newest first. */
+export function listQuotes(
+  { quotes, customers }: Pick<BusinessDocument, 'quotes' | 'customers'>,
+  { filter, query, today }: { filter: QuoteFilter; query: string; today: string },
+): readonly Quote[] {
+  return filterQuotes(searchQuotes(sortNewestFirst(quotes), customers, query), filter, today);
 }
 
 /** The count and total of the sent quotes that have no answer and have not expired. */
 export function summarizeSentQuotes(quotes: readonly Quote[], today: string) {
-  const sentQuotes = listQuotes(quotes, 'sent', today);
+  const sentQuotes = filterQuotes(quotes, 'sent', today);
   return {
     quoteCount: sentQuotes.length,
     total: sumBy(sentQuotes, (quote) => calculateTotals(quote).total),

@@ -1,15 +1,16 @@
 import { MAX_LINE_COUNT } from '@/constants/limits';
+import { useFormatter } from '@/context/FormatterProvider';
 import { addExtra, findExtraLine, replaceLine } from '@/domain/pricing/line-edits';
 import { getLoadDescription, repeatLastLoad, selectLoadStep } from '@/domain/pricing/load-lines';
 import { getPriceList } from '@/domain/pricing/suggested-price-list';
 import type { LineItem, Pricing } from '@/domain/schemas/fields';
 import type { Extra, LoadStep } from '@/domain/schemas/price-list';
-import { useDocumentGetter } from '@/hooks/useDocument';
-import { useFeedback } from '@/hooks/useFeedback';
-import type { RecordForm } from '@/hooks/useRecordForm';
-import { useScreenRequest } from '@/hooks/useScreenResult';
 import { commonMessages } from '@/lib/error-messages/common-messages';
-import { useFormatter } from '@/context/FormatterProvider';
+
+import { useDocumentGetter } from '../useDocument';
+import { useFeedback } from '../useFeedback';
+import type { RecordForm } from '../useRecordForm';
+import { useScreenRequest } from '../useScreenResult';
 
 /** The actions that change the lines of a form. Each reads the latest lines when it runs. */
 export function useLineEditor(form: RecordForm<Pricing>) {

@@ -1,3 +1,5 @@
+import { type Control, useWatch } from 'react-hook-form';
+
 import { UnitField } from '@/components/pricing/UnitField';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
@@ -5,15 +7,26 @@ import { MoneyField } from '@/components/ui/fields/MoneyField';
 import { QuantityField } from '@/components/ui/fields/QuantityField';
 import { TextField } from '@/components/ui/fields/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { useFormatter } from '@/context/FormatterProvider';
 import { DEFAULT_UNIT } from '@/domain/pricing/units';
 import { type LineItem, lineItemSchema } from '@/domain/schemas/fields';
-import { assertValidPricing } from '@/domain/totals';
+import { assertValidPricing, calculateLineAmount } from '@/domain/totals';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useScreenResponse } from '@/hooks/useScreenResult';
+
+const factorsSchema = lineItemSchema.pick({ qty: true, unitPrice: true });
 
 function validateLine(line: LineItem): LineItem {
   assertValidPricing({ lines: [line], discount: 0, taxRatePct: 0 });
   return line;
+}
+
+function LineAmount({ control }: { control: Control<LineItem> }) {
+  const { formatAmount } = useFormatter();
+  const line = useWatch({ control }) as LineItem;
+  const amount = factorsSchema.safeParse(line).success ? calculateLineAmount(line) : 0;
+  return <ValueRow isTotal label="Line total" value={formatAmount(amount)} />;
 }
 
 export function LineFormScreen({ route }: StackScreenProps<'LineForm'>) {
@@ -36,13 +49,16 @@ export function LineFormScreen({ route }: StackScreenProps<'LineForm'>) {
       form={form}
       title={line ? 'Edit line' : 'New line'}
       footer={
-        <Columns>
-          {line && <Button label="Remove line" variant="danger" onPress={removeLine} />}
-          <Button
-            label="Save line"
-            onPress={() => form.submit(validateLine, { onSaved: returnResult })}
-          />
-        </Columns>
+        <>
+          <LineAmount control={control} />
+          <Columns>
+            {line && <Button label="Remove line" variant="danger" onPress={removeLine} />}
+            <Button
+              label="Save line"
+              onPress={() => form.submit(validateLine, { onSaved: returnResult })}
+            />
+          </Columns>
+        </>
       }
     >
       <TextField

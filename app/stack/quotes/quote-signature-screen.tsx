@@ -1,78 +1,62 @@
-import * as z from 'zod';
+import { useEffect } from 'react';
+import { View } from 'react-native';
 
 import { PricingSummary } from '@/components/pricing/PricingSummary';
 import { SignatureField } from '@/components/quotes/SignatureField';
 import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { TextField } from '@/components/ui/fields/TextField';
-import { FormScreen } from '@/components/ui/FormScreen';
+import { Figure } from '@/components/ui/Figure';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
+import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
-import { useServices } from '@/context/services-context';
-import { DomainError } from '@/domain/errors/domain-error';
-import { signQuote } from '@/domain/quotes/quote-signature';
 import { findRecord } from '@/domain/records';
-import { type Quote, signatureSchema } from '@/domain/schemas/quote';
+import type { Quote } from '@/domain/schemas/quote';
 import { calculateTotals } from '@/domain/totals';
+import { useSignatureForm } from '@/hooks/quotes/useSignatureForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useCommit } from '@/hooks/useCommit';
 import { useDocumentValue } from '@/hooks/useDocument';
-import { useRecordForm } from '@/hooks/useRecordForm';
-import { saveImage } from '@/lib/images/save-image';
-
-const formSchema = signatureSchema.pick({ name: true }).extend({ base64: z.string().min(1) });
 
 function SignatureForm({ quote }: { quote: Quote }) {
   const navigation = useAppNavigation();
-  const services = useServices();
-  const commit = useCommit();
   const today = useToday();
   const { formatAmount, formatDate } = useFormatter();
   const terms = useDocumentValue(({ profile }) => profile.quoteTerms);
-  const customer = useDocumentValue(({ customers }) => findRecord(customers, quote.customerId));
-  const form = useRecordForm({
-    schema: formSchema,
-    defaultValues: { name: customer?.name ?? '', base64: '' },
-  });
+  const { form, submitSignature } = useSignatureForm(quote);
 
-  async function saveSignature({ name, base64 }: z.infer<typeof formSchema>) {
-    const imageUri = await saveImage(services, { base64, extension: 'png' }).catch((cause) => {
-      throw new DomainError('saveFailed', 'saveImage rejected the signature', {}, { cause });
-    });
-    await commit(signQuote, { quoteId: quote.id, name, imageUri });
-  }
+  // On iOS a rightward stroke would otherwise start the back gesture.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
-  const submitSignature = () =>
-    form.submit(saveSignature, {
-      successMessage: 'Signed and accepted',
-      onSaved: () => navigation.goBack(),
-    });
-
+  // The pad is in the footer, because a scroll view captures vertical strokes. FormScreen is not
+  // used, because it would raise that footer with the keyboard and cover the name field.
   return (
-    <FormScreen
-      form={form}
+    <ScrollScreen
       title={`Sign ${quote.number}`}
       footer={
-        // The pad is outside the scroll view, which would otherwise capture vertical strokes.
         <>
           <SignatureField control={form.control} name="base64" label="Sign here" />
           <Button label="Accept quote" icon="check" onPress={submitSignature} />
         </>
       }
     >
-      <Text variant="section">
-        {`By signing on ${formatDate(today)}, you accept this quote for ${formatAmount(calculateTotals(quote).total)}${terms ? ' and the terms below' : ''}.`}
-      </Text>
+      <DiscardGuard form={form} />
+      <View>
+        <Figure value={formatAmount(calculateTotals(quote).total)} />
+        <Text color="muted">
+          {`By signing on ${formatDate(today)}, you accept this price${terms && ' and the terms below'}.`}
+        </Text>
+      </View>
       <TextField control={form.control} name="name" label="Signed by" kind="name" isRequired />
-      <PricingSummary pricing={quote} />
       {terms !== '' && (
         <SectionCard title="Terms">
           <Text color="muted">{terms}</Text>
         </SectionCard>
       )}
-    </FormScreen>
+      <PricingSummary pricing={quote} />
+    </ScrollScreen>
   );
 }
 

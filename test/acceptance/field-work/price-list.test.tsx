@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native';
+
+import { createLineItem, createProfile } from '@/test/helpers/factories';
+import { openNewQuote, openSavedQuote } from '@/test/helpers/quote-actions';
+import { chooseOption, tap, typeText } from '@/test/helpers/screen-actions';
+
+async function openPriceListFromNewQuote() {
+  const app = await openNewQuote();
+  await tap('Review');
+  return app;
+}
+
+test('first use offers typical US prices to accept', async () => {
+  const { readSavedDocument } = await openPriceListFromNewQuote();
+
+  await tap('Use these prices');
+
+  const { loadSteps } = (await readSavedDocument()).priceList;
+  expect(loadSteps.map(({ price }) => price)).toEqual([10000, 15000, 22500, 35000, 47500, 60000]);
+  expect(screen.queryByText('Typical US prices')).toBeNull();
+});
+
+test('a step without a price asks for it, then uses and stores it', async () => {
+  const { readSavedDocument } = await openNewQuote({ profile: createProfile({ currency: 'EUR' }) });
+
+  await tap('1/2 truck load');
+  await typeText('Price', '280');
+  await tap('Save price');
+
+  expect(screen.getByLabelText('Total €280.00')).toBeOnTheScreen();
+  expect((await readSavedDocument()).priceList.loadSteps[3].price).toBe(28000);
+});
+
+test('an extra without a price adds nothing when the question is closed', async () => {
+  await openNewQuote({ profile: createProfile({ currency: 'EUR' }) });
+
+  await tap('Add Fridge');
+  await tap('Back');
+
+  expect(screen.getByLabelText('Total €0.00')).toBeOnTheScreen();
+});
+
+test('a price change does not alter an existing quote', async () => {
+  await openSavedQuote({
+    lines: [createLineItem({ description: '1/2 truck load', unitPrice: 35000 })],
+  });
+
+  await tap('Review');
+  await tap(/1\/2 truck load/);
+  await typeText('Price', '399');
+  await tap('Save');
+  expect(screen.getByText('$399.00')).toBeOnTheScreen();
+  await tap('Back');
+
+  expect(screen.getByLabelText('Total $350.00')).toBeOnTheScreen();
+});
+
+test('an added step appears in the load picker', async () => {
+  await openPriceListFromNewQuote();
+
+  await tap('Add load size');
+  await typeText('Name', '3/8');
+  await typeText('Truck filled', '37.5');
+  await typeText('Price', '290');
+  await tap('Save');
+  await tap('Back');
+  await tap('3/8 truck load');
+
+  expect(screen.getByText('3/8 load · about 5.6 yd³')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total $290.00')).toBeOnTheScreen();
+});
+
+test('an added extra is one tap in the editor', async () => {
+  await openPriceListFromNewQuote();
+
+  await tap('Add extra');
+  await typeText('Name', 'Yard waste');
+  await chooseOption('Unit', 'bag');
+  await typeText('Price', '8');
+  await tap('Save');
+  await tap('Back');
+  await tap('Add Yard waste');
+
+  expect(screen.getByText('1 bag × $8.00')).toBeOnTheScreen();
+});
+
+test('a repeated name is refused under its field', async () => {
+  await openPriceListFromNewQuote();
+
+  await tap('Add extra');
+  await typeText('Name', 'Fridge');
+  await tap('Save');
+
+  expect(screen.getByText('“Fridge” is already in your price book.')).toBeOnTheScreen();
+});
+
+test('a deleted extra leaves the price book', async () => {
+  await openPriceListFromNewQuote();
+
+  await tap(/Tire/);
+  await tap('Delete');
+
+  expect(screen.getByRole('heading', { name: 'Price book' })).toBeOnTheScreen();
+  expect(screen.queryByText('Tire')).toBeNull();
+});
+
+test('the full-load volume sets the cubic yards of each step', async () => {
+  await openPriceListFromNewQuote();
+
+  await tap(/How much one truck holds/);
+  await typeText('Cubic yards', '20');
+  await tap('Save');
+  await tap('Back');
+  await tap('1/2 truck load');
+
+  expect(screen.getByText('1/2 load · about 10 yd³')).toBeOnTheScreen();
+});

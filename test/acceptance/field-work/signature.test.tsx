@@ -1,0 +1,87 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { openSavedQuote } from '@/test/helpers/quote-actions';
+import { tap, typeText } from '@/test/helpers/screen-actions';
+
+const signature = { name: 'Dana W.', date: '2027-03-22', imageUri: 'signature.png', terms: '' };
+
+async function openSignatureScreen() {
+  const app = await openSavedQuote({ status: 'sent' }, { quoteTerms: 'No hazardous waste.' });
+  await tap(/Get a signature/);
+  return app;
+}
+
+test('the customer reads the total and the terms before signing', async () => {
+  await openSignatureScreen();
+
+  expect(screen.getByLabelText('Total $330.00')).toBeOnTheScreen();
+  expect(screen.getByText('No hazardous waste.')).toBeOnTheScreen();
+});
+
+test('signing accepts the quote', async () => {
+  await openSignatureScreen();
+
+  await tap('Draw signature');
+  await tap('Accept quote');
+
+  expect(screen.getByText('Accepted')).toBeOnTheScreen();
+  expect(screen.getByText('Signed by Dana Whitfield')).toBeOnTheScreen();
+});
+
+test('the name, date, signature and terms print on the PDF', async () => {
+  const { services } = await openSignatureScreen();
+  await typeText('Signed by', 'Sam Whitfield');
+  await tap('Draw signature');
+  await tap('Accept quote');
+
+  await tap('Send');
+
+  await waitFor(() => expect(services.shareSheet.sharedFiles).toHaveLength(1));
+  for (const text of ['Sam Whitfield', 'Mar 23, 2027', 'data:image/png', 'No hazardous waste.']) {
+    expect(services.shareSheet.sharedFiles[0].text).toContain(text);
+  }
+});
+
+test('a cleared signature cannot accept the quote', async () => {
+  const { readSavedDocument } = await openSignatureScreen();
+
+  await tap('Draw signature');
+  await tap('Clear signature');
+  await tap('Accept quote');
+
+  expect(screen.getByText('Sign in the box above.')).toBeOnTheScreen();
+  expect((await readSavedDocument()).quotes[0].status).toBe('sent');
+});
+
+test('a failed image write keeps the drawing for another try', async () => {
+  const { services, readSavedDocument } = await openSignatureScreen();
+  await tap('Draw signature');
+  services.files.faults.isWriteFailing = true;
+  await tap('Accept quote');
+  expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+
+  services.files.faults.clearFaults();
+  await tap('Accept quote');
+
+  expect((await readSavedDocument()).quotes[0].status).toBe('accepted');
+});
+
+test('changing the price removes the signature after a warning', async () => {
+  const { services, readSavedDocument } = await openSavedQuote({ status: 'accepted', signature });
+
+  await tap('Add Mattress');
+  await tap('Save');
+
+  expect(services.dialogs.confirmations).toMatchObject([{ title: 'Remove the signature?' }]);
+  expect((await readSavedDocument()).quotes).toMatchObject([{ status: 'draft', signature: null }]);
+});
+
+test('cancelling the warning keeps the signed quote', async () => {
+  const { services, readSavedDocument } = await openSavedQuote({ status: 'accepted', signature });
+  services.dialogs.queueAnswer(false);
+
+  await typeText('Discount', '30');
+  await tap('Save');
+
+  expect((await readSavedDocument()).quotes).toMatchObject([{ discount: 0, signature }]);
+});

@@ -1,0 +1,35 @@
+import { createCustomer, createDocument, createProfile, createQuote } from './factories';
+import { renderApp } from './render-app';
+import { openTab, tap, typeText } from './screen-actions';
+
+/** Launches the app and opens a new quote for Dana Whitfield. overrides apply to the document. */
+export async function openNewQuote(overrides = {}) {
+  const app = await renderApp({
+    document: createDocument({ customers: [createCustomer()], ...overrides }),
+  });
+  await tap('New quote');
+  await tap('Dana Whitfield');
+  return app;
+}
+
+/** Launches the app with quote Q-0001 and opens it. */
+export async function openSavedQuote(quoteOverrides = {}, profileOverrides = {}) {
+  const document = createDocument({
+    profile: createProfile({ nextQuoteNo: 2, ...profileOverrides }),
+    customers: [createCustomer()],
+    quotes: [createQuote(quoteOverrides)],
+  });
+  const app = await renderApp({ document });
+  await openTab('Quotes');
+  await tap(/Q-0001/);
+  return app;
+}
+
+/** Adds a line in the PricingEditor on the screen. quantity and unitPrice are typed text. */
+export async function addLine(description, quantity, unitPrice) {
+  await tap('Add line');
+  await typeText('Description', description);
+  await typeText('Quantity', quantity);
+  await typeText('Unit price', unitPrice);
+  await tap('Save line');
+}
