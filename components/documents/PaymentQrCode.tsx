@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { SectionCard } from '@/components/ui/SectionCard';
 import { Text } from '@/components/ui/Text';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useDocumentValue } from '@/hooks/useDocument';
 import { createQrCodeSvg } from '@/lib/pdf/qr-code';
 
@@ -11,9 +11,7 @@ const CODE_SIZE = 220;
 const MARGIN_MODULE_COUNT = 4;
 
 function QrCode({ text }: { text: string }) {
-  const [svg, setSvg] = useState<string | null>(null);
-  useEffect(() => void createQrCodeSvg(text, MARGIN_MODULE_COUNT).then(setSvg), [text]);
-
+  const svg = useAsyncValue(() => createQrCodeSvg(text, MARGIN_MODULE_COUNT), text);
   return (
     <View
       accessible

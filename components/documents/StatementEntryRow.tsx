@@ -7,6 +7,7 @@ import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { PAYMENT_METHOD_LABELS } from '@/domain/billing/payment-methods';
 import { joinDetails } from '@/domain/formatter';
+import { formatSignedAmount } from '@/domain/signed-amount';
 import { STATEMENT_ENTRY_LABELS, type StatementEntry } from '@/domain/statement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
@@ -16,7 +17,8 @@ export const StatementEntryRow = memo(function StatementEntryRow({
   entry: StatementEntry;
 }) {
   const navigation = useAppNavigation();
-  const { formatAmount, formatShortDate } = useFormatter();
+  const formatter = useFormatter();
+  const { formatAmount, formatShortDate } = formatter;
   const today = useToday();
   const { kind, date, invoice, method, amount, balance } = entry;
 
@@ -30,7 +32,7 @@ export const StatementEntryRow = memo(function StatementEntryRow({
           {STATEMENT_ENTRY_LABELS[kind]}
         </Text>
         <Text variant="strong" isTabular color={amount < 0 ? 'success' : 'foreground'}>
-          {formatAmount(amount)}
+          {formatSignedAmount(amount, formatter)}
         </Text>
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">

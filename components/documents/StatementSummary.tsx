@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useFormatter } from '@/context/FormatterProvider';
 import { sumAmounts } from '@/domain/balances';
+import { formatSignedAmount } from '@/domain/signed-amount';
 import type { Statement } from '@/domain/statement';
 
 interface StatementSummaryProps {
@@ -16,7 +17,8 @@ interface StatementSummaryProps {
 }
 
 export function StatementSummary({ customerName, statement }: StatementSummaryProps) {
-  const { formatAmount } = useFormatter();
+  const formatter = useFormatter();
+  const { formatAmount } = formatter;
   const { openingBalance, entries, closingBalance, heldDeposit } = statement;
   const invoicedAmount = sumAmounts(entries.filter(({ kind }) => kind === 'invoice'));
   const settledAmount = sumAmounts(entries) - invoicedAmount;
@@ -38,7 +40,7 @@ export function StatementSummary({ customerName, statement }: StatementSummaryPr
         <Divider />
         <ValueRow label="Opening balance" value={formatAmount(openingBalance)} />
         <ValueRow label="Invoiced" value={formatAmount(invoicedAmount)} />
-        <ValueRow label="Payments and credits" value={formatAmount(settledAmount)} />
+        <ValueRow label="Paid or credited" value={formatSignedAmount(settledAmount, formatter)} />
       </Card>
       {heldDeposit > 0 && (
         <Banner

@@ -5,8 +5,7 @@ import { useServices } from '@/context/services-context';
 import { formatCount } from '@/domain/formatter';
 import type { CsvExport } from '@/lib/csv/csv-export';
 import { writeCsvFile } from '@/lib/csv/export/write-csv-file';
-import { createStepListener } from '@/lib/csv/process-in-batches';
-import type { ProgressListener } from '@/lib/yield-to-ui';
+import { type ProgressListener, scaleProgress } from '@/lib/yield-to-ui';
 
 import { useFeedback } from '../useFeedback';
 
@@ -30,7 +29,7 @@ export function useCsvExport() {
     const directory = await filePicker.pickDirectory();
     if (!directory) return;
     for (const [index, csvExport] of csvExports.entries()) {
-      await writeExport(csvExport, createStepListener(setProgress, index, csvExports.length));
+      await writeExport(csvExport, scaleProgress(setProgress, index, csvExports.length));
       await directory.copyFromCache(csvExport.fileName);
     }
     showSuccess(`${formatCount(csvExports.length, 'file')} saved`);

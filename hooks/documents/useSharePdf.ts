@@ -3,7 +3,7 @@ import { useFormatter } from '@/context/FormatterProvider';
 import { useServices } from '@/context/services-context';
 import { markInvoiceSent, markInvoiceUnsent } from '@/domain/billing/invoice-transitions';
 import { markQuoteSent, setQuoteStatus } from '@/domain/quotes/quote-status';
-import { findRecord } from '@/domain/records';
+import { getRecord } from '@/domain/records';
 import type { PdfSource } from '@/lib/pdf/pdf-source';
 import { renderPdf } from '@/lib/pdf/render-pdf';
 
@@ -21,7 +21,7 @@ export function useSharePdf() {
   const commit = useCommit();
   const formatter = useFormatter();
   const today = useToday();
-  const { runAction } = useFeedback();
+  const { runAction, showSuccess } = useFeedback();
 
   async function openShareSheet(source: PdfSource) {
     const { paperSize } = region;
@@ -31,28 +31,29 @@ export function useSharePdf() {
     await shareSheet.shareFile(fileName, { mimeType: 'application/pdf' });
   }
 
-  async function recordQuoteSent(quoteId: string) {
-    const quote = findRecord(getDocument().quotes, quoteId);
-    if (quote?.status !== 'draft') return true;
-    return runAction(() => commit(markQuoteSent, quoteId), {
-      successMessage: `${quote.number} marked as sent`,
-      undo: () => commit(setQuoteStatus, { quoteId, status: 'draft' }),
-    });
+  /** The rules decide whether a record changes, so the confirmation follows their result. */
+  async function recordSent(source: PdfSource) {
+    const { quotes, invoices } = getDocument();
+    if (source.kind === 'quote') {
+      const { quoteId } = source;
+      const quote = getRecord(quotes, quoteId);
+      const nextDocument = await commit(markQuoteSent, quoteId);
+      if (getRecord(nextDocument.quotes, quoteId).status === quote.status) return;
+      const undo = () => commit(setQuoteStatus, { quoteId, status: quote.status });
+      showSuccess(`${quote.number} marked as sent`, undo);
+    } else if (source.kind === 'invoice') {
+      const { invoiceId } = source;
+      const invoice = getRecord(invoices, invoiceId);
+      const nextDocument = await commit(markInvoiceSent, { invoiceId });
+      if (getRecord(nextDocument.invoices, invoiceId).sentAt === invoice.sentAt) return;
+      const undo = () => commit(markInvoiceUnsent, { invoiceId });
+      showSuccess(`${invoice.number} marked as sent`, undo);
+    }
   }
 
-  async function recordInvoiceSent(invoiceId: string) {
-    const invoice = findRecord(getDocument().invoices, invoiceId);
-    if (!invoice || invoice.sentAt) return true;
-    return runAction(() => commit(markInvoiceSent, { invoiceId }), {
-      successMessage: `${invoice.number} marked as sent`,
-      undo: () => commit(markInvoiceUnsent, { invoiceId }),
+  return (source: PdfSource): Promise<boolean> =>
+    runAction(async () => {
+      await openShareSheet(source);
+      await recordSent(source);
     });
-  }
-
-  return async function sharePdf(source: PdfSource): Promise<boolean> {
-    if (!(await runAction(() => openShareSheet(source)))) return false;
-    if (source.kind === 'quote') return recordQuoteSent(source.quoteId);
-    if (source.kind === 'invoice') return recordInvoiceSent(source.invoiceId);
-    return true;
-  };
 }

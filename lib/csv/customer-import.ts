@@ -1,13 +1,13 @@
 import type { ImportedCustomer } from '@/domain/customer-import';
 import { DomainError } from '@/domain/errors/domain-error';
-import type { ProgressListener } from '@/lib/yield-to-ui';
+import { type ProgressListener, scaleProgress } from '@/lib/yield-to-ui';
 
 import { type ColumnMapping, detectColumnMapping, hasNameColumn } from './import/column-mapping';
 import { type CsvTable, readCsvTable } from './import/csv-table';
 import { createRowGrouper, mergeRows } from './import/customer-merger';
 import { createRowReader } from './import/row-reader';
 import { findLengthSkipReason, findRowSkipReason, type SkipReason } from './import/skip-reasons';
-import { createStepListener, processInBatches } from './process-in-batches';
+import { processInBatches } from './process-in-batches';
 
 export interface SkippedRow {
   rowNumber: number;
@@ -34,7 +34,7 @@ const EXCERPT_LENGTH = 80;
 export async function extractCustomers(
   { headers, rows }: CsvTable,
   columnMapping: ColumnMapping,
-  onProgress?: ProgressListener,
+  onProgress: ProgressListener,
 ): Promise<ParsedCustomers> {
   if (!hasNameColumn(columnMapping)) {
     const message = `no name column among headers (${headers.join(', ').slice(0, EXCERPT_LENGTH)})`;
@@ -56,7 +56,7 @@ export async function extractCustomers(
       if (reason) skipRow(rowNumber, reason, cells.filter(Boolean).join(', '));
       else grouper.addRow({ rowNumber, ...values });
     },
-    createStepListener(onProgress, 0, 2),
+    scaleProgress(onProgress, 0, 2),
   );
 
   await processInBatches(
@@ -71,7 +71,7 @@ export async function extractCustomers(
         result.mergedRows.push({ rowNumber, firstRowNumber, name });
       }
     },
-    createStepListener(onProgress, 1, 2),
+    scaleProgress(onProgress, 1, 2),
   );
 
   result.skippedRows.sort((left, right) => left.rowNumber - right.rowNumber);
@@ -84,5 +84,9 @@ export async function parseCustomerCsv(
   columnMapping?: ColumnMapping,
 ): Promise<ParsedCustomers> {
   const table = await readCsvTable(bytes);
-  return extractCustomers(table, columnMapping ?? detectColumnMapping(table.headers));
+  return extractCustomers(
+    table,
+    columnMapping ?? detectColumnMapping(table.headers),
+    () => undefined,
+  );
 }

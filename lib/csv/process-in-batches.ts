@@ -16,12 +16,3 @@ export async function processInBatches<Item>(
     for (const item of items.slice(start, start + BATCH_SIZE)) processItem(item);
   }
 }
-
-/** Reports the progress of one step, whose index counts from 0, as a part of the whole task. */
-export function createStepListener(
-  onProgress: ProgressListener | undefined,
-  stepIndex: number,
-  stepCount: number,
-): ProgressListener {
-  return (fraction) => onProgress?.((stepIndex + fraction) / stepCount);
-}

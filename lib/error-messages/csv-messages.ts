@@ -1,5 +1,6 @@
 import { MAX_CSV_BYTES, MAX_CSV_ROW_COUNT } from '@/constants/limits';
 import type { CsvErrors } from '@/domain/errors/csv-errors';
+import { formatByteCount } from '@/lib/backup/byte-count';
 
 import type { MessageTable } from './message-table';
 
@@ -8,7 +9,7 @@ export const MISSING_NAME_COLUMN_MESSAGE =
 
 export const csvMessages: MessageTable<CsvErrors> = {
   csvTooLarge: () =>
-    `This file is over ${MAX_CSV_BYTES / 1024 ** 2} MB. Split it into smaller files and import them one at a time.`,
+    `This file is over ${formatByteCount(MAX_CSV_BYTES)}. Split it into smaller files and import them one at a time.`,
   csvTooManyRows: (_details, { locale }) =>
     `This file has more than ${new Intl.NumberFormat(locale).format(MAX_CSV_ROW_COUNT)} rows. Split it into smaller files and import them one at a time.`,
   csvIsWorkbook: () =>

@@ -6,9 +6,10 @@ import {
 } from '@/domain/billing/invoice-status';
 import { PAYMENT_METHOD_LABELS } from '@/domain/billing/payment-methods';
 import { getDatePart } from '@/domain/dates';
-import { findRecord, getRecord } from '@/domain/records';
+import { compareStrings, findRecord, getRecord } from '@/domain/records';
 import type { Invoice } from '@/domain/schemas/invoice';
 import type { JobPhoto } from '@/domain/schemas/job';
+import { formatSignedAmount } from '@/domain/signed-amount';
 import { listTransactions, STATEMENT_ENTRY_LABELS } from '@/domain/statement';
 
 import { readImageDataUri } from './image-data-uri';
@@ -35,11 +36,12 @@ const STAGE_LABELS = { before: 'Before', after: 'After' };
 function renderTransactions(invoice: Invoice, { document, formatter }: PdfContext) {
   return listTransactions(document, invoice)
     .filter(({ kind }) => kind !== 'invoice')
+    .sort((left, right) => compareStrings(left.recordDate, right.recordDate))
     .map(({ kind, recordDate, method, amount }) => {
       const dateText = formatter.formatShortDate(recordDate, invoice.issueDate);
       const methodText = method ? `, ${PAYMENT_METHOD_LABELS[method].toLowerCase()}` : '';
       const label = `${TRANSACTION_LABELS[kind]} ${dateText}${methodText}`;
-      return renderAmount(label, formatter.formatAmount(amount));
+      return renderAmount(label, formatSignedAmount(amount, formatter));
     });
 }
 

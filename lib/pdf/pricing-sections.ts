@@ -1,6 +1,7 @@
 import type { Formatter } from '@/domain/formatter';
 import { formatLineQuantity } from '@/domain/pricing/line-text';
 import type { LineItem, Pricing } from '@/domain/schemas/fields';
+import { formatSignedAmount } from '@/domain/signed-amount';
 import { calculateLineAmount, calculateTotals } from '@/domain/totals';
 
 import { markup } from './markup';
@@ -35,13 +36,14 @@ export function renderLines(lines: LineItem[], formatter: Formatter) {
 /** The subtotal, discount and tax. The caller adds the total in its own emphasis. */
 export function renderPricingAmounts(
   pricing: Pricing & { taxExempt: boolean },
-  { formatAmount, formatDecimal }: Formatter,
+  formatter: Formatter,
 ) {
+  const { formatAmount, formatDecimal } = formatter;
   const { subtotal, discount, tax } = calculateTotals(pricing);
   const { taxRatePct, taxExempt } = pricing;
   return [
     renderAmount('Subtotal', formatAmount(subtotal)),
-    discount > 0 && renderAmount('Discount', formatAmount(-discount)),
+    discount > 0 && renderAmount('Discount', formatSignedAmount(-discount, formatter)),
     taxRatePct > 0
       ? renderAmount(`Tax ${formatDecimal(taxRatePct)}%`, formatAmount(tax))
       : taxExempt && renderAmount('Tax', 'Exempt'),

@@ -3,6 +3,7 @@ import type { DateRange } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatter';
 import { getRecord } from '@/domain/records';
 import { createPeriodFromRange, formatPeriod } from '@/domain/reports/period';
+import { formatSignedAmount } from '@/domain/signed-amount';
 import { calculateStatement, STATEMENT_ENTRY_LABELS } from '@/domain/statement';
 
 import { markup } from './markup';
@@ -57,10 +58,14 @@ export async function createStatementPage(
           {
             label: 'Amount',
             kind: 'number',
-            prefix: '·',
-            renderCell: ({ amount }) => amount !== null && formatAmount(amount),
+            renderCell: ({ amount }) => amount !== null && formatSignedAmount(amount, formatter),
           },
-          { label: 'Balance', kind: 'number', renderCell: ({ balance }) => formatAmount(balance) },
+          {
+            label: 'Balance',
+            kind: 'number',
+            prefix: 'Balance',
+            renderCell: ({ balance }) => formatAmount(balance),
+          },
         ],
         rows,
       ),

@@ -10,7 +10,7 @@ const PANEL_COLOR = '#F2F7F4';
 export const STYLES = markup`
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { background: ${colors.background}; -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
-body { color: ${colors.foreground}; font: 14px/1.4 -apple-system, Roboto, Inter, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
+body { color: ${colors.foreground}; font: 14px/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
 header, section, tr, figure { break-inside: avoid; page-break-inside: avoid; }
 section, table, .photos { margin-top: 24px; }
 p { white-space: pre-line; }
@@ -40,14 +40,14 @@ table { width: 100%; border-collapse: collapse; }
 th, td { padding: 9px 12px; text-align: left; vertical-align: top; }
 th { color: ${colors.primary}; border-bottom: 2px solid ${colors.primary}; white-space: nowrap; }
 td { border-bottom: 1px solid ${colors.border}; }
-.text { width: 50%; }
+.text { width: 100%; }
 .number { text-align: right; font-variant-numeric: tabular-nums; }
 .number, .date { white-space: nowrap; }
-.quantity { min-width: 90px; text-align: right; }
+.quantity { min-width: 130px; text-align: right; }
 
 .summary { display: flex; gap: 32px; align-items: flex-start; }
 .aside { flex: 1; }
-.totals { flex: none; width: 290px; }
+.totals { flex: none; width: 310px; }
 .amount { display: flex; justify-content: space-between; align-items: baseline; gap: 16px; padding: 3px 0; }
 .amount span:first-child { color: ${colors.muted}; }
 .amount.total { margin-top: 5px; padding-top: 8px; border-top: 1px solid ${colors.border}; font-size: 15px; font-weight: 700; }
@@ -75,12 +75,13 @@ figure img { display: block; max-width: 100%; max-height: 220px; border-radius: 
   .business h2 { font-size: 20px; }
   .heading { display: flex; flex-wrap: wrap; align-items: baseline; gap: 0 10px; max-width: none; text-align: left; }
   h1 { flex: 1 0 auto; font-size: 26px; }
-  .facts > div, .facts .wide { flex: 1 1 40%; }
+  .facts > div { flex: 1 1 40%; }
+  .facts .wide { flex-basis: 100%; }
   .totals { width: auto; }
   .aside:empty, thead, td:empty { display: none; }
   table, tbody { display: block; }
   tbody { border-top: 2px solid ${colors.primary}; }
-  tr { display: flex; flex-wrap: wrap; gap: 2px 6px; padding: 9px 0; border-bottom: 1px solid ${colors.border}; }
+  tr { display: flex; flex-wrap: wrap; gap: 2px 8px; padding: 9px 0; border-bottom: 1px solid ${colors.border}; }
   td { padding: 0; border: 0; color: ${colors.muted}; }
   td.text { order: -1; width: 100%; color: inherit; }
   td.quantity { min-width: 0; text-align: left; }

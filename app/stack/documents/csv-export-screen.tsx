@@ -27,7 +27,7 @@ export function CsvExportScreen({ route }: StackScreenProps<'CsvExport'>) {
 
   return (
     <ScrollScreen
-      title="Export to CSV"
+      title="Export spreadsheets"
       footer={
         <>
           {progress !== null && <ProgressBar fraction={progress} accessibilityLabel="Exporting" />}

@@ -1,3 +1,5 @@
+import { usePreventRemove } from '@react-navigation/native';
+
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -31,6 +33,9 @@ export function ImportMappingStep({ file, onChange, onDone, onPickFile }: Import
   const { showSheet } = useSheet();
   const { table, columnMapping } = file;
   const hasName = hasNameColumn(columnMapping);
+  // This step is not a route, so Back would otherwise close the whole import.
+  usePreventRemove(hasName, () => onDone(file));
+
   const columns = listColumnSamples(table).map(({ columnIndex, sample }) => ({
     columnIndex,
     sample,

@@ -25,7 +25,7 @@ export const ImportPreviewRow = memo(function ImportPreviewRow({ entry }: { entr
     return (
       <CardRow
         title={name}
-        detail={joinDetails(phone, email, address)}
+        detail={[joinDetails(phone, email), address].filter(Boolean).join('\n')}
         leading={<Avatar name={name} />}
       />
     );

@@ -1,18 +1,13 @@
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ProgressCard } from '@/components/ui/ProgressCard';
 import { ScrollScreen } from '@/components/ui/Screen';
+import type { Progress } from '@/hooks/useProgress';
 
 import { IMPORT_TITLE } from './import-labels';
 
-export function ImportProgressStep({ label, fraction }: { label: string; fraction: number }) {
+export function ImportProgressStep({ label, fraction }: Progress) {
   return (
     <ScrollScreen title={IMPORT_TITLE}>
-      <EmptyState
-        icon="file-text"
-        title={label}
-        hint="Nothing is added until you’ve seen the preview."
-      />
-      <ProgressBar key={label} fraction={fraction} accessibilityLabel={label} />
+      <ProgressCard key={label} label={label} fraction={fraction} />
     </ScrollScreen>
   );
 }

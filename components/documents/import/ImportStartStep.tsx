@@ -19,7 +19,7 @@ export function ImportStartStep({ error, onPickFile }: ImportStartStepProps) {
   return (
     <ScrollScreen
       title={IMPORT_TITLE}
-      footer={<Button label="Choose CSV file" icon="upload" onPress={onPickFile} />}
+      footer={<Button label="Choose CSV file" icon="file-text" onPress={onPickFile} />}
     >
       {error !== undefined && (
         <Banner

@@ -22,8 +22,10 @@ export function groupAddressColumns(
   columnMapping: ColumnMapping,
 ): AddressColumns[] {
   const groups = new Map<string, AddressColumns>();
+  const isLaterLine = (index: number) =>
+    LATER_LINE_PATTERN.test(normalizeHeader(headers[index] ?? ''));
   const streetQualifiers = headers
-    .filter((_header, index) => columnMapping[index] === 'address')
+    .filter((_header, index) => columnMapping[index] === 'address' && !isLaterLine(index))
     .map(getQualifier);
   let qualifier = streetQualifiers[0] ?? '';
 
@@ -31,17 +33,15 @@ export function groupAddressColumns(
     if (field !== 'address' && field !== 'city' && field !== 'state' && field !== 'postalCode') {
       return;
     }
-    // In "Service address, City, Zip" the last two belong to the street before them.
+    // In "Service address, Apt, City" the last two belong to the street before them.
     const ownQualifier = getQualifier(headers[index]);
     if (streetQualifiers.includes(ownQualifier)) qualifier = ownQualifier;
     const group = groups.get(qualifier) ?? { address: [], city: [], state: [], postalCode: [] };
     group[field].push(index);
     groups.set(qualifier, group);
   });
-  const getLineRank = (index: number) =>
-    Number(LATER_LINE_PATTERN.test(normalizeHeader(headers[index] ?? '')));
   for (const { address } of groups.values()) {
-    address.sort((left, right) => getLineRank(left) - getLineRank(right));
+    address.sort((left, right) => Number(isLaterLine(left)) - Number(isLaterLine(right)));
   }
   return [...groups.values()];
 }

@@ -1,9 +1,9 @@
 import { type ImportedCustomer, isExistingCustomer } from '@/domain/customer-import';
 import type { Customer } from '@/domain/schemas/customer';
-import type { ProgressListener } from '@/lib/yield-to-ui';
+import { type ProgressListener, scaleProgress } from '@/lib/yield-to-ui';
 
 import { extractCustomers, type MergedRow, type SkippedRow } from '../customer-import';
-import { createStepListener, processInBatches } from '../process-in-batches';
+import { processInBatches } from '../process-in-batches';
 import type { ColumnMapping } from './column-mapping';
 import type { CsvTable } from './csv-table';
 
@@ -28,7 +28,7 @@ export async function createImportPreview(
   const { customers, mergedRows, skippedRows } = await extractCustomers(
     table,
     columnMapping,
-    createStepListener(onProgress, 0, 2),
+    scaleProgress(onProgress, 0, 2),
   );
   const newCustomers: ImportPreview['newCustomers'] = [];
   const duplicates: ImportPreview['duplicates'] = [];
@@ -38,7 +38,7 @@ export async function createImportPreview(
       if (isExistingCustomer(existingCustomers, customer)) duplicates.push(customer);
       else newCustomers.push({ id: createId(), ...customer });
     },
-    createStepListener(onProgress, 1, 2),
+    scaleProgress(onProgress, 1, 2),
   );
   return { newCustomers, duplicates: duplicates.concat(mergedRows), skippedRows };
 }

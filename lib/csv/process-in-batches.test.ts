@@ -1,0 +1,24 @@
+import { processInBatches } from './process-in-batches';
+
+const ITEMS = Array.from({ length: 4_000 }, (_, index) => index);
+
+test('reports progress between batches', async () => {
+  const fractions = [];
+
+  await processInBatches(
+    ITEMS,
+    () => {},
+    (fraction) => fractions.push(fraction),
+  );
+
+  expect(fractions).toEqual([0.25, 0.5, 0.75]);
+});
+
+test('lets a pending timer run after the first batch', async () => {
+  const events = [];
+  setTimeout(() => events.push('timer'), 0);
+
+  await processInBatches(ITEMS, (item) => events.push(item));
+
+  expect(events.indexOf('timer')).toBe(1_000);
+});

@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+
+import { readCustomerCsv } from '@/test/helpers/customer-csv';
+import { createCustomer, createDocument } from '@/test/helpers/factories';
+import { renderApp } from '@/test/helpers/render-app';
+import { openTab, tap } from '@/test/helpers/screen-actions';
+
+const JOBBER_FILE = { name: 'jobber.csv', content: readCustomerCsv('jobber.csv') };
+
+async function chooseFile({ services }, file) {
+  await openTab('Customers');
+  await tap('Import customers');
+  services.filePicker.queueFiles(file);
+  await tap('Choose CSV file');
+}
+
+async function readCustomerNames({ readSavedDocument }) {
+  return (await readSavedDocument()).customers.map(({ name }) => name);
+}
+
+test('adds the customers of a file to the list', async () => {
+  await chooseFile(await renderApp(), JOBBER_FILE);
+
+  await tap('Import 2 customers');
+  await tap('View customers');
+
+  expect(await screen.findByRole('button', { name: /Pinecrest Properties/ })).toBeOnTheScreen();
+});
+
+test('finds nothing new in a file that was imported before', async () => {
+  const app = await renderApp();
+  await chooseFile(app, JOBBER_FILE);
+  await tap('Import 2 customers');
+  await tap('View customers');
+
+  await chooseFile(app, JOBBER_FILE);
+
+  expect(await screen.findByRole('button', { name: 'Nothing new to import' })).toBeDisabled();
+});
+
+test('lists duplicates of existing customers and of earlier rows', async () => {
+  await chooseFile(
+    await renderApp({ document: createDocument({ customers: [createCustomer()] }) }),
+    JOBBER_FILE,
+  );
+
+  await tap('2 duplicates');
+
+  expect(screen.getByText('Already a customer · 555-010-0111')).toBeOnTheScreen();
+  expect(screen.getByText('Row 4 is combined with row 3')).toBeOnTheScreen();
+});
+
+test('lists each skipped row with its reason', async () => {
+  await chooseFile(await renderApp(), {
+    name: 'list.csv',
+    content: 'Name,Phone\nAl,\n,555-010-0101',
+  });
+
+  await tap('1 skipped');
+
+  expect(screen.getByText('Row 3: No name')).toBeOnTheScreen();
+});
+
+test('imports with a changed column mapping', async () => {
+  const app = await renderApp();
+  await chooseFile(app, { name: 'list.csv', content: 'Name,Gate\nAl,4417' });
+
+  await tap('Match columns');
+  await tap('Gate, Don’t import');
+  await tap('Notes');
+  await tap('Show preview');
+  await tap('Import 1 customer');
+
+  await screen.findByText('1 customer added');
+  expect((await app.readSavedDocument()).customers).toMatchObject([{ name: 'Al', notes: '4417' }]);
+});
+
+test('asks for the name column when no header names one', async () => {
+  await chooseFile(await renderApp(), { name: 'list.csv', content: 'Who,Phone\nAl,555-010-0101' });
+  expect(await screen.findByText('Which column has the names?')).toBeOnTheScreen();
+
+  await tap('Who, Don’t import');
+  await tap('Name');
+  await tap('Show preview');
+
+  expect(await screen.findByText('Al')).toBeOnTheScreen();
+});
+
+test('undoes an import', async () => {
+  const app = await renderApp({ document: createDocument({ customers: [createCustomer()] }) });
+  await chooseFile(app, JOBBER_FILE);
+  await tap('Import 1 customer');
+
+  await tap('Undo import');
+
+  expect(await readCustomerNames(app)).toEqual(['Dana Whitfield']);
+});
+
+test('keeps the preview when the save fails', async () => {
+  const app = await renderApp();
+  await chooseFile(app, JOBBER_FILE);
+  app.services.keyValueStore.faults.isWriteFailing = true;
+
+  await tap('Import 2 customers');
+
+  expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import 2 customers' })).toBeOnTheScreen();
+  expect(await readCustomerNames(app)).toEqual([]);
+});
+
+test.each([
+  ['an Excel workbook', { content: 'PK\x03\x04' }, /save or export it as CSV/],
+  [
+    'an oversized file before reading it',
+    { content: new Error('unexpected read'), byteCount: 21 * 1024 * 1024 },
+    /over 20 MB/,
+  ],
+])('says what to do with %s', async (_description, file, expectedMessage) => {
+  await chooseFile(await renderApp(), { name: 'customers', ...file });
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('returns to the preview on Back from the column mapping', async () => {
+  await chooseFile(await renderApp(), JOBBER_FILE);
+  await tap('Match columns');
+
+  await tap('Back');
+
+  expect(await screen.findByRole('button', { name: 'Import 2 customers' })).toBeOnTheScreen();
+});
+
+test('shows progress while the file is being read', async () => {
+  const app = await renderApp();
+  const pendingFile = { name: 'large.csv', byteCount: 1, readBytes: () => new Promise(() => {}) };
+  app.services.filePicker.pickFiles = async () => [pendingFile];
+
+  await chooseFile(app, JOBBER_FILE);
+
+  expect(screen.getByRole('progressbar', { name: 'Reading your file' })).toBeOnTheScreen();
+});

@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createCustomer,
+  createDocument,
+  createInvoice,
+  createQuote,
+} from '@/test/helpers/factories';
+import { renderApp } from '@/test/helpers/render-app';
+import { openTab, tap, tapMenuItem } from '@/test/helpers/screen-actions';
+
+async function openInvoicePreview(invoiceFields = {}, options = {}) {
+  const document = createDocument({
+    customers: [createCustomer()],
+    invoices: [createInvoice(invoiceFields)],
+  });
+  const app = await renderApp({ document, ...options });
+  await openTab('Invoices');
+  await tap('All');
+  await tap(/INV-0001/);
+  await tapMenuItem('Preview PDF');
+  await screen.findByLabelText('Invoice page');
+  return { ...app, readSentAt: async () => (await app.readSavedDocument()).invoices[0].sentAt };
+}
+
+test('sends the same HTML that the preview shows', async () => {
+  const { services } = await openInvoicePreview();
+
+  await tap('Send');
+
+  expect(services.shareSheet.sharedFiles).toMatchObject([
+    { name: 'INV-0001.pdf', mimeType: 'application/pdf', text: services.views.previewedHtml[0] },
+  ]);
+});
+
+test('prints on the paper size of the region', async () => {
+  const { services } = await openInvoicePreview({}, { region: { paperSize: 'a4' } });
+
+  await tap('Send');
+
+  expect(services.pdfPrinter.printed).toMatchObject([
+    { paperSize: 'a4', html: expect.stringContaining('size: a4') },
+  ]);
+});
+
+test('marks an invoice as sent from the preview, and undoes it', async () => {
+  const { readSentAt } = await openInvoicePreview();
+
+  await tap('Send');
+  expect(await screen.findByText('INV-0001 marked as sent')).toBeOnTheScreen();
+  expect(await readSentAt()).not.toBeNull();
+
+  await tap('Undo');
+  expect(await readSentAt()).toBeNull();
+});
+
+test.each([
+  ['already sent', { sentAt: '2027-03-16T12:00:00.000Z' }],
+  ['void', { status: 'void' }],
+])('offers no Undo for an invoice that is %s', async (_description, invoiceFields) => {
+  const { services } = await openInvoicePreview(invoiceFields);
+
+  await tap('Send');
+
+  expect(services.shareSheet.sharedFiles).toHaveLength(1);
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test.each(['pdfPrinter', 'shareSheet'])(
+  'leaves the invoice unsent when %s fails',
+  async (serviceName) => {
+    const { services, readSentAt } = await openInvoicePreview();
+    services[serviceName].isFailing = true;
+
+    await tap('Send');
+
+    expect(await screen.findByText('That didn’t work. Please try again.')).toBeOnTheScreen();
+    expect(await readSentAt()).toBeNull();
+  },
+);
+
+test('marks a draft quote as sent from the preview, and undoes it', async () => {
+  const document = createDocument({ customers: [createCustomer()], quotes: [createQuote()] });
+  const { readSavedDocument } = await renderApp({ document });
+  await openTab('Quotes');
+  await tap(/Q-0001/);
+  await tapMenuItem('Preview PDF');
+  await screen.findByLabelText('Quote page');
+
+  await tap('Send');
+  expect((await readSavedDocument()).quotes[0].status).toBe('sent');
+
+  await tap('Undo');
+  expect((await readSavedDocument()).quotes[0].status).toBe('draft');
+});
