@@ -19,6 +19,8 @@ interface OverlayState {
   /** A sheet stays mounted, with isOpen false, during its closing animation. */
   sheet: (SheetRequest & { key: number; isOpen: boolean }) | null;
   toast: (ToastRequest & { key: number }) | null;
+  /** The height of the footer that was focused last. */
+  footerHeight: number;
   showSheet(request: SheetRequest): void;
   closeSheet(): void;
   removeSheet(key: number): void;
@@ -31,6 +33,7 @@ function createOverlayStore() {
   return createStore<OverlayState>((setState) => ({
     sheet: null,
     toast: null,
+    footerHeight: 0,
     showSheet: (request) => setState({ sheet: { ...request, key: ++lastKey, isOpen: true } }),
     closeSheet: () => setState(({ sheet }) => ({ sheet: sheet && { ...sheet, isOpen: false } })),
     removeSheet: (key) => setState(({ sheet }) => ({ sheet: sheet?.key === key ? null : sheet })),

@@ -29,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             aria-label={name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
-            className="h-[60px] min-w-[52px] grow basis-auto items-center justify-center gap-1 active:opacity-60 min-[360px]:basis-0"
+            className="h-[60px] min-w-[52px] grow items-center justify-center gap-1 active:opacity-60 min-[360px]:basis-0"
           >
             <Icon name={TAB_ICONS[name as keyof TabParamList]} color={color} size={22} />
             {/* Five labels cannot grow on one row; the system's tab bars keep a fixed size too. */}

@@ -55,10 +55,11 @@ export function FormScreen<Values extends FieldValues>({
           <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
         </View>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-          {footer}
-        </Footer>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        <Footer>{footer}</Footer>
       </KeyboardStickyView>
     </Screen>
   );

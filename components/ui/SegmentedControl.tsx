@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => selectValue(option.value)}
-            className="min-h-11 flex-auto py-1 active:opacity-70"
+            className="min-h-11 shrink grow py-1 active:opacity-70"
           >
             <View
               className={mergeClasses(

@@ -22,6 +22,7 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
         {hint ? <Text variant="detail">{hint}</Text> : null}
       </View>
       <Switch
+        accessible
         aria-label={label}
         value={value}
         onValueChange={onChange}

@@ -12,8 +12,9 @@ import { Text } from './Text';
 
 const SHORT_TIMEOUT_MS = 2_500;
 const LONG_TIMEOUT_MS = 7_000;
-/** Clears the tab bar and a one-row footer. */
-const BOTTOM_OFFSET = 88;
+/** Clears the tab bar. */
+const MIN_FOOTER_HEIGHT = 76;
+const FOOTER_GAP = 12;
 
 function Toast({ toast, onHide }: { toast: ToastRequest; onHide: () => void }) {
   const { message, tone, action } = toast;
@@ -63,6 +64,7 @@ function Toast({ toast, onHide }: { toast: ToastRequest; onHide: () => void }) {
 export function ToastHost() {
   const toast = useStore(useOverlayStore(), (state) => state.toast);
   const hideToast = useStore(useOverlayStore(), (state) => state.hideToast);
+  const footerHeight = useStore(useOverlayStore(), (state) => state.footerHeight);
   const insets = useSafeAreaInsets();
   if (!toast) return null;
 
@@ -74,7 +76,7 @@ export function ToastHost() {
         position: 'absolute',
         left: 20,
         right: 20,
-        bottom: insets.bottom + BOTTOM_OFFSET,
+        bottom: insets.bottom + Math.max(footerHeight, MIN_FOOTER_HEIGHT) + FOOTER_GAP,
         alignItems: 'center',
       }}
     >

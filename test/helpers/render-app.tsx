@@ -6,13 +6,13 @@ import { createFakeServices } from '@/dev/fakes/fake-services';
 import { createDocumentStorage } from '@/lib/storage/document-storage';
 
 import { createDocument, NOW } from './factories';
-import { flushUpdates, tap } from './screen-actions';
+import { flushUpdates, TAB_TRANSITION_MS, tap } from './screen-actions';
 
 async function launchApp(services) {
   const hideSplashScreen = jest.spyOn(services.systemUi, 'hideSplashScreen').mockClear();
   render(<App services={services} />);
   await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled());
-  await flushUpdates();
+  await flushUpdates(TAB_TRANSITION_MS);
 }
 
 /**

@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 const PRESSABLE_ROLES = /^(button|tab|radio|checkbox)$/;
-/** The tab navigator sets state in a timer shortly after a tab change. */
-const TAB_TRANSITION_MS = 40;
+/** The tab navigator sets state in a timer shortly after it mounts or changes tab. */
+export const TAB_TRANSITION_MS = 40;
 
 let tapCount = 0;
 

@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '@/test/helpers/render-app';
+import { tap, typeText } from '@/test/helpers/screen-actions';
+
+async function addLine(description, quantity, unitPrice) {
+  await tap('Add line');
+  await typeText('Description', description);
+  await typeText('Quantity', quantity);
+  await typeText('Unit price', unitPrice);
+  await tap('Save line');
+}
+
+async function enterPayment(amount) {
+  await tap('Record payment');
+  await typeText('Amount', amount);
+  await tap('Save payment');
+}
+
+test('a new business quotes, invoices and is part paid for a job, which survives a restart', async () => {
+  const { services, restartApp } = await renderApp({ document: null });
+  await typeText('Business name', 'Haul Co');
+  await tap('Add your logo');
+  await typeText('Tax rate', '10');
+  await tap('Save');
+
+  await tap('Add your first customer');
+  await typeText('Name', 'Ray Okafor');
+  await typeText('Address', '66 Linden Way');
+  await tap('Save customer');
+
+  await tap('New quote');
+  await addLine('Garage load', '2', '150.00');
+  await addLine('Long carry', '1', '50.00');
+  await typeText('Discount', '50.00');
+  await tap('Send');
+  expect(services.shareSheet.sharedFiles).toMatchObject([
+    { name: 'Q-0001.pdf', text: expect.stringMatching(/data:image\/png;base64.*Haul Co.*Q-0001/s) },
+  ]);
+
+  await tap('Convert to job');
+  await tap('Save job');
+  await tap('Start job');
+  await tap('Complete job');
+  await tap('Create invoice');
+  expect(screen.getByRole('heading', { name: 'INV-0001' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total $330.00')).toBeOnTheScreen();
+
+  await enterPayment('100.00');
+  await enterPayment('300.00');
+  expect(screen.getByText('That’s more than the $230.00 still owed.')).toBeOnTheScreen();
+
+  await restartApp();
+  expect(screen.getByRole('button', { name: 'Revenue this month $100.00' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Outstanding $230.00' })).toBeOnTheScreen();
+});
