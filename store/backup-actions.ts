@@ -52,7 +52,8 @@ export function createBackupActions(context: StoreContext) {
       const document = await importer.importImages(imageFiles, onProgress);
       if (records) return await replaceRecords(document, records.createdAt);
       await storage.saveDocument(document, { isValidated: true });
-      setState({ document });
+      // The records may be unchanged, and a new identity makes screens list the images again.
+      setState({ document: { ...document } });
       return null;
     } catch (error) {
       await importer.removeAddedImages().catch(() => undefined);

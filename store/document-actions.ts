@@ -1,6 +1,7 @@
 import type { Rule } from '@/domain/rule';
 import type { BusinessDocument } from '@/domain/schemas/document';
 import { loadBackupHistory } from '@/lib/backup/backup-history';
+import { DRAFT_KINDS, removeDrafts } from '@/lib/storage/form-drafts';
 
 import { throwSaveFailure } from './save-failure';
 import { getLoadedDocument, type StoreContext } from './store-context';
@@ -48,7 +49,13 @@ export function createDocumentActions({
 
     /** Saves the first document of a new business. It never replaces a loaded one. */
     createDocument: (document: BusinessDocument) =>
-      enqueueTask(async () => getState().document ?? saveAndPublish(document)),
+      enqueueTask(async () => {
+        const loadedDocument = getState().document;
+        if (loadedDocument) return loadedDocument;
+        // After startOver, a draft holds ids of the abandoned document.
+        await removeDrafts(keyValueStore, DRAFT_KINDS).catch(throwSaveFailure);
+        return saveAndPublish(document);
+      }),
 
     /** Leaves recovery for Setup. The stored data is untouched until createDocument. */
     startOver: () => setState({ status: 'firstLaunch' }),

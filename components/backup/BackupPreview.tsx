@@ -1,6 +1,6 @@
-import { CardRow } from '@/components/ui/Row';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconCircle } from '@/components/ui/IconCircle';
+import { CardRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/context/FormatterProvider';
 import type { BusinessDocument } from '@/domain/schemas/document';

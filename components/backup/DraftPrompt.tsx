@@ -4,11 +4,21 @@ import { useEffect, useEffectEvent } from 'react';
 import { Menu } from '@/components/ui/Menu';
 import { useServices } from '@/context/services-context';
 import { findRecord } from '@/domain/records';
+import type { BusinessDocument } from '@/domain/schemas/document';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentGetter } from '@/hooks/useDocument';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useSheet } from '@/hooks/useSheet';
 import { type FormDraft, loadDrafts, removeDrafts } from '@/lib/storage/form-drafts';
+
+/** The form for a job's price has no customer field. */
+function findCustomerName(
+  { customers, jobs }: BusinessDocument,
+  { routeParams, values }: Pick<FormDraft, 'routeParams' | 'values'>,
+) {
+  const customerId = values.customerId ?? findRecord(jobs, String(routeParams.jobId))?.customerId;
+  return findRecord(customers, String(customerId))?.name;
+}
 
 /** Offers, at launch, the drafts that useFormDraft left. Closing the sheet keeps them. */
 export function DraftPrompt() {
@@ -22,8 +32,7 @@ export function DraftPrompt() {
     if (drafts.length === 0) return;
     const resumeItems = drafts.map(({ kind, routeName, routeParams, values }) => ({
       label: `Continue the ${kind}`,
-      detail:
-        findRecord(getDocument().customers, String(values.customerId))?.name ?? 'No customer yet',
+      detail: findCustomerName(getDocument(), { routeParams, values }),
       icon: 'edit-3' as const,
       onPress: () =>
         navigation.dispatch(StackActions.push(routeName, { ...routeParams, draftValues: values })),
@@ -41,7 +50,7 @@ export function DraftPrompt() {
         ),
     };
     showSheet({
-      title: 'Pick up where you left off',
+      title: 'You have unsaved work',
       content: <Menu items={[...resumeItems, discardItem]} />,
     });
   });

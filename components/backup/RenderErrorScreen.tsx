@@ -7,7 +7,7 @@ import { useBackupExport } from '@/hooks/backup/useBackupExport';
 
 import { BackupExportButtons } from './BackupExportButtons';
 import { BackupFilesCard } from './BackupFilesCard';
-import { ProblemHeader } from './ProblemHeader';
+import { StatusHeader } from './StatusHeader';
 
 function EmergencyExport() {
   const backupExport = useBackupExport();
@@ -26,7 +26,7 @@ export function RenderErrorScreen({ onRetry }: { onRetry: () => void }) {
 
   return (
     <ScrollScreen footer={<Button label="Try again" icon="refresh-cw" onPress={onRetry} />}>
-      <ProblemHeader
+      <StatusHeader
         icon="alert-triangle"
         title="Something went wrong"
         message={`Everything you saved is still on this phone.${advice}`}

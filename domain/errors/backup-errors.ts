@@ -19,6 +19,7 @@ export interface BackupErrors {
   backupTooLarge: { fileName: string };
   backupTruncated: { fileName: string };
   backupWrongFormat: { fileName: string };
+  backupHeaderInvalid: { fileName: string };
   backupImageInvalid: { fileName: string };
   backupRecordsMissing: NoDetails;
   backupPhotosUnrelated: NoDetails;

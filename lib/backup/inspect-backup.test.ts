@@ -41,6 +41,11 @@ test.each([
   ['backupWrongFormat', 'JSON null', createBackupFile('null')],
   ['backupTruncated', 'an empty file', createBackupFile('')],
   ['backupTruncated', 'a truncated file', createBackupFile(FIXTURE_TEXT.slice(0, 900))],
+  [
+    'backupHeaderInvalid',
+    'an invalid date',
+    createMutatedFile((backup) => (backup.createdAt = '03/23/2027')),
+  ],
   ['backupUnreadable', 'a read error', createBackupFile(new Error('offline'))],
   [
     'newerVersion',

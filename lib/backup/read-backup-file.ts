@@ -53,6 +53,6 @@ export async function readBackupFile(file: PickedFile): Promise<BackupFile> {
   }
   assertSupportedVersion(value);
   const { data, error } = backupFileSchema.safeParse(value);
-  if (error) throw new DomainError('backupTruncated', z.prettifyError(error), { fileName });
+  if (error) throw new DomainError('backupHeaderInvalid', z.prettifyError(error), { fileName });
   return data;
 }

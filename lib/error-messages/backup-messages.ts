@@ -41,6 +41,8 @@ export const backupMessages: MessageTable<BackupErrors> = {
   backupTooLarge: ({ fileName }) => `“${fileName}” is larger than the ${SIZE_LIMIT} limit.`,
   backupTruncated: ({ fileName }) => `“${fileName}” is cut short or damaged. Try another copy.`,
   backupWrongFormat: ({ fileName }) => `“${fileName}” isn’t a Clearload backup.`,
+  backupHeaderInvalid: ({ fileName }) =>
+    `The date, version or photo list of “${fileName}” is missing or invalid.`,
   backupImageInvalid: ({ fileName }) => `“${fileName}” has a damaged photo. Try another copy.`,
   backupRecordsMissing: () =>
     'Only photo files were chosen. Also choose the file whose name starts with “Clearload-backup”.',

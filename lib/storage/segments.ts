@@ -14,11 +14,7 @@ export interface StoredSegment extends Segment {
 }
 
 function matchesAt(records: readonly unknown[], start: number, segment: Segment): boolean {
-  const expected = segment.records;
-  for (let offset = 0; offset < expected.length; offset++) {
-    if (records[start + offset] !== expected[offset]) return false;
-  }
-  return true;
+  return segment.records.every((record, offset) => record === records[start + offset]);
 }
 
 /** Covers records with stored segments, matched by record identity, and unwritten runs between. */

@@ -1,10 +1,9 @@
 import { useStore } from 'zustand';
 
 import { BackupPreview } from '@/components/backup/BackupPreview';
-import { ProblemHeader } from '@/components/backup/ProblemHeader';
+import { StatusHeader } from '@/components/backup/StatusHeader';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconLine } from '@/components/ui/IconLine';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { ScrollScreen } from '@/components/ui/Screen';
@@ -44,17 +43,18 @@ export function BackupImportScreen() {
       }
     >
       {failureCause ? (
-        <ProblemHeader
+        <StatusHeader
           icon="file-minus"
           tone="danger"
           title="Backup file not recognised"
           message={failureCause}
         />
       ) : (
-        <EmptyState
+        <StatusHeader
           icon="download"
+          tone="success"
           title="Bring back your data"
-          hint="You’ll see what’s in the backup before anything is replaced."
+          message="You’ll see what’s in the backup before anything is replaced."
         />
       )}
       <Card>

@@ -1,3 +1,4 @@
+import { BackupContentsCard } from '@/components/backup/BackupContentsCard';
 import { BackupExportButtons } from '@/components/backup/BackupExportButtons';
 import { BackupFilesCard } from '@/components/backup/BackupFilesCard';
 import { BackupStatusCard } from '@/components/backup/BackupStatusCard';
@@ -15,6 +16,7 @@ export function BackupScreen() {
       <MissingPhotosBanner months={backupExport.missingMonths} />
       <RestoreCard />
       <BackupFilesCard backupExport={backupExport} />
+      <BackupContentsCard />
     </ScrollScreen>
   );
 }

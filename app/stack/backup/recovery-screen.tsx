@@ -1,4 +1,4 @@
-import { ProblemHeader } from '@/components/backup/ProblemHeader';
+import { StatusHeader } from '@/components/backup/StatusHeader';
 import { Button } from '@/components/ui/Button';
 import { DividedRows } from '@/components/ui/Divider';
 import { IconCircle } from '@/components/ui/IconCircle';
@@ -40,7 +40,7 @@ export function RecoveryScreen() {
         )
       }
     >
-      <ProblemHeader icon="database" title="Your data couldn’t be opened" message={message} />
+      <StatusHeader icon="database" title="Your data couldn’t be opened" message={message} />
       {sources && !progress && (
         <SectionCard title="Other ways to continue">
           <DividedRows>

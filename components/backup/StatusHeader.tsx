@@ -5,16 +5,16 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
 
-interface ProblemHeaderProps {
+interface StatusHeaderProps {
   icon: IconName;
   tone?: Tone;
   title: string;
   message: string;
 }
 
-export function ProblemHeader({ icon, tone = 'warning', title, message }: ProblemHeaderProps) {
+export function StatusHeader({ icon, tone = 'warning', title, message }: StatusHeaderProps) {
   return (
-    <View role="alert" className="items-center gap-4 pb-3 pt-6">
+    <View role="status" aria-live="polite" className="items-center gap-4 pb-3 pt-6">
       <IconCircle icon={icon} tone={tone} size={72} />
       <View className="gap-1.5 self-stretch">
         <Text variant="title" role="heading" className="text-center">

@@ -1,0 +1,86 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { loadDrafts } from '@/lib/storage/form-drafts';
+import { createCustomer, createDocument } from '@/test/helpers/factories';
+import { renderApp } from '@/test/helpers/render-app';
+import { tap, typeText } from '@/test/helpers/screen-actions';
+
+const PROMPT_TITLE = 'You have unsaved work';
+
+/** Fills part of a new quote or job and moves the app to the background. */
+async function startForm(openLabel) {
+  const app = await renderApp({ document: createDocument({ customers: [createCustomer()] }) });
+  await tap(openLabel);
+  await tap('1/2 truck load');
+  await typeText('Discount', '12.50');
+  await tap('Dana Whitfield');
+  await act(async () => app.services.lifecycle.setState('background'));
+  return app;
+}
+
+test.each([
+  ['quote', 'Save draft', 'quotes'],
+  ['job', 'Save job', 'jobs'],
+])(
+  'an unsaved %s is offered after the process is killed',
+  async (kind, saveLabel, collectionName) => {
+    const { restartApp, readSavedDocument } = await startForm(`New ${kind}`);
+    await restartApp();
+
+    await tap(`Continue the ${kind}`);
+    expect(screen.getByDisplayValue('12.50')).toBeOnTheScreen();
+    await tap(saveLabel);
+
+    expect((await readSavedDocument())[collectionName]).toMatchObject([
+      { customerId: 'customer-1', lines: [{ unitPrice: 35000 }], discount: 1250 },
+    ]);
+  },
+);
+
+test('typing is stored without a move to the background', async () => {
+  const { services } = await startForm('New job');
+
+  await typeText('Notes for the crew', 'Gate code 12');
+
+  await waitFor(async () =>
+    expect(await loadDrafts(services.keyValueStore)).toMatchObject([
+      { values: { notes: 'Gate code 12' } },
+    ]),
+  );
+});
+
+test.each([
+  ['saving a quote', 'New quote', 'Save draft'],
+  ['saving a job', 'New job', 'Save job'],
+  ['discarding the form', 'New job', 'Back'],
+])('%s removes the draft', async (_action, openLabel, closeLabel) => {
+  const { restartApp } = await startForm(openLabel);
+
+  await tap(closeLabel);
+  await restartApp();
+
+  expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+});
+
+test('a continued draft asks before it is discarded', async () => {
+  const { services, restartApp } = await startForm('New job');
+  await restartApp();
+  await tap('Continue the job');
+
+  await tap('Back');
+
+  expect(services.dialogs.confirmations).toMatchObject([{ title: 'Discard changes?' }]);
+});
+
+test.each([
+  ['Close', 1],
+  ['Discard', 0],
+])('%s on the prompt leaves %i prompts at the next launch', async (label, expectedCount) => {
+  const { restartApp } = await startForm('New quote');
+  await restartApp();
+
+  await tap(label);
+  await restartApp();
+
+  expect(screen.queryAllByText(PROMPT_TITLE)).toHaveLength(expectedCount);
+});
