@@ -1,9 +1,13 @@
-import type { Option } from '@/components/ui/option';
-import type { Job } from '@/domain/schemas/job';
+import { REMINDER_LEAD_MINUTES } from '@/domain/schemas/fields';
 
-export const REMINDER_LEAD_OPTIONS: Option<Job['reminderLeadMin']>[] = [
-  { value: 0, label: 'At the start time' },
-  { value: 30, label: '30 minutes before' },
-  { value: 60, label: '1 hour before' },
-  { value: 1440, label: '1 day before' },
-];
+const LABELS = {
+  0: 'At the start time',
+  30: '30 minutes before',
+  60: '1 hour before',
+  1440: '1 day before',
+};
+
+export const REMINDER_LEAD_OPTIONS = REMINDER_LEAD_MINUTES.map((value) => ({
+  value,
+  label: LABELS[value],
+}));

@@ -55,5 +55,3 @@ export function createFakeServices({ now, platform, region }: FakeServicesOption
     views: createFakeViews(platform),
   } satisfies Services;
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

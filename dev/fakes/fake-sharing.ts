@@ -25,16 +25,11 @@ export function createFakePdfPrinter() {
   return printer;
 }
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: SharedMimeType;
   bytes: Uint8Array;
   text: string;
-}
-
-export function readSharedFile(cache: FakeDirectory, name: string, mimeType: SharedMimeType) {
-  const bytes = cache.getBytes(name);
-  return { name, mimeType, bytes, text: utf8toStringLoose(bytes) } satisfies SharedFile;
 }
 
 interface FakeShareSheet extends ShareSheet {
@@ -50,7 +45,8 @@ export function createFakeShareSheet(cache: FakeDirectory) {
     isFailing: false,
     async shareFile(name, { mimeType }) {
       if (shareSheet.isFailing) throw new Error(`injected failure of shareFile(${name})`);
-      shareSheet.sharedFiles.push(readSharedFile(cache, name, mimeType));
+      const bytes = cache.getBytes(name);
+      shareSheet.sharedFiles.push({ name, mimeType, bytes, text: utf8toStringLoose(bytes) });
     },
     async shareText(text) {
       if (shareSheet.isFailing) throw new Error('injected failure of shareText');
