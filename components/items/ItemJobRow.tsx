@@ -5,6 +5,7 @@ import { CardRow } from '@/components/ui/Row';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { joinDetails } from '@/domain/formatter';
+import { getShortAddress } from '@/domain/jobs/short-address';
 import { findRecord } from '@/domain/records';
 import type { Job } from '@/domain/schemas/job';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -23,7 +24,7 @@ export const ItemJobRow = memo(function ItemJobRow({ job }: { job: Job }) {
     <CardRow
       leading={<Avatar name={customerName} />}
       title={customerName}
-      detail={joinDetails(formatRelativeDate(job.start, today), job.address)}
+      detail={joinDetails(formatRelativeDate(job.start, today), getShortAddress(job.address))}
       onPress={() => navigation.replace('ItemForm', { jobId: job.id })}
     />
   );

@@ -22,7 +22,7 @@ export const ItemRow = memo(function ItemRow({ item }: { item: HaulItem }) {
   const today = useToday();
   const job = useDocumentValue(({ jobs }) => findRecord(jobs, item.jobId));
   const customer = useDocumentValue(({ customers }) => findRecord(customers, job?.customerId));
-  const feeText = item.disposalFee ? `${formatAmount(item.disposalFee)} fee` : undefined;
+  const feeText = item.disposalFee ? `${formatAmount(item.disposalFee)} fee` : null;
 
   return (
     <CardRow
@@ -38,9 +38,8 @@ export const ItemRow = memo(function ItemRow({ item }: { item: HaulItem }) {
         )
       }
       title={formatItemTitle(item)}
-      detail={joinDetails(job && formatRelativeDate(job.start, today), customer?.name)}
-      value={item.sold ? formatAmount(item.salePrice ?? 0) : feeText}
-      valueColor={item.sold ? 'foreground' : 'muted'}
+      detail={joinDetails(job && formatRelativeDate(job.start, today), customer?.name, feeText)}
+      value={item.sold ? formatAmount(item.salePrice ?? 0) : undefined}
       badge={getItemBadge(item)}
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
     />

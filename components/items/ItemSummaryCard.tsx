@@ -19,7 +19,7 @@ export function ItemSummaryCard({ item }: { item: HaulItem }) {
     <Card>
       <View className="flex-row items-center gap-3">
         <IconCircle {...ITEM_FATE_STYLES[item.fate]} size={48} />
-        <Text variant="header" role="heading" className="flex-1">
+        <Text variant="header" role="heading" className="min-w-0 flex-1">
           {item.description}
         </Text>
         {item.sold && <Badge {...getItemBadge(item)} />}

@@ -43,6 +43,8 @@ export function JobsByDateList({
     <RecordList
       data={entries}
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+      // Rows above initialIndex are measured later, which would otherwise shift the visible ones.
+      maintainVisibleContentPosition={{ disabled: initialIndex <= 0 }}
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
       getItemType={(entry) => typeof entry}
       renderItem={({ item }) =>

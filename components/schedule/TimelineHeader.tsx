@@ -26,7 +26,7 @@ export function TimelineHeader({ columns, geometry, scrollX }: TimelineHeaderPro
               variant="label"
               numberOfLines={2}
               maxFontSizeMultiplier={TIMELINE_MAX_FONT_SCALE}
-              className="px-1 pb-2 text-center"
+              className="mb-2 px-1 text-center"
               style={{ width: geometry.getColumnWidth(column) }}
             >
               {column.name}

@@ -32,7 +32,7 @@ export function MenuChip<Value>({ label, icon, options, value, onChange }: MenuC
       label={selectedLabel}
       accessibilityLabel={`${label}, ${selectedLabel}`}
       isSelected={value !== options[0]?.value}
-      className="shrink px-3"
+      className="max-w-[42%] shrink px-3"
       onPress={() => showSheet({ title: label, content: <Menu items={items} /> })}
     />
   );

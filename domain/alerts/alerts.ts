@@ -63,17 +63,15 @@ interface AlertContext {
 export function findAlerts(document: BusinessDocument, context: AlertContext): Alert[] {
   const { invoices, jobs, quotes, trucks } = document;
   const { today } = context;
-  const recordAlerts: RecordAlert[] = [
+  const alerts: Alert[] = [
     { kind: 'overdueInvoices', records: findOverdueInvoices(invoices, today) },
     { kind: 'uninvoicedJobs', records: getUninvoicedJobs(jobs) },
+    ...findBackupAlerts(document, context),
     { kind: 'unsentInvoices', records: getOpenInvoices(invoices).filter(({ sentAt }) => !sentAt) },
     { kind: 'unfinishedJobs', records: findUnfinishedJobs(jobs, today) },
     { kind: 'unassignedJobs', records: findUnassignedJobs(document, today) },
     { kind: 'expiringQuotes', records: findExpiringQuotes(quotes, today) },
     { kind: 'truckRenewals', records: getDueRenewals(trucks, today) },
   ];
-  return [
-    ...recordAlerts.filter(({ records }) => records.length > 0),
-    ...findBackupAlerts(document, context),
-  ];
+  return alerts.filter((alert) => alert.kind === 'backupDue' || alert.records.length > 0);
 }

@@ -5,7 +5,7 @@ import {
   createJob,
 } from '@/test/helpers/factories';
 
-import { calculateItemTotals, filterItems, searchHauledJobs } from './item-log';
+import { calculateItemTotals, filterItems, getHauledJobs, searchJobsByCustomer } from './item-log';
 
 const items = [
   createHaulItem({ id: 'sofa', sold: true, salePrice: 8000 }),
@@ -26,7 +26,7 @@ test('totals quantities, the prices of sold items and each fee once', () => {
   expect(calculateItemTotals(items)).toEqual({ quantity: 6, sales: 8000, disposalFees: 2000 });
 });
 
-describe('searchHauledJobs', () => {
+describe('job picker', () => {
   const document = createDocument({
     customers: [createCustomer(), createCustomer({ id: 'customer-2', name: 'Élodie Núñez' })],
     jobs: [
@@ -43,14 +43,14 @@ describe('searchHauledJobs', () => {
   });
 
   test('lists the jobs up to today that are not cancelled, latest first', () => {
-    expect(searchHauledJobs(document, { query: '', today: '2027-03-23' })).toMatchObject([
+    expect(getHauledJobs(document.jobs, '2027-03-23')).toMatchObject([
       { id: 'today' },
       { id: 'past' },
     ]);
   });
 
   test('matches the customer name', () => {
-    expect(searchHauledJobs(document, { query: 'nunez', today: '2027-03-23' })).toMatchObject([
+    expect(searchJobsByCustomer(document.jobs, document.customers, 'nunez')).toMatchObject([
       { id: 'past' },
     ]);
   });

@@ -1,10 +1,9 @@
 import { searchCustomers } from '../customer-search';
 import { addDays } from '../dates';
-import { memoizeByIdentity } from '../memoize';
 import { sumBy } from '../records';
 import { compareByStart } from '../schedule/active-jobs';
 import { isJobBooked } from '../schedule/schedule-jobs';
-import type { BusinessDocument } from '../schemas/document';
+import type { Customer } from '../schemas/customer';
 import type { HaulItem, ItemFate } from '../schemas/haul-item';
 import type { Job } from '../schemas/job';
 
@@ -35,19 +34,24 @@ export function calculateItemTotals(items: readonly HaulItem[]) {
   };
 }
 
-const getBookedJobsLatestFirst = memoizeByIdentity((jobs: readonly Job[]) =>
-  jobs.filter(isJobBooked).sort(compareByStart).reverse(),
-);
-
-/** The jobs that can have hauled items by today, latest first. query matches the customer. */
-export function searchHauledJobs(
-  { jobs, customers }: BusinessDocument,
-  { query, today }: { query: string; today: string },
-): Job[] {
+/** The jobs that can have hauled items by today, latest first. */
+export function getHauledJobs(jobs: readonly Job[], today: string): Job[] {
   const tomorrow = addDays(today, 1);
-  const customerIds = new Set(searchCustomers(customers, query).map(({ id }) => id));
-  return getBookedJobsLatestFirst(jobs).filter(
-    (job) =>
-      customerIds.has(job.customerId) && (job.start < tomorrow || job.status !== 'scheduled'),
-  );
+  return jobs
+    .filter((job) => isJobBooked(job) && (job.start < tomorrow || job.status !== 'scheduled'))
+    .sort(compareByStart)
+    .reverse();
+}
+
+/** Keeps the order of jobs. */
+export function searchJobsByCustomer(
+  jobs: readonly Job[],
+  customers: readonly Customer[],
+  query: string,
+): readonly Job[] {
+  const matchingCustomers = searchCustomers(customers, query);
+  if (matchingCustomers.length === customers.length) return jobs;
+  const customerIds = new Set<string>();
+  for (const { id } of matchingCustomers) customerIds.add(id);
+  return jobs.filter(({ customerId }) => customerIds.has(customerId));
 }

@@ -76,7 +76,7 @@ export function ItemFormScreen({ route }: StackScreenProps<'ItemForm'>) {
           control={control}
           name="disposalFee"
           label="Disposal fee"
-          hint="For all of them."
+          hint="The total, not each."
         />
       </Columns>
       <PhotoField control={control} name="photoUri" label="Photo" />
