@@ -1,16 +1,13 @@
 import { View } from 'react-native';
 
 import { MenuChip } from '@/components/ui/MenuChip';
-import { EXPENSE_CATEGORY_LABELS } from '@/domain/expenses/expense-labels';
 import type { ExpenseFilter } from '@/domain/expenses/expense-list';
 import { formatResourceName, sortResources } from '@/domain/fleet/resources';
-import { EXPENSE_CATEGORIES } from '@/domain/schemas/expense';
 import { useDocumentValue } from '@/hooks/useDocument';
 
-const CATEGORY_OPTIONS = [
-  { value: null, label: 'All categories' },
-  ...EXPENSE_CATEGORIES.map((value) => ({ value, label: EXPENSE_CATEGORY_LABELS[value] })),
-];
+import { EXPENSE_CATEGORY_OPTIONS } from './expense-categories';
+
+const CATEGORY_OPTIONS = [{ value: null, label: 'All categories' }, ...EXPENSE_CATEGORY_OPTIONS];
 
 interface ExpenseFilterChipsProps {
   filter: ExpenseFilter;

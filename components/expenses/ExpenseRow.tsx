@@ -11,7 +11,7 @@ import type { Expense } from '@/domain/schemas/expense';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentValue } from '@/hooks/useDocument';
 
-import { EXPENSE_ICONS } from './expense-icons';
+import { EXPENSE_ICONS } from './expense-categories';
 
 export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expense }) {
   const navigation = useAppNavigation();

@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/context/FormatterProvider';
@@ -37,7 +38,7 @@ export function FigureRow({ period, section, figure, detail, isTotal, bar }: Fig
       }
       className="min-h-11 justify-center gap-1.5 py-1.5 active:opacity-60"
     >
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row items-center justify-between gap-2.5">
         <Text
           variant={isEmphasized ? 'row' : 'body'}
           color={isEmphasized ? 'foreground' : 'muted'}
@@ -49,6 +50,9 @@ export function FigureRow({ period, section, figure, detail, isTotal, bar }: Fig
         <Text variant={isEmphasized ? 'strong' : 'body'} isTabular>
           {valueText}
         </Text>
+        <View className="-mx-1.5">
+          <Icon name="chevron-right" color="muted" size={14} />
+        </View>
       </View>
       {bar && (
         <View aria-hidden>

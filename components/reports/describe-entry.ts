@@ -2,8 +2,9 @@ import { PAYMENT_METHOD_LABELS } from '@/domain/billing/payment-methods';
 import { getExpenseTitle } from '@/domain/expenses/expense-labels';
 import { joinDetails } from '@/domain/formatter';
 import { findRecord, getRecord } from '@/domain/records';
-import { findSale } from '@/domain/reports/cash-entries';
+import { getSale } from '@/domain/reports/cash-entries';
 import type { ReportEntry } from '@/domain/reports/figures';
+import { isInvoice } from '@/domain/reports/sale-totals';
 import type { BusinessDocument } from '@/domain/schemas/document';
 import type { Payment, Refund } from '@/domain/schemas/payment';
 
@@ -24,13 +25,12 @@ function describeCashRecord(
   record: Payment | Refund,
   label: string,
 ): EntryDescription {
-  const { sale } = findSale(document, record);
-  const isInvoice = 'number' in sale;
+  const sale = getSale(document, record);
   return {
     title: getCustomerName(document, sale),
-    detail: joinDetails(label, record.jobId && 'Deposit', isInvoice && sale.number),
+    detail: joinDetails(label, record.jobId && 'Deposit', isInvoice(sale) && sale.number),
     openRecord: (navigation) =>
-      isInvoice
+      isInvoice(sale)
         ? navigation.navigate('InvoiceDetail', { invoiceId: sale.id })
         : navigation.navigate('JobDetail', { jobId: sale.id }),
   };

@@ -20,7 +20,7 @@ interface SectionFormat {
   formatValue?: (value: number) => string;
 }
 
-const BEFORE_TAX_NOTE = 'Payments are shown before tax';
+const BEFORE_TAX_NOTE = 'Payments are shown before tax.';
 
 const PROFIT_PART_LABELS: Record<Report['profitParts'][number]['key'], string> = {
   payments: 'Payments received',

@@ -90,8 +90,8 @@ export function createCustomerSelector(context: SampleContext, slots: JobSlot[])
       const sequence = Math.floor(jobIndex / COMMERCIAL_JOB_INTERVAL / 2);
       return getCyclicItem(commercialCustomers, sequence);
     }
-    return random.nextBoolean(REPEAT_CUSTOMER_PROBABILITY)
-      ? random.pickItem(document.customers)
-      : addCustomer(context, dayOffset - 4);
+    const earlierCustomer = random.pickItem(document.customers);
+    const isRepeat = !earlierCustomer.archived && random.nextBoolean(REPEAT_CUSTOMER_PROBABILITY);
+    return isRepeat ? earlierCustomer : addCustomer(context, dayOffset - 4);
   };
 }

@@ -69,7 +69,7 @@ export function getNewExpenseInput(
 
 export function toExpenseInput(document: BusinessDocument, expense: Expense): ExpenseInput {
   const { disposal, ...fields } = expense;
-  if (!disposal) return { ...fields, ...getDefaultDisposalFields(document) };
+  if (!disposal) return { ...fields, ...getDefaultDisposalFields(document), jobIds: [] };
 
   const { shares, ...details } = disposal;
   const jobIds = shares.map(({ jobId }) => jobId);

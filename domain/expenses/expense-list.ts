@@ -1,7 +1,8 @@
 import { sumAmounts } from '../balances';
+import { compareByDate } from '../compare-by-date';
 import { getMonthPart } from '../dates';
 import { memoizeByIdentity } from '../memoize';
-import { compareStrings, groupBy } from '../records';
+import { groupBy } from '../records';
 import type { Expense, ExpenseCategory } from '../schemas/expense';
 
 /** A null field matches every expense. */
@@ -17,7 +18,7 @@ export interface MonthTotal {
 }
 
 const sortNewestFirst = memoizeByIdentity((expenses: readonly Expense[]) =>
-  [...expenses].reverse().sort((left, right) => compareStrings(right.date, left.date)),
+  [...expenses].sort(compareByDate).reverse(),
 );
 
 /** Lists the matching expenses newest first, with each month's total before its expenses. */

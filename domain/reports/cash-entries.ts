@@ -1,19 +1,14 @@
 import { isPayment } from '../billing/payment-lists';
+import { findTargetInvoice, getDepositLedger, getInvoiceLedger } from '../billing/payment-targets';
 import { compareByDate } from '../compare-by-date';
 import { type DateRange, isInRange } from '../dates';
-import {
-  getInvoicePayments,
-  getInvoiceRefunds,
-  getJobDepositRefunds,
-  getJobDeposits,
-} from '../indexes';
 import { findRecord, getRecord, sumBy } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice } from '../schemas/invoice';
 import type { Job } from '../schemas/job';
 import type { Payment, Refund } from '../schemas/payment';
 import type { ReportEntry } from './figures';
-import { calculateTaxWithin, getSaleTotals } from './sale-totals';
+import { calculateTaxWithin, getSaleTotals, isInvoice } from './sale-totals';
 
 /** value includes tax and excludes any tip. Both are negative for a refund. */
 export interface SaleEntry extends ReportEntry {
@@ -28,31 +23,19 @@ export interface CashEntry extends SaleEntry {
   job: Job | undefined;
 }
 
-export function findSale(document: BusinessDocument, { invoiceId, jobId }: Payment | Refund) {
-  const depositJob = findRecord(document.jobs, jobId);
-  if (depositJob && !depositJob.invoiceId) return { sale: depositJob, job: depositJob };
-  const invoice = getRecord(document.invoices, invoiceId ?? depositJob?.invoiceId ?? '');
-  return { sale: invoice, job: findRecord(document.jobs, invoice.jobId) };
+export function getSale(document: BusinessDocument, record: Payment | Refund): Invoice | Job {
+  return findTargetInvoice(document, record) ?? getRecord(document.jobs, record.jobId ?? '');
 }
 
-function calculateNetPaidBefore(
-  { payments, refunds }: BusinessDocument,
-  sale: Invoice | Job,
-  date: string,
-): number {
-  const sumEarlier = (records: readonly (Payment | Refund)[]) =>
-    sumBy(records, (record) => (record.date < date ? record.amount : 0));
-  if (!('total' in sale)) {
-    return (
-      sumEarlier(getJobDeposits(payments, sale.id)) -
-      sumEarlier(getJobDepositRefunds(refunds, sale.id))
-    );
-  }
-  return (
-    sumEarlier(getInvoicePayments(payments, sale.id)) -
-    sumEarlier(getInvoiceRefunds(refunds, sale.id)) -
-    (sale.jobId ? sumEarlier(getJobDepositRefunds(refunds, sale.jobId)) : 0)
-  );
+function sumAmountsBefore(records: readonly (Payment | Refund)[], date: string): number {
+  return sumBy(records, (record) => (record.date < date ? record.amount : 0));
+}
+
+function calculateNetPaidBefore(document: BusinessDocument, sale: Invoice | Job, date: string) {
+  const { payments, refunds } = isInvoice(sale)
+    ? getInvoiceLedger(document, sale)
+    : getDepositLedger(document, sale.id);
+  return sumAmountsBefore(payments, date) - sumAmountsBefore(refunds, date);
 }
 
 /**
@@ -68,7 +51,8 @@ export function listCashEntries(document: BusinessDocument, range: DateRange): C
   const netPaidBySale = new Map<Invoice | Job, number>();
 
   return records.map((record) => {
-    const { sale, job } = findSale(document, record);
+    const sale = getSale(document, record);
+    const job = isInvoice(sale) ? findRecord(document.jobs, sale.jobId) : sale;
     const type = isPayment(record) ? 'payment' : 'refund';
     const value = type === 'payment' ? record.amount : -record.amount;
     const netPaid = netPaidBySale.get(sale) ?? calculateNetPaidBefore(document, sale, range.from);

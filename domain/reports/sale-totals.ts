@@ -6,9 +6,13 @@ import { calculateProportion } from './proportion';
 /** 'untaxed' is a sale at 0% to a customer who is not exempt. */
 export type TaxClass = 'taxable' | 'exempt' | 'untaxed';
 
-export interface SaleTotals {
+interface SaleTotals {
   tax: number;
   total: number;
+}
+
+export function isInvoice(sale: Invoice | Job): sale is Invoice {
+  return 'total' in sale;
 }
 
 export function getTaxClass({ taxRatePct, taxExempt }: Invoice | Job): TaxClass {
@@ -17,7 +21,7 @@ export function getTaxClass({ taxRatePct, taxExempt }: Invoice | Job): TaxClass 
 }
 
 export function getSaleTotals(sale: Invoice | Job): SaleTotals {
-  if (!('total' in sale)) return calculateTotals(sale);
+  if (!isInvoice(sale)) return calculateTotals(sale);
   // The stored total gives the tax without the decimal arithmetic of calculateTotals.
   return { tax: sale.total - calculateSubtotal(sale.lines) + sale.discount, total: sale.total };
 }

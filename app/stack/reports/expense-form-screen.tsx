@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
-import { CategoryField } from '@/components/expenses/CategoryField';
+import { EXPENSE_CATEGORY_OPTIONS } from '@/components/expenses/expense-categories';
 import { DisposalFields } from '@/components/expenses/DisposalFields';
 import { TruckField } from '@/components/fleet/TruckField';
 import { Button } from '@/components/ui/Button';
+import { ChipField } from '@/components/ui/fields/ChipField';
 import { DateField } from '@/components/ui/fields/DateField';
 import { MoneyField } from '@/components/ui/fields/MoneyField';
 import { PhotoField } from '@/components/ui/fields/PhotoField';
@@ -96,7 +97,12 @@ export function ExpenseFormScreen({ route }: StackScreenProps<'ExpenseForm'>) {
         isRequired
         autoFocus={!expense}
       />
-      <CategoryField control={control} />
+      <ChipField
+        control={control}
+        name="category"
+        label="Category"
+        options={EXPENSE_CATEGORY_OPTIONS}
+      />
       <DateField control={control} name="date" label="Date" />
       <TruckField control={control} name="truckId" />
       <DisposalFields form={form} />

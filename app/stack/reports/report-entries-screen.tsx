@@ -13,8 +13,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
+import { compareByDate } from '@/domain/compare-by-date';
 import { formatCount, joinDetails } from '@/domain/formatter';
-import { compareStrings } from '@/domain/records';
 import { getFigure } from '@/domain/reports/figures';
 import { formatPeriod } from '@/domain/reports/period';
 import { calculateReport } from '@/domain/reports/report';
@@ -28,7 +28,7 @@ export function ReportEntriesScreen({ route }: StackScreenProps<'ReportEntries'>
   const formatter = useFormatter();
   const today = useToday();
   const figure = getFigure(calculateReport(document, period.range, today)[section], figureKey);
-  const entries = [...figure.entries].sort((left, right) => compareStrings(right.date, left.date));
+  const entries = [...figure.entries].sort(compareByDate).reverse();
   const { title, note, isAsOfToday } = SECTION_FORMATS[section];
   const periodText = isAsOfToday ? 'As of today' : formatPeriod(period, formatter);
 
@@ -36,9 +36,8 @@ export function ReportEntriesScreen({ route }: StackScreenProps<'ReportEntries'>
     <View className="gap-0.5">
       <Text variant="row">{getFigureLabel(document, section, figureKey)}</Text>
       <Figure value={formatSectionValue(section, figure.value, formatter)} />
-      <Text variant="detail">
-        {joinDetails(periodText, formatCount(entries.length, 'record'), note)}
-      </Text>
+      <Text variant="detail">{joinDetails(periodText, formatCount(entries.length, 'record'))}</Text>
+      {note && <Text variant="detail">{note}</Text>}
     </View>
   );
 

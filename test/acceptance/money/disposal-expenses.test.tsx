@@ -1,0 +1,197 @@
+import { screen } from '@testing-library/react-native';
+
+import * as disposalJobs from '@/domain/expenses/disposal-jobs';
+import {
+  createCustomer,
+  createDocument,
+  createHaulItem,
+  createJob,
+  createTruck,
+} from '@/test/helpers/factories';
+import { renderApp } from '@/test/helpers/render-app';
+import { chooseOption, openTab, tap, toggleSwitch, typeText } from '@/test/helpers/screen-actions';
+
+const JOB_ROWS = [
+  ['Dana', '2027-03-23T06:00', 'truck-1'],
+  ['Ray', '2027-03-23T08:00', 'truck-1'],
+  ['Mina', '2027-03-23T08:00', 'truck-2'],
+  ['Sam', '2027-03-22T15:00', 'truck-1'],
+];
+
+const DOCUMENT = createDocument({
+  trucks: [createTruck(), createTruck({ id: 'truck-2', name: 'Truck 2' })],
+  customers: JOB_ROWS.map(([name]) => createCustomer({ id: name, name })),
+  jobs: JOB_ROWS.map(([name, start, truckId]) =>
+    createJob({
+      id: `job-${name}`,
+      customerId: name,
+      start,
+      truckId,
+      status: 'completed',
+      taxRatePct: 10,
+    }),
+  ),
+  haulItems: [
+    createHaulItem({ jobId: 'job-Dana', fate: 'disposal', disposalFee: 2000 }),
+    createHaulItem({
+      id: 'item-2',
+      jobId: 'job-Dana',
+      sold: true,
+      salePrice: 8000,
+      saleDate: '2027-03-23',
+    }),
+  ],
+});
+
+async function openNewDisposalExpense() {
+  const app = await renderApp({ document: DOCUMENT });
+  await tap('Expenses');
+  await tap('New expense');
+  await typeText('Amount', '100.01');
+  await tap('Truck 1');
+  return app;
+}
+
+async function openJobOfDana() {
+  await renderApp({ document: DOCUMENT });
+  await openTab('Customers');
+  await tap(/Dana/);
+  await tap(/Completed/);
+}
+
+async function readSavedShares({ readSavedDocument }) {
+  const [{ disposal }] = (await readSavedDocument()).expenses;
+  return disposal.shares.map(({ jobId, amount }) => [jobId, amount]);
+}
+
+test('splits the cost evenly over the truck’s jobs of the day', async () => {
+  const app = await openNewDisposalExpense();
+
+  expect(screen.getByLabelText('Dana $50.01')).toBeOnTheScreen();
+  await tap('Save expense');
+
+  expect(await readSavedShares(app)).toEqual([
+    ['job-Dana', 5001],
+    ['job-Ray', 5000],
+  ]);
+});
+
+test('stores the facility and the weight', async () => {
+  const { readSavedDocument } = await openNewDisposalExpense();
+
+  await typeText('Facility', 'Eastside landfill');
+  await typeText('Weight', '1,25');
+  await chooseOption('Unit', 'ton');
+  await tap('Save expense');
+
+  expect((await readSavedDocument()).expenses[0].disposal).toMatchObject({
+    facility: 'Eastside landfill',
+    weight: 1.25,
+    weightUnit: 'ton',
+  });
+});
+
+test('replaces a suggested job with one from the day before', async () => {
+  const app = await openNewDisposalExpense();
+
+  await tap(/^Ray, Today/);
+  await tap('Show earlier jobs');
+  await tap(/^Sam, Yesterday/);
+  await tap('Save expense');
+
+  expect(await readSavedShares(app)).toEqual([
+    ['job-Sam', 5001],
+    ['job-Dana', 5000],
+  ]);
+});
+
+test('stores an adjusted split that sums to the amount', async () => {
+  const app = await openNewDisposalExpense();
+
+  await toggleSwitch('Split evenly');
+  await typeText('Share for Dana', '70');
+  await typeText('Share for Ray', '30.01');
+  await tap('Save expense');
+
+  expect(await readSavedShares(app)).toEqual([
+    ['job-Dana', 7000],
+    ['job-Ray', 3001],
+  ]);
+});
+
+test('rejects an adjusted split that differs from the amount', async () => {
+  const { readSavedDocument } = await openNewDisposalExpense();
+
+  await toggleSwitch('Split evenly');
+  await typeText('Share for Dana', '40');
+  await tap('Save expense');
+
+  expect(screen.getByText('$10.01 left to share')).toBeOnTheScreen();
+  expect(
+    screen.getByText('The shares add up to $90.00, but the amount is $100.01.'),
+  ).toBeOnTheScreen();
+  expect((await readSavedDocument()).expenses).toEqual([]);
+});
+
+test('returns to an even split when the jobs change', async () => {
+  const app = await openNewDisposalExpense();
+  await toggleSwitch('Split evenly');
+  await typeText('Share for Dana', 'abc');
+
+  await tap(/^Ray, Today/);
+  await tap('Save expense');
+
+  expect(await readSavedShares(app)).toEqual([['job-Dana', 10001]]);
+});
+
+test('asks about item fees only when the selected jobs have some', async () => {
+  await openNewDisposalExpense();
+  expect(screen.getByRole('switch', { name: 'Ticket includes item fees' })).toBeChecked();
+
+  await tap(/^Dana, Today/);
+
+  expect(screen.queryByRole('switch', { name: 'Ticket includes item fees' })).toBeNull();
+});
+
+test('does not render the job list again while the amount is typed', async () => {
+  const listCandidateJobs = jest.spyOn(disposalJobs, 'listCandidateJobs');
+  await openNewDisposalExpense();
+  expect(listCandidateJobs).toHaveBeenCalled();
+  listCandidateJobs.mockClear();
+
+  await typeText('Amount', '120');
+
+  expect(listCandidateJobs).not.toHaveBeenCalled();
+});
+
+describe('job profit', () => {
+  test('is the price before tax, plus resale, less disposal fees', async () => {
+    await openJobOfDana();
+
+    // 330 + 80 − 20
+    expect(screen.getByLabelText('Job profit $390.00')).toBeOnTheScreen();
+  });
+
+  test('replaces included item fees with the share of the ticket', async () => {
+    await openJobOfDana();
+
+    await tap('Add dump run');
+    await typeText('Amount', '100');
+    await tap('Save expense');
+
+    // 330 + 80 − 50
+    expect(await screen.findByLabelText('Job profit $360.00')).toBeOnTheScreen();
+  });
+
+  test('subtracts both when the ticket does not include the item fees', async () => {
+    await openJobOfDana();
+
+    await tap('Add dump run');
+    await typeText('Amount', '100');
+    await toggleSwitch('Ticket includes item fees');
+    await tap('Save expense');
+
+    // 330 + 80 − 20 − 50
+    expect(await screen.findByLabelText('Job profit $340.00')).toBeOnTheScreen();
+  });
+});
