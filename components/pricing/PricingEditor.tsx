@@ -1,7 +1,6 @@
 import { Columns } from '@/components/ui/Columns';
 import { MoneyField } from '@/components/ui/fields/MoneyField';
-import { QuantityField } from '@/components/ui/fields/QuantityField';
-import { TAX_RATE_DECIMAL_COUNT } from '@/constants/limits';
+import { TaxRateField } from '@/components/ui/fields/TaxRateField';
 import type { Pricing } from '@/domain/schemas/fields';
 import type { RecordForm } from '@/hooks/useRecordForm';
 
@@ -17,15 +16,7 @@ export function PricingEditor<Values extends Pricing>(props: { form: RecordForm<
       <LinesField form={form} />
       <Columns>
         <MoneyField control={form.control} name="discount" label="Discount" emptyValue={0} />
-        <QuantityField
-          control={form.control}
-          name="taxRatePct"
-          label="Tax rate"
-          decimalCount={TAX_RATE_DECIMAL_COUNT}
-          emptyValue={0}
-          placeholder="0"
-          suffix="%"
-        />
+        <TaxRateField control={form.control} name="taxRatePct" />
       </Columns>
     </>
   );
