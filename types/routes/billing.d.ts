@@ -1,5 +1,5 @@
 interface TabRoutes {
-  Invoices: { filter?: import('@/domain/billing/invoice-lists').InvoiceFilter } | undefined;
+  Invoices: { filter?: 'unpaid' | 'overdue' | 'paid' | 'all' } | undefined;
 }
 
 interface StackRoutes {
