@@ -20,5 +20,7 @@ export interface ShareSheet {
 export interface Links {
   /** Resolves to false when no installed app handles url. */
   openUrl(url: string): Promise<boolean>;
+  /** Opens the message editor. Resolves to false when the device cannot send texts. */
+  composeText(phone: string, body: string): Promise<boolean>;
   openSystemSettings(): Promise<void>;
 }

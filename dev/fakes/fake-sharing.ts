@@ -60,6 +60,8 @@ interface FakeLinks extends Links {
   openedUrls: string[];
   /** URL prefixes, such as 'tel:', that no installed app handles. */
   unhandledPrefixes: string[];
+  composedTexts: { phone: string; body: string }[];
+  canSendTexts: boolean;
   settingsOpenCount: number;
 }
 
@@ -67,11 +69,17 @@ export function createFakeLinks() {
   const links: FakeLinks = {
     openedUrls: [],
     unhandledPrefixes: [],
+    composedTexts: [],
+    canSendTexts: true,
     settingsOpenCount: 0,
     async openUrl(url) {
       if (links.unhandledPrefixes.some((prefix) => url.startsWith(prefix))) return false;
       links.openedUrls.push(url);
       return true;
+    },
+    async composeText(phone, body) {
+      if (links.canSendTexts) links.composedTexts.push({ phone, body });
+      return links.canSendTexts;
     },
     openSystemSettings: async () => void links.settingsOpenCount++,
   };

@@ -10,6 +10,7 @@ export const outputLog = {
   sharedFiles: [] as { name: string; mimeType: string; text: string }[],
   sharedTexts: [] as string[],
   openedUrls: [] as string[],
+  composedTexts: [] as { phone: string; body: string }[],
 };
 
 function printHtml(html: string) {
@@ -56,6 +57,11 @@ export const browserLinks: Links = {
   async openUrl(url) {
     outputLog.openedUrls.push(url);
     showSystemNotice({ title: 'A phone opens this link', body: decodeURIComponent(url) });
+    return true;
+  },
+  async composeText(phone, body) {
+    outputLog.composedTexts.push({ phone, body });
+    showSystemNotice({ title: `A phone opens a text to ${phone}`, body });
     return true;
   },
   openSystemSettings: async () =>

@@ -2,21 +2,17 @@ import { Platform } from 'react-native';
 
 import { useServices } from '@/context/services-context';
 import { useFeedback } from '@/hooks/useFeedback';
-import {
-  createCallUrl,
-  createDirectionsUrl,
-  createTextUrl,
-  getDialableNumber,
-} from '@/lib/links/contact-urls';
+import { createCallUrl, createDirectionsUrl, getDialableNumber } from '@/lib/links/contact-urls';
 
 /** Opens the phone, messages and maps apps. Each function reports its own failure. */
 export function useContactActions() {
   const { links } = useServices();
-  const { showErrorMessage } = useFeedback();
+  const { runAction, showErrorMessage } = useFeedback();
 
-  async function openApp(url: string, appName: string) {
-    const isOpened = await links.openUrl(url).catch(() => false);
-    if (!isOpened) showErrorMessage(`There’s no ${appName} app on this device.`);
+  function openApp(appName: string, requestApp: () => Promise<boolean>) {
+    return runAction(async () => {
+      if (!(await requestApp())) showErrorMessage(`There’s no ${appName} app on this device.`);
+    });
   }
 
   /** Shows a message and returns false when phone cannot be dialed. */
@@ -27,16 +23,17 @@ export function useContactActions() {
   }
 
   async function startCall(phone: string) {
-    if (checkPhone(phone)) await openApp(createCallUrl(phone), 'phone');
+    if (checkPhone(phone)) await openApp('phone', () => links.openUrl(createCallUrl(phone)));
   }
 
   async function composeText(phone: string, body = '') {
-    if (checkPhone(phone)) await openApp(createTextUrl(phone, body, Platform.OS), 'messages');
+    if (!checkPhone(phone)) return;
+    await openApp('messages', () => links.composeText(getDialableNumber(phone), body));
   }
 
   async function openDirections(address: string) {
     if (address === '') showErrorMessage('There’s no address yet. Add one first.');
-    else await openApp(createDirectionsUrl(address, Platform.OS), 'maps');
+    else await openApp('maps', () => links.openUrl(createDirectionsUrl(address, Platform.OS)));
   }
 
   return { checkPhone, startCall, composeText, openDirections };

@@ -1,4 +1,5 @@
 import { openSettings, openURL } from 'expo-linking';
+import { isAvailableAsync, sendSMSAsync } from 'expo-sms';
 
 import type { Links } from '../sharing';
 
@@ -9,5 +10,11 @@ export const links: Links = {
       () => true,
       () => false,
     ),
+  // An sms: URL is not used, because Android's messaging app cuts its body at an encoded `&`.
+  async composeText(phone, body) {
+    if (!(await isAvailableAsync())) return false;
+    await sendSMSAsync(phone, body);
+    return true;
+  },
   openSystemSettings: openSettings,
 };

@@ -6,13 +6,7 @@ import { renderJobDetail } from '@/test/helpers/job-screens';
 import { renderApp } from '@/test/helpers/render-app';
 import { countTaps, tap } from '@/test/helpers/screen-actions';
 
-/** Reads the body as the platform's messages app does. Android's decodes it twice. */
-function readTextBody({ links }) {
-  const [url] = links.openedUrls;
-  const query = url.split('#')[0].replace(/^sms:\d+[?&]/, '');
-  const params = new URLSearchParams(Platform.OS === 'android' ? decodeURIComponent(query) : query);
-  return params.get('body');
-}
+const readTextBody = ({ links }) => links.composedTexts[0].body;
 
 test('the on-my-way text for the next job is 3 taps from the Dashboard', async () => {
   const document = createDocument({ customers: [createCustomer()], jobs: [createJob()] });
@@ -80,6 +74,16 @@ test('a missing app gets a message', async () => {
   await tap('Call');
 
   expect(screen.getByText('There’s no phone app on this device.')).toBeOnTheScreen();
+});
+
+test('a device that cannot send texts gets a message', async () => {
+  const { services } = await renderJobDetail();
+  services.links.canSendTexts = false;
+
+  await tap('Text');
+  await tap('Blank message');
+
+  expect(screen.getByText('There’s no messages app on this device.')).toBeOnTheScreen();
 });
 
 test('a missing phone number gets a message', async () => {
