@@ -4,9 +4,9 @@ import { Columns } from '@/components/ui/Columns';
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { FieldFrame } from '@/components/ui/fields/FieldFrame';
 import { QuantityField } from '@/components/ui/fields/QuantityField';
+import { TaxRateField } from '@/components/ui/fields/TaxRateField';
 import { TextField } from '@/components/ui/fields/TextField';
 import { Text } from '@/components/ui/Text';
-import { TAX_RATE_DECIMAL_COUNT } from '@/constants/limits';
 import { listCurrencies } from '@/domain/currencies';
 import type { BusinessProfile } from '@/domain/schemas/profile';
 import { CURRENCY_LOCKED_MESSAGE } from '@/lib/error-messages/profile-messages';
@@ -42,15 +42,7 @@ export function ProfileFields({ control, logoFailureMessage, lockedCurrency }: P
       />
       <TextField control={control} name="address" label="Business address" kind="address" />
       <Columns>
-        <QuantityField
-          control={control}
-          name="taxRatePct"
-          label="Tax rate"
-          decimalCount={TAX_RATE_DECIMAL_COUNT}
-          emptyValue={0}
-          placeholder="0"
-          suffix="%"
-        />
+        <TaxRateField control={control} name="taxRatePct" />
         {lockedCurrency ? (
           <FieldFrame label="Currency">
             <Text variant="row" className="py-4">

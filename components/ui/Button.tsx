@@ -18,7 +18,7 @@ const getButtonClasses = cva('flex-row items-center justify-center gap-2 active:
       link: '',
     },
     size: {
-      large: 'min-h-[52px] rounded-full px-4 py-2',
+      large: 'min-h-[52px] rounded-full px-3 py-2',
       small: 'min-h-11 min-w-11 gap-1.5 rounded-2xl px-3 py-1',
     },
     isDisabled: { true: 'opacity-50' },

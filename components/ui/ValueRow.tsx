@@ -21,7 +21,7 @@ export function ValueRow({ label, value, isTotal = false }: ValueRowProps) {
       <Text variant={variant} color={isTotal ? 'foreground' : 'muted'} className="shrink">
         {label}
       </Text>
-      <Text variant={variant} isTabular>
+      <Text variant={variant} isTabular className="shrink-0">
         {value}
       </Text>
     </View>

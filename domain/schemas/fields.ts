@@ -40,7 +40,7 @@ export const amountSchema = z.int().min(0).max(MAX_AMOUNT);
 export const positiveAmountSchema = z.int().positive().max(MAX_AMOUNT);
 export const dayCountSchema = z.int().min(0).max(MAX_TERM_DAYS);
 
-export const quantitySchema = z
+const quantitySchema = z
   .number()
   .positive()
   .max(MAX_QUANTITY)

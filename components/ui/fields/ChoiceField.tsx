@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useTheme } from '@/context/ThemeProvider';
 import { useSheet } from '@/hooks/useSheet';
@@ -52,7 +52,7 @@ function WheelChoice({ label, options, value, onChange }: ChoiceProps) {
   );
 }
 
-/** Android: the picker opens its own dialog, so it lies transparent over the styled box. */
+/** Android: the picker opens its own dialog, and receives presses through the box that covers it. */
 function DialogChoice({
   label,
   options,
@@ -63,23 +63,27 @@ function DialogChoice({
 }: ChoiceProps & { text: string; isInvalid: boolean }) {
   return (
     <View>
-      <View aria-hidden className={getFieldBoxClasses({ state: isInvalid ? 'invalid' : 'idle' })}>
-        <Text numberOfLines={2} className="flex-1" style={{ fontSize: 16 }}>
-          {text}
-        </Text>
-        <Icon name="chevron-down" color="muted" />
-      </View>
       <Picker
         accessibilityLabel={label}
         prompt={label}
         selectedValue={value}
         onValueChange={(_value, index) => onChange(options[index]?.value ?? value)}
-        style={[StyleSheet.absoluteFill, { opacity: 0.01 }]}
+        style={{ position: 'absolute', top: 1, right: 6, bottom: 1, left: 6, borderRadius: 16 }}
       >
         {options.map((option) => (
           <Picker.Item key={option.value} {...option} />
         ))}
       </Picker>
+      <View
+        aria-hidden
+        style={{ pointerEvents: 'none' }}
+        className={getFieldBoxClasses({ state: isInvalid ? 'invalid' : 'idle' })}
+      >
+        <Text numberOfLines={2} className="flex-1" style={{ fontSize: 16 }}>
+          {text}
+        </Text>
+        <Icon name="chevron-down" color="muted" />
+      </View>
     </View>
   );
 }
