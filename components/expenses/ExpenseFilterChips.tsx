@@ -22,7 +22,7 @@ export function ExpenseFilterChips({ filter, onChange }: ExpenseFilterChipsProps
   }));
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <MenuChip
         label="Category"
         options={CATEGORY_OPTIONS}

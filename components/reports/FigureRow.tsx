@@ -38,19 +38,26 @@ export function FigureRow({ period, section, figure, detail, isTotal, bar }: Fig
       }
       className="min-h-11 justify-center gap-1.5 py-1.5 active:opacity-60"
     >
-      <View className="flex-row items-center justify-between gap-2.5">
-        <Text
-          variant={isEmphasized ? 'row' : 'body'}
-          color={isEmphasized ? 'foreground' : 'muted'}
-          className="flex-1"
-        >
-          {label}
-          {detail ? <Text variant="detail">{`  ${detail}`}</Text> : null}
-        </Text>
-        <Text variant={isEmphasized ? 'strong' : 'body'} isTabular>
-          {valueText}
-        </Text>
-        <View className="-mx-1.5">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        <View className="min-w-[45%] flex-1 flex-row items-baseline gap-2">
+          <Text
+            variant={isEmphasized ? 'row' : 'body'}
+            color={isEmphasized ? 'foreground' : 'muted'}
+            numberOfLines={2}
+            className="shrink"
+          >
+            {label}
+          </Text>
+          {detail ? (
+            <Text variant="detail" className="shrink-0">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        <View className="-mr-1.5 flex-row items-center gap-1">
+          <Text variant={isEmphasized ? 'strong' : 'body'} isTabular>
+            {valueText}
+          </Text>
           <Icon name="chevron-right" color="muted" size={14} />
         </View>
       </View>

@@ -1,5 +1,6 @@
 import { BarChart } from '@/components/ui/BarChart';
 import { SectionCard } from '@/components/ui/SectionCard';
+import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/context/FormatterProvider';
 import { formatCompactAmount } from '@/domain/compact-amount';
 import type { DateRange } from '@/domain/dates';
@@ -55,11 +56,12 @@ export function ProfitTrendCard({ report, period }: ReportCardProps) {
   }));
 
   return (
-    <SectionCard title={title} detail={isDense ? `Best: ${describePoint(best)}` : undefined}>
+    <SectionCard title={title}>
       <BarChart
         bars={bars}
         accessibilityLabel={`${title}: ${points.map(describePoint).join(', ')}`}
       />
+      {isDense && <Text variant="detail">{`Best ${trend.interval}: ${describePoint(best)}`}</Text>}
     </SectionCard>
   );
 }

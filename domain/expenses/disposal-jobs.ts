@@ -1,16 +1,15 @@
 import { addDays } from '../dates';
 import { getJobItems, getJobsOnDate } from '../indexes';
-import { compareStrings, findRecord, sumBy } from '../records';
+import { calculateItemTotals } from '../items/item-log';
+import { findRecord } from '../records';
+import { compareByStart } from '../schedule/active-jobs';
+import { isJobBooked } from '../schedule/schedule-jobs';
 import type { BusinessDocument } from '../schemas/document';
 import type { Expense } from '../schemas/expense';
 import type { Job } from '../schemas/job';
 import { getJobDisposalShares } from './disposal-costs';
 
 type DisposalTrip = Pick<Expense, 'id' | 'date' | 'truckId'>;
-
-function compareByStart(left: Job, right: Job): number {
-  return compareStrings(left.start, right.start);
-}
 
 /** The truck's started jobs of the day that no other disposal expense carried, earliest first. */
 export function suggestJobIds(document: BusinessDocument, trip: DisposalTrip): string[] {
@@ -38,7 +37,7 @@ export function listCandidateJobs(
     getJobsOnDate(jobs, addDays(date, -dayCount)),
   )
     .flat()
-    .filter((job) => job.status !== 'cancelled')
+    .filter(isJobBooked)
     .filter((job) => !truckId || !job.truckId || job.truckId === truckId);
   const selectedJobs = selectedIds.flatMap((id) => findRecord(jobs, id) ?? []);
   return [...new Set([...datedJobs, ...selectedJobs])].sort(compareByStart);
@@ -46,5 +45,5 @@ export function listCandidateJobs(
 
 export function sumItemFees({ haulItems }: BusinessDocument, jobIds: readonly string[]): number {
   const items = jobIds.flatMap((jobId) => getJobItems(haulItems, jobId));
-  return sumBy(items, ({ disposalFee }) => disposalFee ?? 0);
+  return calculateItemTotals(items).disposalFees;
 }

@@ -20,10 +20,6 @@ export interface ItemEntries {
   fees: ItemEntry[];
 }
 
-export function getSaleAmount({ sold, salePrice }: HaulItem): number {
-  return sold ? (salePrice ?? 0) : 0;
-}
-
 /** The item's disposal fee, or 0 when a disposal expense already contains it. */
 export function getCountedFee({ expenses }: BusinessDocument, item: HaulItem): number {
   return item.disposalFee && !areItemFeesIncluded(expenses, item.jobId) ? item.disposalFee : 0;
@@ -40,7 +36,7 @@ export function listItemEntries(document: BusinessDocument, range: DateRange): I
     const jobDate = getDatePart(job.start);
     const saleDate = item.saleDate ?? jobDate;
     if (item.sold && isInRange(saleDate, range)) {
-      entries.sales.push(createEntry('itemSale', item, job, saleDate, getSaleAmount(item)));
+      entries.sales.push(createEntry('itemSale', item, job, saleDate, item.salePrice ?? 0));
     }
     if (!isInRange(jobDate, range)) continue;
     entries.hauled.push(createEntry('item', item, job, jobDate, item.qty));

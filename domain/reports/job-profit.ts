@@ -1,10 +1,11 @@
 import { sumAmounts } from '../balances';
 import { getJobDisposalShares } from '../expenses/disposal-costs';
 import { getInvoiceRefunds, getJobItems } from '../indexes';
+import { calculateItemTotals } from '../items/item-log';
 import { findRecord, sumBy } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Job } from '../schemas/job';
-import { getCountedFee, getSaleAmount } from './item-entries';
+import { getCountedFee } from './item-entries';
 import { calculateTaxWithin, getSaleTotals } from './sale-totals';
 
 /** All three exclude tax. The invoice replaces the job's price, since it can be edited. */
@@ -27,7 +28,7 @@ function calculateSaleParts(document: BusinessDocument, job: Job) {
 export function calculateJobProfit(document: BusinessDocument, job: Job) {
   const { price, refunds, writeOff } = calculateSaleParts(document, job);
   const items = getJobItems(document.haulItems, job.id);
-  const resale = sumBy(items, getSaleAmount);
+  const resale = calculateItemTotals(items).sales;
   const itemFees = sumBy(items, (item) => getCountedFee(document, item));
   const disposalShare = sumAmounts(getJobDisposalShares(document.expenses, job.id));
   const profit = price - refunds - writeOff + resale - itemFees - disposalShare;

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { ExpenseFilterChips } from '@/components/expenses/ExpenseFilterChips';
 import { ExpenseRow } from '@/components/expenses/ExpenseRow';
-import { MonthTotalRow } from '@/components/expenses/MonthTotalRow';
 import { AddButton } from '@/components/ui/AddButton';
 import { EmptyState, NoMatchState } from '@/components/ui/EmptyState';
+import { MonthTotalHeader } from '@/components/ui/MonthTotalHeader';
 import { RecordList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
 import { EXPENSE_CATEGORY_LABELS } from '@/domain/expenses/expense-labels';
@@ -22,7 +22,7 @@ import { useDocumentValue } from '@/hooks/useDocument';
 const NO_FILTER: ExpenseFilter = { category: null, truckId: null };
 
 function renderRow({ item }: { item: Expense | MonthTotal }) {
-  return 'month' in item ? <MonthTotalRow {...item} /> : <ExpenseRow expense={item} />;
+  return 'month' in item ? <MonthTotalHeader {...item} /> : <ExpenseRow expense={item} />;
 }
 
 export function ExpensesScreen() {
@@ -47,7 +47,7 @@ export function ExpensesScreen() {
     <EmptyState
       icon="credit-card"
       title="No expenses yet"
-      hint="Log dump fees, fuel and repairs to see your real profit."
+      hint="Log costs to see your real profit."
       action={{ label: 'Add an expense', icon: 'plus', onPress: addExpense }}
     />
   );

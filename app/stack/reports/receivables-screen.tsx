@@ -39,7 +39,7 @@ export function ReceivablesScreen() {
         <EmptyState
           icon="check-circle"
           title="Nothing is owed"
-          hint="Unpaid invoices show here by age and by customer."
+          hint="Unpaid invoices show here by age."
           action={{
             label: 'View invoices',
             variant: 'secondary',

@@ -49,7 +49,7 @@ export function ReportsScreen() {
         <EmptyState
           icon="bar-chart-2"
           title="No money in or out"
-          hint="Payments, resale and expenses from this period add up here."
+          hint="Payments and expenses add up here."
           action={{
             label: 'Add an expense',
             icon: 'plus',
