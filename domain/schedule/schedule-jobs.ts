@@ -20,7 +20,7 @@ export function filterJobs(jobs: readonly Job[], { truckId, crewMemberId }: Sche
 }
 
 /** The jobs that overlap range, earliest first, including those that cross midnight into it. */
-export function getJobsInRange(jobs: readonly Job[], { from, to }: DateRange): Job[] {
+function getJobsInRange(jobs: readonly Job[], { from, to }: DateRange): Job[] {
   // A job lasts at most 24 hours, so only one that starts on the previous day can reach from.
   const previousDate = addDays(from, -1);
   const nextDate = addDays(to, 1);

@@ -1,24 +1,28 @@
-interface TabRoutes {
-  /** Without date, the schedule follows today. */
-  Schedule: { date?: string } | undefined;
-}
+import type { RecordAlertKind } from '@/domain/alerts/alerts';
 
-interface StackRoutes {
-  Team: undefined;
-  TruckDetail: { truckId: string };
-  TruckForm: { truckId?: string };
-  CrewMemberDetail: { crewMemberId: string };
-  CrewMemberForm: { crewMemberId?: string };
-  Items: undefined;
-  ItemDetail: { itemId: string };
-  ItemJobPicker: undefined;
-  ItemForm: { jobId: string; itemId?: string };
-  ItemSaleForm: { itemId: string };
-  Alerts: undefined;
-  AlertRecords: { kind: import('@/domain/alerts/alerts').RecordAlertKind };
-}
+declare global {
+  interface TabRoutes {
+    /** Without date, the schedule follows today. */
+    Schedule: { date?: string } | undefined;
+  }
 
-interface ScreenResults {
-  TruckForm: string;
-  CrewMemberForm: string;
+  interface StackRoutes {
+    Team: undefined;
+    TruckDetail: { truckId: string };
+    TruckForm: { truckId?: string };
+    CrewMemberDetail: { crewMemberId: string };
+    CrewMemberForm: { crewMemberId?: string };
+    Items: undefined;
+    ItemDetail: { itemId: string };
+    ItemJobPicker: undefined;
+    ItemForm: { jobId: string; itemId?: string };
+    ItemSaleForm: { itemId: string };
+    Alerts: undefined;
+    AlertRecords: { kind: RecordAlertKind };
+  }
+
+  interface ScreenResults {
+    TruckForm: string;
+    CrewMemberForm: string;
+  }
 }
