@@ -96,3 +96,15 @@ test('a month that was exported is no longer preselected', async () => {
   ).not.toBeChecked();
   expect(screen.getByRole('checkbox', { name: /^February 2027.*Not exported yet$/ })).toBeChecked();
 });
+
+test('refuses to share a file that import would refuse for its size', async () => {
+  const { services } = await renderApp();
+  await openBackupScreen();
+  const entry = { name: 'Clearload-backup-2027-03-23-0941.json', byteCount: 161 * MEGABYTE };
+  jest.spyOn(services.files.cache, 'listFiles').mockResolvedValue([entry]);
+
+  await tap('Export backup');
+
+  expect(await screen.findByText(/larger than the 160 MB/)).toBeOnTheScreen();
+  expect(services.shareSheet.sharedFiles).toEqual([]);
+});
