@@ -1,6 +1,11 @@
-interface StackRoutes {
-  PdfPreview: { source: import('@/lib/pdf/pdf-source').PdfSource };
-  Statement: { customerId: string };
-  CustomerImport: undefined;
-  CsvExport: { range?: { from: string; to: string } };
+import type { DateRange } from '@/domain/dates';
+import type { PdfSource } from '@/lib/pdf/pdf-source';
+
+declare global {
+  interface StackRoutes {
+    PdfPreview: { source: PdfSource };
+    Statement: { customerId: string };
+    CustomerImport: undefined;
+    CsvExport: { range?: DateRange };
+  }
 }

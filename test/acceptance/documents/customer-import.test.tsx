@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { readCustomerCsv } from '@/test/helpers/customer-csv';
 import { createCustomer, createDocument } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
-import { openTab, tap } from '@/test/helpers/screen-actions';
+import { flushUpdates, openTab, tap } from '@/test/helpers/screen-actions';
 
 const JOBBER_FILE = { name: 'jobber.csv', content: readCustomerCsv('jobber.csv') };
 
@@ -12,6 +12,8 @@ async function chooseFile({ services }, file) {
   await tap('Import customers');
   services.filePicker.queueFiles(file);
   await tap('Choose CSV file');
+  // Reading yields to the UI once before the preview appears.
+  await flushUpdates();
 }
 
 async function readCustomerNames({ readSavedDocument }) {
