@@ -12,8 +12,6 @@ async function chooseFile({ services }, file) {
   await tap('Import customers');
   services.filePicker.queueFiles(file);
   await tap('Choose CSV file');
-  // Reading yields to the UI once before the preview appears.
-  await flushUpdates();
 }
 
 async function readCustomerNames({ readSavedDocument }) {
@@ -84,6 +82,7 @@ test('asks for the name column when no header names one', async () => {
   await tap('Who, Don’t import');
   await tap('Name');
   await tap('Show preview');
+  await flushUpdates();
 
   expect(await screen.findByText('Al')).toBeOnTheScreen();
 });
@@ -128,6 +127,7 @@ test('returns to the preview on Back from the column mapping', async () => {
   await tap('Match columns');
 
   await tap('Back');
+  await flushUpdates();
 
   expect(await screen.findByRole('button', { name: 'Import 2 customers' })).toBeOnTheScreen();
 });
