@@ -7,7 +7,7 @@ import { useDocumentValue } from '@/hooks/useDocument';
 
 import { EXPENSE_CATEGORY_OPTIONS } from './expense-categories';
 
-const CATEGORY_OPTIONS = [{ value: null, label: 'All categories' }, ...EXPENSE_CATEGORY_OPTIONS];
+const CATEGORY_OPTIONS = [{ value: null, label: 'All costs' }, ...EXPENSE_CATEGORY_OPTIONS];
 
 interface ExpenseFilterChipsProps {
   filter: ExpenseFilter;
@@ -22,7 +22,7 @@ export function ExpenseFilterChips({ filter, onChange }: ExpenseFilterChipsProps
   }));
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row gap-2">
       <MenuChip
         label="Category"
         options={CATEGORY_OPTIONS}
@@ -32,7 +32,6 @@ export function ExpenseFilterChips({ filter, onChange }: ExpenseFilterChipsProps
       {trucks.length > 0 && (
         <MenuChip
           label="Truck"
-          icon="truck"
           options={[{ value: null, label: 'All trucks' }, ...truckOptions]}
           value={filter.truckId}
           onChange={(truckId) => onChange({ ...filter, truckId })}

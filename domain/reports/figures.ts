@@ -20,7 +20,7 @@ export interface ReportFigure<Key extends string = string> {
 }
 
 /** The key of the figure for entries without a truck or crew. */
-export const UNASSIGNED_KEY = 'unassigned';
+const UNASSIGNED_KEY = 'unassigned';
 
 export function sumValues(items: readonly { value: number }[]): number {
   return sumBy(items, ({ value }) => value);

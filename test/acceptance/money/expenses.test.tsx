@@ -123,3 +123,12 @@ test('keeps the typed amount when the save fails', async () => {
   expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('42');
 });
+
+test('closes an untouched form without a question', async () => {
+  const { services } = await openExpenses();
+  await tap('New expense');
+
+  await tap('Back');
+
+  expect(services.dialogs.confirmations).toEqual([]);
+});
