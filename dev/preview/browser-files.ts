@@ -3,7 +3,7 @@ import { createStore, del, entries, set } from 'idb-keyval';
 
 import type { FileDirectory, Files } from '@/services/files';
 
-import { assertSwitchOff } from './preview-settings';
+import { applyWriteSwitches } from './preview-settings';
 
 type DirectoryName = keyof Files;
 
@@ -30,7 +30,7 @@ async function openDirectory(directoryName: DirectoryName) {
   }
 
   async function writeBlob(name: string, parts: BlobPart[]) {
-    assertSwitchOff('failWrites');
+    await applyWriteSwitches();
     const blob = new Blob(parts);
     if (directoryName !== 'cache') await set([directoryName, name], blob, fileDatabase);
     blobs.set(name, blob);

@@ -2,7 +2,7 @@ import { createStore, delMany, get, getMany, keys, setMany } from 'idb-keyval';
 
 import type { KeyValueStore } from '@/services/key-value-store';
 
-import { assertSwitchOff } from './preview-settings';
+import { applyWriteSwitches, assertSwitchOff } from './preview-settings';
 
 export const valueDatabase = createStore('clearload-values', 'values');
 
@@ -22,11 +22,11 @@ export const browserKeyValueStore: KeyValueStore = {
   },
   setItem: (key, value) => browserKeyValueStore.multiSet([[key, value]]),
   async multiSet(entries) {
-    assertSwitchOff('failWrites');
+    await applyWriteSwitches();
     await setMany(entries, valueDatabase);
   },
   async multiRemove(removedKeys) {
-    assertSwitchOff('failWrites');
+    await applyWriteSwitches();
     await delMany([...removedKeys], valueDatabase);
   },
 };

@@ -4,6 +4,7 @@ export const SWITCH_LABELS = {
   denyPhotos: 'Photos and camera denied',
   failReads: 'Storage reads fail',
   failWrites: 'Storage writes fail',
+  stallWrites: 'Storage writes never finish',
 };
 
 export type SwitchName = keyof typeof SWITCH_LABELS;
@@ -21,4 +22,10 @@ export function setPreviewTime(now: Date) {
 
 export function assertSwitchOff(name: 'failReads' | 'failWrites') {
   if (isSwitchOn(name)) throw new Error(`the preview switch ${name} is on`);
+}
+
+/** Rejects while failWrites is on, and never settles while stallWrites is on. */
+export async function applyWriteSwitches() {
+  assertSwitchOff('failWrites');
+  if (isSwitchOn('stallWrites')) await new Promise(() => {});
 }
