@@ -20,6 +20,7 @@ export function useScreenRequest() {
     params: StackParamList[Name],
     onResult: (result: ScreenResults[Name]) => void,
   ) {
+    if (!navigation.isFocused()) return;
     const requestId = createId();
     requestsByRoute.set(name, { requestId, onResult });
     navigation.dispatch(StackActions.push(name, { ...params, requestId }));

@@ -66,7 +66,7 @@ export function useBackupImport() {
     if (backup.records)
       return showSuccess('Backup imported', undoCopy ? () => undoImport(undoCopy) : undefined);
     showSuccess(`${formatCount(backup.imageCount, 'photo')} imported`);
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   }
 
   async function importBackup(backup: InspectedBackup) {

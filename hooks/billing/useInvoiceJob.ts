@@ -27,9 +27,10 @@ export function useInvoiceJob() {
   ) {
     const job = getRecord(getDocument().jobs, jobId);
     const isNew = job.invoiceId === null;
-    if (isNew && job.lines.length === 0) return navigation.push('JobPrice', { jobId, nextStep });
+    if (isNew && job.lines.length === 0)
+      return navigation.navigate('JobPrice', { jobId, nextStep });
     if (isNew && !excessSettlement && calculateExcessDeposit(getDocument(), job) > 0) {
-      return navigation.push('ExcessDeposit', { jobId, nextStep });
+      return navigation.navigate('ExcessDeposit', { jobId, nextStep });
     }
 
     const document = await commit(createInvoice, { jobId, excessSettlement });
@@ -38,8 +39,9 @@ export function useInvoiceJob() {
     const params = { invoiceId: invoice.id };
     // Only the ExcessDeposit screen passes excessSettlement, and the invoice takes its place.
     if (excessSettlement) navigation.replace('InvoiceDetail', params);
-    else navigation.push('InvoiceDetail', params);
-    if (nextStep === 'payment' && isInvoiceOpen(invoice)) navigation.push('PaymentForm', params);
+    else navigation.navigate('InvoiceDetail', params);
+    if (nextStep === 'payment' && isInvoiceOpen(invoice))
+      navigation.navigate('PaymentForm', params);
     else if (isNew) showSuccess(`${invoice.number} created`);
   }
 
