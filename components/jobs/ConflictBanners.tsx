@@ -4,7 +4,12 @@ import { Banner } from '@/components/ui/Banner';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { formatCount, joinDetails } from '@/domain/formatter';
-import { type Booking, type Conflict, findConflicts } from '@/domain/jobs/job-conflicts';
+import {
+  type Booking,
+  type Conflict,
+  findConflicts,
+  findSeriesConflicts,
+} from '@/domain/jobs/job-conflicts';
 import { getJobEnd } from '@/domain/jobs/job-time';
 import { findRecord } from '@/domain/records';
 import { useDocument } from '@/hooks/useDocument';
@@ -18,12 +23,18 @@ function formatTitle({ resourceNames }: Conflict): string {
     : `${resourceNames[0]} is already booked`;
 }
 
-/** Warns of each job that shares a truck or crew member with one of bookings at the same time. */
-export function ConflictBanners({ bookings }: { bookings: Booking[] }) {
+interface ConflictBannersProps {
+  booking: Booking;
+  laterVisits?: Booking[];
+}
+
+/** Warns of each job that shares a truck or crew member with a booking at the same time. */
+export function ConflictBanners({ booking, laterVisits }: ConflictBannersProps) {
   const document = useDocument();
   const { formatRelativeDate, formatTime } = useFormatter();
   const today = useToday();
-  const conflicts = bookings.flatMap((booking) => findConflicts(document, booking));
+  const laterConflicts = findSeriesConflicts(document, laterVisits ?? []);
+  const conflicts = [...findConflicts(document, booking), ...laterConflicts];
   const hiddenCount = conflicts.length - MAX_BANNER_COUNT;
 
   function formatDetail({ job }: Conflict): string {
@@ -37,10 +48,10 @@ export function ConflictBanners({ bookings }: { bookings: Booking[] }) {
   if (conflicts.length === 0) return null;
   return (
     <ScrollView nestedScrollEnabled className="max-h-40 grow-0" contentContainerClassName="gap-2">
-      {conflicts.slice(0, MAX_BANNER_COUNT).map((conflict) => (
+      {conflicts.slice(0, MAX_BANNER_COUNT).map((conflict, index) => (
         <Banner
-          key={conflict.job.id}
-          title={formatTitle(conflict)}
+          key={index}
+          title={`${formatTitle(conflict)}${laterConflicts.includes(conflict) ? ' on a later visit' : ''}`}
           detail={formatDetail(conflict)}
         />
       ))}

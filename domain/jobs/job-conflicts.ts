@@ -35,3 +35,11 @@ export function findConflicts(document: BusinessDocument, booking: Booking): Con
     .map((job) => ({ job, resourceNames: getSharedResourceNames(document, booking, job) }))
     .filter(({ job, resourceNames }) => resourceNames.length > 0 && getJobEnd(job) > booking.start);
 }
+
+/** The conflicts of visits that move together, which therefore cannot overlap one another. */
+export function findSeriesConflicts(document: BusinessDocument, visits: Booking[]): Conflict[] {
+  const visitIds = new Set(visits.map(({ id }) => id));
+  return visits
+    .flatMap((visit) => findConflicts(document, visit))
+    .filter(({ job }) => !visitIds.has(job.id));
+}

@@ -38,7 +38,7 @@ export function JobDetailScreen({ route }: StackScreenProps<'JobDetail'>) {
       ) : (
         <Banner tone="danger" icon="x-circle" title="Cancelled" />
       )}
-      {isJobActive(job) && <ConflictBanners bookings={[job]} />}
+      {isJobActive(job) && <ConflictBanners booking={job} />}
       <JobSummaryCard job={job} />
       <JobPriceCard job={job} />
       {invoice && <InvoiceRow invoice={invoice} showsCustomer={false} />}

@@ -54,6 +54,21 @@ test('the form warns of a double booking on a later visit', async () => {
   expect(screen.getByText('Dana Whitfield · Apr 6, 10:30 AM – 12:30 PM')).toBeOnTheScreen();
 });
 
+test('moving a series warns of a double booking on a later visit', async () => {
+  const visits = jobs.map((job) => ({ ...job, truckId: 'truck-1' }));
+  const otherJob = createJob({ start: '2027-04-06T14:00', truckId: 'truck-1' });
+  const { pickDateTime } = await renderJobDetail(
+    {},
+    { trucks: [createTruck()], jobs: [...visits, otherJob] },
+  );
+
+  await tapMenuItem('Edit or reschedule');
+  await pickDateTime('Start time', new Date(2027, 2, 23, 14, 0));
+
+  expect(screen.getByText(/is already booked on a later visit$/)).toBeOnTheScreen();
+  expect(screen.getByText('Dana Whitfield · Apr 6, 2:00 PM – 4:00 PM')).toBeOnTheScreen();
+});
+
 test('a visit shows its position in the series', async () => {
   await renderJobDetail({}, { jobs });
 
