@@ -71,9 +71,11 @@ export function useRecordForm<Values extends FieldValues>(options: RecordFormOpt
     { successMessage, onSaved }: SubmitOptions<Result> = {},
   ): Promise<unknown> {
     async function saveValues(values: Values) {
+      // The schema trims text and strips keys, so values would leave the form dirty as a baseline.
+      const submittedValues = getValues();
       const result = await save(values);
       // Text typed while the save was pending stays in the form as an unsaved change.
-      reset(values, { keepValues: true });
+      reset(submittedValues, { keepValues: true });
       if (successMessage) showSuccess(successMessage);
       await onSaved?.(result);
     }
