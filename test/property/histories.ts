@@ -11,7 +11,8 @@ import {
   createTruck,
 } from '@/test/helpers/factories';
 
-import { NoTargetError, OPERATIONS, parametersArbitrary } from './operations';
+import { NoTargetError, parametersArbitrary } from './operation-inputs';
+import { OPERATIONS } from './operations';
 
 export const FIRST_DATE = '2027-01-01';
 
