@@ -45,7 +45,7 @@ export async function typeText(label, text) {
 
 export async function toggleSwitch(label) {
   const element = await screen.findByRole('switch', { name: label });
-  fireEvent(element, 'valueChange', !element.props.value);
+  fireEvent(element, 'valueChange', !(element.props.value ?? element.props.on));
   await flushUpdates();
 }
 
