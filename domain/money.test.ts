@@ -19,6 +19,12 @@ test.each([
   ['1.250', 'KWD', 'en-US', 1250],
   ['¥12,345', 'JPY', 'en-US', 12345],
   ['20 usd', 'USD', 'en-US', 2000],
+  ['$20.00 USD', 'USD', 'en-US', 2000],
+  ['US$20', 'USD', 'en-US', 2000],
+  ['20 kr', 'DKK', 'da-DK', 2000],
+  ['\u202A$1,250.00\u202C', 'USD', 'en-US', 125000],
+  ['１２，３４５', 'JPY', 'ja-JP', 12345],
+  ['١٢٫٥٠٠', 'KWD', 'ar-KW', 12500],
 ])('parses %j as %s in %s', (text, currency, locale, expectedAmount) => {
   expect(parseAmount(text, { currency, locale })).toBe(expectedAmount);
 });
@@ -27,6 +33,8 @@ test.each([
   ['', 'notANumber'],
   ['.', 'notANumber'],
   ['12abc', 'notANumber'],
+  ['50¢', 'notANumber'],
+  ['5²', 'notANumber'],
   ['1e3', 'notANumber'],
   ['12 50', 'notANumber'],
   ['1,25,000', 'notANumber'],
@@ -56,7 +64,20 @@ test('parses every formatted amount back to the same minor units', () => {
   const property = fc.property(
     fc.integer({ min: 0, max: 999_999_999 }),
     fc.constantFrom('USD', 'EUR', 'JPY', 'KWD', 'INR', 'CHF', 'BRL', 'SEK'),
-    fc.constantFrom('en-US', 'en-GB', 'en-IN', 'de-DE', 'de-CH', 'fr-FR', 'pt-BR', 'es-ES'),
+    fc.constantFrom(
+      'en-US',
+      'en-GB',
+      'en-IN',
+      'de-DE',
+      'de-CH',
+      'fr-FR',
+      'pt-BR',
+      'es-ES',
+      'da-DK',
+      'he-IL',
+      'ar-KW',
+      'fa-IR',
+    ),
     (amount, currency, locale) => {
       const format = { currency, locale };
       expect(parseAmount(formatAmount(amount, format), format)).toBe(amount);

@@ -4,7 +4,12 @@ import { MAX_AMOUNT } from '@/constants/limits';
 
 import { getCurrencyDecimalCount } from './currencies';
 import { memoizeByKey } from './memoize';
-import { getNumberSymbols, hasMinusSign, type NumberTextResult } from './number-text';
+import {
+  getNumberSymbols,
+  hasMinusSign,
+  normalizeNumberText,
+  type NumberTextResult,
+} from './number-text';
 
 export interface MoneyFormat {
   currency: string;
@@ -41,14 +46,17 @@ export function getCurrencySymbol(format: MoneyFormat): string {
     .trim();
 }
 
-function removeCurrencySymbol(text: string, format: MoneyFormat): string {
-  const upperCaseText = text.trim().toUpperCase();
-  const symbols = [format.currency, getCurrencySymbol(format).toUpperCase()];
-  for (const symbol of symbols) {
-    if (upperCaseText.startsWith(symbol)) return upperCaseText.slice(symbol.length).trim();
-    if (upperCaseText.endsWith(symbol)) return upperCaseText.slice(0, -symbol.length).trim();
+/** `$`, `US$` or `R$`. A cent sign is excluded, because `50¢` is not 50 major units. */
+const CURRENCY_SIGN_PATTERN = /^[A-Z]{0,2}(?![¢￠])\p{Sc}|(?![¢￠])\p{Sc}$/u;
+
+function removeCurrencySymbols(text: string, format: MoneyFormat): string {
+  const symbol = normalizeNumberText(getCurrencySymbol(format)).toUpperCase();
+  let numberText = text.toUpperCase();
+  for (const affix of [format.currency, symbol, symbol.replace(/\.$/, '')]) {
+    if (numberText.startsWith(affix)) numberText = numberText.slice(affix.length).trim();
+    else if (numberText.endsWith(affix)) numberText = numberText.slice(0, -affix.length).trim();
   }
-  return upperCaseText.replace(/^\p{Sc}|\p{Sc}$/u, '').trim();
+  return numberText.replace(CURRENCY_SIGN_PATTERN, '').trim();
 }
 
 function splitAtDecimalMark(text: string, locale: string): [string, string] {
@@ -72,7 +80,7 @@ function isGroupedCorrectly(integerText: string, locale: string): boolean {
 
 /** Parses typed text to minor units without rounding, or names the reason that it cannot. */
 export function parseAmountText(text: string, format: MoneyFormat): NumberTextResult {
-  const numberText = removeCurrencySymbol(text, format);
+  const numberText = removeCurrencySymbols(normalizeNumberText(text), format);
   if (hasMinusSign(numberText)) return { problem: 'negative' };
 
   const [integerText, decimalDigits] = splitAtDecimalMark(numberText, format.locale);

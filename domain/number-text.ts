@@ -1,10 +1,11 @@
+import { removeInvisibleMarks } from './invisible-marks';
 import { memoizeByKey } from './memoize';
 
 export type NumberTextProblem = 'notANumber' | 'negative' | 'tooManyDecimals' | 'tooLarge';
 export type NumberTextResult = { value: number } | { problem: NumberTextProblem };
 
 export const getNumberSymbols = memoizeByKey((locale) => {
-  const sample = new Intl.NumberFormat(locale).format(1234567.5);
+  const sample = normalizeNumberText(new Intl.NumberFormat(locale).format(1234567.5));
   const separators = sample.match(/[^\p{Nd}]/gu) ?? [];
   return {
     groupSeparator: separators[0],
@@ -13,15 +14,28 @@ export const getNumberSymbols = memoizeByKey((locale) => {
   };
 });
 
+/** The Arabic-Indic, Persian and full-width digit ranges each start at a multiple of 16. */
+const OTHER_DIGIT_PATTERN = /[٠-٩۰-۹０-９]/g;
+
+/** Converts the digits and separators of other keyboards, and of pasted text, to ASCII. */
+export function normalizeNumberText(text: string): string {
+  return removeInvisibleMarks(text)
+    .replace(OTHER_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[٫．]/g, '.')
+    .replace(/[٬，]/g, ',')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
 export function hasMinusSign(text: string): boolean {
   return /^[-−–]/.test(text);
 }
 
 /** Parses a quantity or rate: `.` and `,` are both decimal marks, and there is no grouping. */
 export function parseDecimalText(text: string, maxDecimalCount: number): NumberTextResult {
-  const trimmedText = text.trim();
-  if (hasMinusSign(trimmedText)) return { problem: 'negative' };
-  const match = /^(?=[.,]?\d)(\d*)(?:[.,](\d*))?$/.exec(trimmedText);
+  const numberText = normalizeNumberText(text);
+  if (hasMinusSign(numberText)) return { problem: 'negative' };
+  const match = /^(?=[.,]?\d)(\d*)(?:[.,](\d*))?$/.exec(numberText);
   if (!match) return { problem: 'notANumber' };
   const [, integerDigits = '', decimalDigits = ''] = match;
   if (decimalDigits.length > maxDecimalCount) return { problem: 'tooManyDecimals' };
