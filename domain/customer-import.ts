@@ -17,16 +17,15 @@ export function listContactKeys(name: string, phones: string[], emails: string[]
     .map((contactKey) => `${nameKey}\n${contactKey}`);
 }
 
-function getAddressKey({ name, address }: ImportedCustomer): string {
+export function getAddressKey(name: string, address: string): string {
   return normalizeText(`${name}\n\n${address.replace(/[\s,]+/g, ' ')}`);
 }
 
 const getCustomerKeys = memoizeByIdentity((customers: readonly Customer[]) => {
   const keys = new Set<string>();
-  for (const customer of customers) {
-    const { name, phone, email } = customer;
+  for (const { name, phone, email, address } of customers) {
     for (const key of listContactKeys(name, [phone], [email])) keys.add(key);
-    keys.add(getAddressKey(customer));
+    keys.add(getAddressKey(name, address));
   }
   return keys;
 });
@@ -35,7 +34,8 @@ const getCustomerKeys = memoizeByIdentity((customers: readonly Customer[]) => {
 export function isExistingCustomer(customers: readonly Customer[], candidate: ImportedCustomer) {
   const customerKeys = getCustomerKeys(customers);
   const contactKeys = listContactKeys(candidate.name, [candidate.phone], [candidate.email]);
-  const keys = contactKeys.length > 0 ? contactKeys : [getAddressKey(candidate)];
+  const keys =
+    contactKeys.length > 0 ? contactKeys : [getAddressKey(candidate.name, candidate.address)];
   return keys.some((key) => customerKeys.has(key));
 }
 

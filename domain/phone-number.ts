@@ -1,10 +1,13 @@
 import { getDigits } from './text-search';
 
 const NATIONAL_DIGIT_COUNT = 10;
+const EXTENSION_PATTERN = /(\d)[\s,]*(?:x|ext|#).*/i;
 
-/** Equal for two spellings of one number, with or without its country code. Empty without digits. */
+/** Equal for two spellings of one number, with or without a country code or an extension. */
 export function getPhoneKey(phone: string): string {
-  return getDigits(phone).slice(-NATIONAL_DIGIT_COUNT).replace(/^0+/, '');
+  return getDigits(phone.replace(EXTENSION_PATTERN, '$1'))
+    .slice(-NATIONAL_DIGIT_COUNT)
+    .replace(/^0+/, '');
 }
 
 /** True when text consists of digits and phone punctuation. */

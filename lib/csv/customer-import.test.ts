@@ -33,6 +33,8 @@ describe('file syntax', () => {
     ],
     ['CR line ends', CLEAN_TEXT.replaceAll('\n', '\r')],
     ['empty rows', CLEAN_TEXT.replaceAll('\n', '\n,,\n\n')],
+    ['invisible direction marks', CLEAN_TEXT.replace('555-010-0162', '\u202A555-010-0162\u202C')],
+    ['a letterhead', `Company:,Haul Co,Phone:,555-010-0100,Email:,hi@example.com\n${CLEAN_TEXT}`],
     ['a stray NUL', CLEAN_TEXT.replace('Birch', 'Bir\0ch')],
     ['UTF-8 with a byte order mark', `\uFEFF${CLEAN_TEXT}`],
     ['UTF-16', Buffer.from(`\uFEFF${CLEAN_TEXT}`, 'utf16le')],
@@ -78,6 +80,26 @@ describe('typed sheets', () => {
       'Customer,Bill to 1,Bill to 2\nRay Okafor,Ray Okafor,66 Linden Way',
       { address: '66 Linden Way' },
     ],
+    [
+      'Customer,First Name,Last Name,Bill to 1,Bill to 2\n"Okafor, Ray",Ray,Okafor,Ray Okafor,66 Linden Way',
+      { name: 'Okafor, Ray', address: '66 Linden Way' },
+    ],
+    ['Who,Where\nRay,66 Linden Way', { name: 'Ray', address: '66 Linden Way' }],
+    ['Cust,Addy,City,ST\nRay,9 Elm,Dover,MA', { name: 'Ray', address: '9 Elm, Dover, MA' }],
+    ['Client First,Client Last\nRay,Okafor', { name: 'Ray Okafor' }],
+    ['First & Last Name,Best number\nRay,555-0123', { name: 'Ray', phone: '555-0123' }],
+    ['Customer,Name\n1001,Ray Okafor', { name: 'Ray Okafor' }],
+    ['Name,Contact\nRay,555-010-0123', { phone: '555-010-0123', notes: '' }],
+    ['Name,Contact info\nRay,ray@example.com.', { email: 'ray@example.com', notes: '' }],
+    [
+      'Name,Phone/Email\nRay,555-010-0123 / ray@example.com',
+      { phone: '555-010-0123', email: 'ray@example.com', notes: '' },
+    ],
+    [
+      'Name,Phone\nRay,555-010-0123 555-010-0124',
+      { phone: '555-010-0123', notes: 'Other phone: 555-010-0124' },
+    ],
+    ['Name\nPrinted Matter', { name: 'Printed Matter' }],
   ])('reads %j', async (text, expectedFields) => {
     expect(await parseFirstCustomer(text)).toMatchObject(expectedFields);
   });
@@ -89,7 +111,32 @@ describe('typed sheets', () => {
   });
 });
 
+describe('cells that read like headers', () => {
+  test.each([
+    ['below a header', 'Name,Kind,Area,Digits\n', undefined],
+    ['without a header', '', ['name']],
+  ])('loses no customer %s', async (_description, header, columnMapping) => {
+    const rows =
+      'Ray,Renter,Dover,555-010-0123\nMina,Homeowner,Kansas City,555-010-0124\nAl,,Oak Street,';
+
+    const { customers } = await parseText(header + rows, columnMapping);
+
+    expect(customers.map(({ name }) => name)).toEqual(['Ray', 'Mina', 'Al']);
+  });
+
+  test('keeps the first name of a list that has only names', async () => {
+    expect((await parseText('Ray Okafor\nMina Ito', ['name'])).customers).toHaveLength(2);
+  });
+});
+
 describe('rows of one customer', () => {
+  test.each([
+    ['one phone with and without an extension', 'Al,555-010-0101 x12,\nAl,555-010-0101,'],
+    ['one address and no phone or email', 'Al,,9 Elm St\nAl,,9 elm st'],
+  ])('merges rows with one name and %s', async (_description, rows) => {
+    expect((await parseText(`Name,Phone,Address\n${rows}`)).customers).toHaveLength(1);
+  });
+
   test('keeps two people who share only a name', async () => {
     const { customers } = await parseText('Name,Phone\nAl Lee,555-010-0101\nAl Lee,555-010-0102');
 
@@ -131,6 +178,7 @@ describe('rejected files', () => {
   test.each([
     ['csvIsWorkbook', 'PK\x03\x04\x14\0'],
     ['csvIsNotText', '%PDF-1.7'],
+    ['csvIsNotText', '<!DOCTYPE html><table><tr><td>Name</td></tr></table>'],
     ['csvIsEmpty', ''],
     ['csvIsEmpty', '\n , \n'],
     ['csvMissingNameColumn', 'Phone,Email\n555-010-0101,al@example.com'],

@@ -51,14 +51,14 @@ function containsWords(text: string, words: string): boolean {
   return padWords(text).includes(padWords(words));
 }
 
-/** Joins the parts on one line. customerName is removed, since QuickBooks starts with it. */
-export function readAddress(cells: string[], columns: AddressColumns, customerName: string) {
+/** Joins the parts on one line. names are removed, since QuickBooks starts with them. */
+export function readAddress(cells: string[], columns: AddressColumns, names: string[]) {
   const readParts = (indexes: number[]) =>
     indexes
       .map((index) => (cells[index] ?? '').split(':::')[0] ?? '')
       .filter(Boolean)
       .map((cell) => cell.split('\n').map((line) => line.trim().replace(/,$/, '')))
-      .map((lines) => lines.filter((line) => line !== customerName && !isPlaceholder(line)))
+      .map((lines) => lines.filter((line) => !names.includes(line) && !isPlaceholder(line)))
       .map((lines) => lines.join(', '))
       .filter(Boolean);
 

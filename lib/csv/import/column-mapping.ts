@@ -35,30 +35,38 @@ const HEADER_PATTERNS: [RegExp, CustomerField | null][] = [
     'notes',
   ],
   [
-    /^((customer|client|contact|billing) )?(first|given|f|fore) ?name$|^(first|vorname|prenom)$/,
+    /^((customer|client|contact|billing) )?((first|given|f|fore) ?name|first)$|^(vorname|prenom)$/,
     'firstName',
   ],
   [
-    /^((customer|client|contact|billing) )?(last|family|l|sur) ?name$|^(last|nachname|apellidos?)$/,
+    /^((customer|client|contact|billing) )?((last|family|l|sur) ?name|last)$|^(nachname|apellidos?)$/,
     'lastName',
   ],
   [/^(customer|client|display)s?( full| display)? ?names?$|^name of (customer|client)$/, 'name'],
   [
-    /^(names?|customers?|clients?|cust name|(home ?)?owner( name)?|nombre|nom|cliente|kunde)$/,
+    /^(names?|customers?|clients?|cust( name)?|who|(home ?)?owner( name)?|nombre|nom|cliente|kunde)$/,
     'name',
   ],
   [/^(customer|client|name) (or )?(company|business|job|name)( name)?$/, 'name'],
+  [/^(first (and )?last|last first)( name)?$/, 'name'],
   [/^(contact )?full ?name$|^((primary|main) )?contact( name| person)?$/, 'contactName'],
   [/^(company|business|organi[sz]ation|account)( \d)?( ?name)?$|^(firma|empresa)$/, 'company'],
+  [/^contact (info|information|details)$|^(phone (or )?e ?mail|e ?mail (or )?phone)$/, 'phone'],
   [/\b(e ?mails?( ?address)?|correo|courriel)\b(?!.*name)|^mail$/, 'email'],
   [/\b(\w*phones?( ?number)?|mobile|cell|cellular|tel|ph|telefono?|celular)\b/, 'phone'],
-  [/^((home|work|office|contact|main|primary) (number|no)|number|home|work)$/, 'phone'],
+  [/^((home|work|office|contact|main|primary|best) (number|no)|number|home|work)$/, 'phone'],
   [/\b(name|id)$|^address.* billing$/, null],
   [/\b(city|town|suburb|locality|ciudad|ville|ort)\b/, 'city'],
-  [/\b(state|province|region|prov)$/, 'state'],
+  [/\b(state|province|region|prov)$|^st$/, 'state'],
   [/\b(zip|zipcode|post ?code|postal|plz)\b(?! address)/, 'postalCode'],
-  [/\b(address(es)?|addr|street|apt|apartment|suite|unit|adresse|direccion|strasse)\b/, 'address'],
-  [/^(bill|ship) to( \d)?$|^((job|service|pickup) )?(location|site)$|^property$/, 'address'],
+  [
+    /\b(address(es)?|addr|addy|street|apt|apartment|suite|unit|adresse|direccion|strasse)\b/,
+    'address',
+  ],
+  [
+    /^(bill|ship) to( \d)?$|^((job|service|pickup) )?(location|site)$|^(property|where)$/,
+    'address',
+  ],
 ];
 
 const MAX_HEADER_LENGTH = 60;

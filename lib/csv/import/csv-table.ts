@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { MAX_CSV_BYTES, MAX_CSV_ROW_COUNT } from '@/constants/limits';
 import { DomainError } from '@/domain/errors/domain-error';
+import { removeInvisibleMarks } from '@/domain/invisible-marks';
 import { decodeText } from '@/lib/decode-text';
 import { type ProgressListener, yieldToUi } from '@/lib/yield-to-ui';
 
@@ -29,7 +30,7 @@ const WORKBOOK_SIGNATURES = [
 ];
 
 /** Binary formats have a NUL in their first bytes. A later NUL is a stray character in a cell. */
-const OTHER_FORMAT_PATTERN = /^(%PDF|BEGIN:VCARD|[^\0]{0,16}\0)/;
+const OTHER_FORMAT_PATTERN = /^(%PDF|BEGIN:VCARD|<(!doctype|html|table|\?xml)|[^\0]{0,16}\0)/i;
 
 export function assertCsvSize(byteCount: number): void {
   if (byteCount > MAX_CSV_BYTES) {
@@ -46,9 +47,9 @@ function decodeCsv(bytes: Uint8Array): string {
   }
   const text = decodeText(bytes);
   if (OTHER_FORMAT_PATTERN.test(text)) {
-    throw new DomainError('csvIsNotText', 'file is binary, PDF or vCard, not CSV', {});
+    throw new DomainError('csvIsNotText', 'file is binary, PDF, vCard or markup, not CSV', {});
   }
-  return text.replaceAll('\0', '');
+  return removeInvisibleMarks(text.replaceAll('\0', ''));
 }
 
 /** Removes the `="07601"` and `'+1555` wrappers that keep a value as text in a spreadsheet. */

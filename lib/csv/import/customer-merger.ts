@@ -1,4 +1,4 @@
-import { type ImportedCustomer, listContactKeys } from '@/domain/customer-import';
+import { getAddressKey, type ImportedCustomer, listContactKeys } from '@/domain/customer-import';
 import { getPhoneKey } from '@/domain/phone-number';
 import { normalizeText } from '@/domain/text-search';
 
@@ -37,6 +37,11 @@ export function mergeRows(name: string, rows: RowValues[]): ImportedCustomer {
   return { name, phone, email, address, notes: notes.join('\n') };
 }
 
+function listRowKeys({ name, phones, emails, addresses }: RowValues): string[] {
+  const contactKeys = listContactKeys(name, phones, emails);
+  return contactKeys.length > 0 ? contactKeys : addresses.map((text) => getAddressKey(name, text));
+}
+
 /** Groups the rows of one customer, also where only a third row links two others (union-find). */
 export function createRowGrouper() {
   const rows: CustomerRow[] = [];
@@ -57,7 +62,7 @@ export function createRowGrouper() {
   return {
     addRow(row: CustomerRow) {
       rows.push(row);
-      for (const key of listContactKeys(row.name, row.phones, row.emails)) {
+      for (const key of listRowKeys(row)) {
         const matchingRow = rowsByKey.get(key);
         if (matchingRow) linkRows(findFirstRow(matchingRow), findFirstRow(row));
         else rowsByKey.set(key, row);

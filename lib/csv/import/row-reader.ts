@@ -1,6 +1,6 @@
 import { groupAddressColumns, readAddress } from './address-columns';
 import { type ColumnMapping, type CustomerField, normalizeHeader } from './column-mapping';
-import { isPlaceholder, parseEmailCell, parsePhoneCell } from './contact-cells';
+import { hasPhoneOrEmail, isPlaceholder, parseEmailCell, parsePhoneCell } from './contact-cells';
 
 /** Everything that one row says about a customer, most important value first. */
 export interface RowValues {
@@ -47,16 +47,28 @@ export function createRowReader(headers: readonly string[], columnMapping: Colum
       }
       return values;
     }
-    const readName = (field: CustomerField) => readCells(field)[0]?.replace(/\s+/g, ' ') ?? '';
+    // A "Customer" column beside "Name" can hold an account number.
+    function pickName(names: string[]): string {
+      const name = names.length > 1 && names.find((text) => /\p{L}/u.test(text));
+      return (name || (names[0] ?? '')).replace(/\s+/g, ' ');
+    }
+    const readName = (field: CustomerField) => pickName(readCells(field));
+
+    // A "Contact" column holds a person in some sheets, and a phone or email in others.
+    const contactTexts = readCells('contactName');
+    const phoneTexts = [...readCells('phone'), ...contactTexts.filter(hasPhoneOrEmail)];
+    const emailTexts = [...readCells('email'), ...phoneTexts.filter((text) => text.includes('@'))];
 
     const person = `${readName('firstName')} ${readName('lastName')}`.trim();
-    const contact = readName('contactName') || person;
+    const contact = pickName(contactTexts.filter((text) => !hasPhoneOrEmail(text))) || person;
     const company = readName('company');
     const name = readName('name') || contact || company;
 
-    const phoneCells = readCells('phone').map(parsePhoneCell);
-    const emailCells = readCells('email').map(parseEmailCell);
-    const addresses = addressGroups.map((columns) => readAddress(cells, columns, name));
+    const phoneCells = phoneTexts.map(parsePhoneCell);
+    const emailCells = emailTexts.map(parseEmailCell);
+    const addresses = addressGroups.map((columns) =>
+      readAddress(cells, columns, [name, contact, company]),
+    );
     const streetAddresses = addresses.filter(({ hasStreet }) => hasStreet);
     const isOtherName = (otherName: string) =>
       !otherName.split(' ').every((word) => name.includes(word));

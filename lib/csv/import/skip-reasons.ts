@@ -20,7 +20,7 @@ const FIELDS = Object.keys(MAX_FIELD_LENGTHS) as (keyof ImportedCustomer)[];
 const FOOTER_PATTERNS = [
   /^(grand |sub-?)?totals?(\W*$|\W+\d|:| for | (customers|clients|contacts|records|rows)\b)/i,
   /^\d+ (customers|clients|contacts|records|rows)\b/i,
-  /^((report )?(generated|exported|printed)\b|page \d|end of (report|list|file)|(source|notes?):|# )/i,
+  /^((report )?(generated|exported|printed)( (on|at|by|from|with) |.*\d|:)|page \d|end of (report|list|file)|(source|notes?):|# )/i,
   /\b\d{1,2}:\d\d\b|^\d{1,4}[-/.]\d{1,2}[-/.]\d{1,4}$/,
 ];
 
