@@ -1,6 +1,10 @@
 import { getCustomerJobs } from '../indexes';
 import { findRecord } from '../records';
+import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
+import type { Job } from '../schemas/job';
+import { replaceJobs } from './job-changes';
+import { isJobActive } from './job-status';
 
 const MAX_ADDRESS_COUNT = 12;
 
@@ -18,3 +22,26 @@ export function getCustomerAddresses(
   }
   return [...addressesByKey.values()];
 }
+
+export interface AddressChange {
+  customerId: string;
+  previousAddress: string;
+  address: string;
+}
+
+/** The customer's active jobs at previousAddress. Empty when address is blank or unchanged. */
+export function getJobsAtPreviousAddress(
+  { jobs }: BusinessDocument,
+  { customerId, previousAddress, address }: AddressChange,
+): Job[] {
+  if (address === '' || address === previousAddress) return [];
+  return getCustomerJobs(jobs, customerId).filter(
+    (job) => isJobActive(job) && job.address === previousAddress,
+  );
+}
+
+export const changeJobAddresses: Rule<AddressChange> = (document, change) =>
+  replaceJobs(
+    document,
+    getJobsAtPreviousAddress(document, change).map((job) => ({ ...job, address: change.address })),
+  );

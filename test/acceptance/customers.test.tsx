@@ -190,3 +190,35 @@ describe('detail', () => {
     expect((await readSavedDocument()).customers[0].archived).toBe(false);
   });
 });
+
+describe('editing', () => {
+  async function editDana(label, text, { isConfirmed = true, jobs = [] } = {}) {
+    const app = await openCustomers({ jobs });
+    app.services.dialogs.queueAnswer(isConfirmed);
+    await tap('Dana Whitfield');
+    await tapMenuItem('Edit');
+    await typeText(label, text);
+    await tap('Save customer');
+    return app;
+  }
+
+  test('saving text that is trimmed does not ask to discard changes', async () => {
+    const { services } = await editDana('Name', 'Dana Whit ');
+
+    expect(services.dialogs.confirmations).toEqual([]);
+  });
+
+  test.each([
+    [true, '9 Elm St'],
+    [false, '418 Alder St, Springfield'],
+  ])('answering %s to a new address leaves the booked job at %s', async (isConfirmed, expected) => {
+    const jobs = [createJob(), createJob({ id: 'job-2', status: 'completed' })];
+
+    const { readSavedDocument } = await editDana('Address', '9 Elm St', { isConfirmed, jobs });
+
+    expect((await readSavedDocument()).jobs.map(({ address }) => address)).toEqual([
+      expected,
+      '418 Alder St, Springfield',
+    ]);
+  });
+});

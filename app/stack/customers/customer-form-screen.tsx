@@ -6,11 +6,13 @@ import { TextField } from '@/components/ui/fields/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { SectionCard } from '@/components/ui/SectionCard';
 import {
+  type CustomerInput,
   customerInputSchema,
   getNewCustomerInput,
   saveCustomer,
 } from '@/domain/customers/customer-rules';
 import { findRecord } from '@/domain/records';
+import { useJobAddressPrompt } from '@/hooks/customers/useJobAddressPrompt';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
 import { useDocumentValue } from '@/hooks/useDocument';
@@ -22,6 +24,7 @@ export function CustomerFormScreen({ route }: StackScreenProps<'CustomerForm'>) 
   const { customerId, query = '' } = route.params;
   const navigation = useAppNavigation();
   const commit = useCommit();
+  const offerAddressChange = useJobAddressPrompt();
   const { isRequested, returnResult } = useScreenResponse('CustomerForm');
   const id = useRecordId(customerId);
   const customer = useDocumentValue(({ customers }) => findRecord(customers, customerId));
@@ -37,11 +40,14 @@ export function CustomerFormScreen({ route }: StackScreenProps<'CustomerForm'>) 
     else navigation.replace('CustomerDetail', { customerId: id });
   }
 
+  async function saveInput(input: CustomerInput) {
+    const previousAddress = customer?.address ?? '';
+    await commit(saveCustomer, input);
+    await offerAddressChange({ customerId: id, previousAddress, address: input.address });
+  }
+
   const save = () =>
-    form.submit((input) => commit(saveCustomer, input), {
-      successMessage: 'Customer saved',
-      onSaved: closeForm,
-    });
+    form.submit(saveInput, { successMessage: 'Customer saved', onSaved: closeForm });
 
   return (
     <FormScreen
