@@ -45,3 +45,28 @@ test.each(['nextInvoiceNo', 'nextQuoteNo'])('rejects a lower %s', (counter) => {
     `${counter} (7) is below 8`,
   );
 });
+
+test.each([
+  ['venmo.com/u/Haul-Co', 'https://venmo.com/u/Haul-Co'],
+  ['cash.app/$haulco', 'https://cash.app/$haulco'],
+  ['Https://pay.example.com?to=a@b.co', 'Https://pay.example.com?to=a@b.co'],
+  ['', ''],
+])('stores the payment link %j as %j', (paymentLink, expectedLink) => {
+  expect(updateProfile(createDocument(), { paymentLink }, context).profile.paymentLink).toBe(
+    expectedLink,
+  );
+});
+
+test.each([
+  '@haulco',
+  'pay@example.com',
+  '555.010.0111',
+  'https://',
+  'venmo.com/haul co',
+  'javascript:alert(1)',
+  `example.com/${'a'.repeat(485)}`,
+])('rejects the payment link %j', (paymentLink) => {
+  expect(() => updateProfile(createDocument(), { paymentLink }, context)).toThrow(
+    expect.objectContaining({ code: 'invalidPaymentLink' }),
+  );
+});

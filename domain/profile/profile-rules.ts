@@ -3,6 +3,7 @@ import { DomainError } from '../errors/domain-error';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import type { BusinessProfile } from '../schemas/profile';
+import { parsePaymentLink } from './payment-link';
 
 export function isCurrencyLocked({ invoices, payments, expenses }: BusinessDocument): boolean {
   return invoices.length + payments.length + expenses.length > 0;
@@ -45,6 +46,7 @@ const COUNTER_ERROR_CODES = [
 
 export const updateProfile: Rule<Partial<BusinessProfile>> = (document, changes) => {
   const profile = { ...document.profile, ...changes };
+  if (changes.paymentLink) profile.paymentLink = parsePaymentLink(changes.paymentLink);
   assertCurrencyChangeAllowed(document, profile.currency);
   for (const [counter, code] of COUNTER_ERROR_CODES) {
     const minimum = document.profile[counter];

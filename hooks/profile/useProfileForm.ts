@@ -30,6 +30,7 @@ export function useProfileForm() {
     defaultValues: initialProfile,
     errorFields: {
       currencyDecimalsDiffer: 'currency',
+      invalidPaymentLink: 'paymentLink',
       invoiceCounterLowered: 'nextInvoiceNo',
       quoteCounterLowered: 'nextQuoteNo',
     },

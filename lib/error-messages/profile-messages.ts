@@ -12,6 +12,8 @@ export const profileMessages: MessageTable<ProfileErrors> = {
   currencyLocked: () => CURRENCY_LOCKED_MESSAGE,
   currencyDecimalsDiffer: ({ currentCurrency }) =>
     `You have prices saved in ${currentCurrency}. Choose a currency with the same number of decimals.`,
+  invalidPaymentLink: () =>
+    'Enter a web link, such as venmo.com/u/your-name. Put a username or email under How to pay.',
   invoiceCounterLowered: describeLoweredCounter,
   quoteCounterLowered: describeLoweredCounter,
 };

@@ -111,6 +111,16 @@ describe('Settings', () => {
     expect(screen.getByText('Enter 8 or more, so that no number is used twice.')).toBeOnTheScreen();
   });
 
+  test('says why an email address is not a payment link', async () => {
+    await renderApp();
+    await openSetting(/^Quotes & invoices/);
+
+    await typeText('Payment link', 'pay@example.com');
+    await tap('Save');
+
+    expect(screen.getByText(/^Enter a web link/)).toBeOnTheScreen();
+  });
+
   test('keeps the appearance across a restart', async () => {
     const { restartApp } = await renderApp();
     await openSetting('Dark');
