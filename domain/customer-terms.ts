@@ -7,6 +7,14 @@ export function getDefaultTax(profile: BusinessProfile, customer: Customer | und
   return { taxExempt, taxRatePct: taxExempt ? 0 : profile.taxRatePct };
 }
 
+/** A rate that the owner entered overrides an exemption, and a 0% sale follows its customer. */
+export function isExemptSale(
+  { taxExempt, taxRatePct }: { taxExempt: boolean; taxRatePct: number },
+  customer: Customer,
+): boolean {
+  return taxRatePct === 0 && (taxExempt || customer.taxExempt);
+}
+
 export function getPaymentTermsDays(profile: BusinessProfile, customer: Customer): number {
   return customer.paymentTermsDays ?? profile.paymentTermsDays;
 }

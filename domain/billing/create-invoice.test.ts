@@ -121,3 +121,14 @@ describe('a deposit above the total', () => {
     ]);
   });
 });
+
+test.each([
+  ['is not exempt when a rate was entered on an exempt job', true, 10, false],
+  ['is exempt at 0% when the customer became exempt after booking', false, 0, true],
+])('an invoice %s', (_description, taxExempt, taxRatePct, expectedTaxExempt) => {
+  const customers = [createCustomer({ taxExempt: true })];
+
+  const { invoices } = invoiceJob(createJobDocument({ taxExempt, taxRatePct }, { customers }));
+
+  expect(invoices[0].taxExempt).toBe(expectedTaxExempt);
+});

@@ -1,4 +1,4 @@
-import { getPaymentTermsDays } from '../customer-terms';
+import { getPaymentTermsDays, isExemptSale } from '../customer-terms';
 import { addDays, toDateString } from '../dates';
 import { DomainError } from '../errors/domain-error';
 import { getJobDeposits } from '../indexes';
@@ -56,6 +56,7 @@ export const createInvoice: Rule<{ jobId: string; excessSettlement?: ExcessSettl
     customerId: customer.id,
     jobId,
     ...getPricingFields(job),
+    taxExempt: isExemptSale(job, customer),
     total: 0,
     issueDate,
     dueDate: addDays(issueDate, getPaymentTermsDays(profile, customer)),

@@ -113,3 +113,12 @@ test('clears sentAt when the customer changes', () => {
 
   expect(applyEdit(document, { customerId: 'customer-2' }).invoices[0].sentAt).toBeNull();
 });
+
+test('becomes exempt when the rate is removed for a customer who is now exempt', () => {
+  const document = createInvoicedDocument({
+    customers: [createCustomer({ taxExempt: true })],
+    invoice: { taxRatePct: 10 },
+  });
+
+  expect(applyEdit(document, { taxRatePct: 0 }).invoices[0].taxExempt).toBe(true);
+});

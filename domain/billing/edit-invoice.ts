@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 
+import { isExemptSale } from '../customer-terms';
 import { DomainError } from '../errors/domain-error';
 import { findRecord, getRecord, updateRecord } from '../records';
 import type { Rule } from '../rule';
@@ -69,7 +70,7 @@ export const editInvoice: Rule<InvoiceInput> = (document, input, { now }) => {
   assertInvoiceEditable(invoice);
   assertValidInput(input, now);
 
-  const taxExempt = input.taxExempt && input.taxRatePct === 0;
+  const taxExempt = isExemptSale(input, getRecord(document.customers, input.customerId));
   const editedInvoice = mergeChanges(invoice, { ...input, taxExempt });
   if (input.customerId === invoice.customerId) return reconcileInvoices(document, [editedInvoice]);
 

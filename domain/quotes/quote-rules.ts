@@ -1,3 +1,4 @@
+import { isExemptSale } from '../customer-terms';
 import { toDateString } from '../dates';
 import { DomainError } from '../errors/domain-error';
 import { formatDocumentNumber, QUOTE_PREFIX } from '../numbering';
@@ -46,9 +47,7 @@ export const saveQuote: Rule<IdentifiedInput> = (document, input, { now }) => {
   assertValidPricing(input);
   const fields = {
     ...input,
-    customerId: getRecord(document.customers, input.customerId).id,
-    // A rate that the owner entered overrides the customer's exemption.
-    taxExempt: input.taxExempt && input.taxRatePct === 0,
+    taxExempt: isExemptSale(input, getRecord(document.customers, input.customerId)),
   };
   const quote = findRecord(document.quotes, input.id);
   if (!quote) return addQuote(document, fields, now);
