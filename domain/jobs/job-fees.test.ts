@@ -50,3 +50,10 @@ test('the suggested cancellation fee plus tax equals the deposit', () => {
 
   expect(suggestFeeAmount(createDocument({ payments }), job, 'cancellation')).toBe(9091);
 });
+
+test('the suggested cancellation fee leaves nothing owed when no fee equals the deposit', () => {
+  // At 10%, 45.45 totals 50.00 and 45.44 totals 49.98.
+  const payments = [createPayment({ invoiceId: null, jobId: 'job-1', amount: 4999 })];
+
+  expect(suggestFeeAmount(createDocument({ payments }), job, 'cancellation')).toBe(4544);
+});

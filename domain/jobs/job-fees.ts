@@ -6,6 +6,7 @@ import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import type { LineItem, Pricing } from '../schemas/fields';
 import type { Job } from '../schemas/job';
+import { calculateTotals } from '../totals';
 import { saveJobPricing } from './job-pricing';
 import { reopenJobs, startAndCompleteJob } from './job-status';
 
@@ -21,7 +22,7 @@ export function createFeePricing(job: Job, kind: FeeKind, amount: number): Prici
   return { lines: [line], discount: 0, taxRatePct: job.taxRatePct };
 }
 
-/** The last trip fee charged, or the cancellation fee whose total with tax is the deposit. */
+/** The last trip fee charged, or the largest cancellation fee that the deposit covers with tax. */
 export function suggestFeeAmount(document: BusinessDocument, job: Job, kind: FeeKind) {
   if (kind === 'trip') {
     const lastFeeJob = document.jobs.findLast(
@@ -29,8 +30,10 @@ export function suggestFeeAmount(document: BusinessDocument, job: Job, kind: Fee
     );
     return lastFeeJob?.lines[0]?.unitPrice;
   }
-  const deposit = new Big(calculateNetDeposit(document, job.id));
-  return deposit.times(100).div(new Big(job.taxRatePct).plus(100)).round().toNumber();
+  const deposit = calculateNetDeposit(document, job.id);
+  const fee = new Big(deposit).times(100).div(new Big(job.taxRatePct).plus(100)).round().toNumber();
+  // Tax rounding skips some totals, and one above the deposit would leave a minor unit owed.
+  return calculateTotals(createFeePricing(job, kind, fee)).total > deposit ? fee - 1 : fee;
 }
 
 /** Completes the job with the fee as its only line. */
