@@ -53,6 +53,14 @@ describe('a new job', () => {
     );
   });
 
+  test('is rejected for the quote of another customer', () => {
+    const quotes = [createQuote({ status: 'accepted', customerId: 'customer-2' })];
+
+    expect(() => saveNewJob({ quoteId: 'quote-1' }, { quotes })).toThrow(
+      withCode('jobCustomerLocked'),
+    );
+  });
+
   test('is rejected for an unknown customer', () => {
     expect(() => saveNewJob({ customerId: 'missing' })).toThrow(withCode('recordNotFound'));
   });

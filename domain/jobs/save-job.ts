@@ -1,4 +1,5 @@
 import { getDatePart, getTimePart } from '../dates';
+import { DomainError } from '../errors/domain-error';
 import { markQuoteConverted } from '../quotes/quote-status';
 import { findRecord, getRecord } from '../records';
 import type { Rule, RuleContext } from '../rule';
@@ -28,6 +29,11 @@ function createScheduledJob(fields: JobFields & Partial<Job>): Job {
 function addJob(document: BusinessDocument, fields: JobFields, context: RuleContext) {
   const nextDocument = { ...document, jobs: [...document.jobs, createScheduledJob(fields)] };
   if (fields.quoteId === null) return nextDocument;
+  const { number, customerId } = getRecord(document.quotes, fields.quoteId);
+  if (customerId !== fields.customerId) {
+    const message = `customerId (${fields.customerId}) differs from that of quote ${number}`;
+    throw new DomainError('jobCustomerLocked', message, {});
+  }
   return markQuoteConverted(nextDocument, { quoteId: fields.quoteId, jobId: fields.id }, context);
 }
 
