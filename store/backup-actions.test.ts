@@ -51,6 +51,31 @@ test('keeps counters that are above those of the backup', async () => {
   expect(store.getState().document.profile).toMatchObject({ nextInvoiceNo: 8, nextQuoteNo: 9 });
 });
 
+test('keeps the counters of a snapshot from before starting over', async () => {
+  const services = await createDevice({ document: createBusiness({ nextInvoiceNo: 8 }) });
+  await (await launchStore(services)).getState().runIdleTasks();
+  services.keyValueStore.values.clear();
+  const store = await launchStore(services);
+  await store.getState().createDocument(createDocument());
+
+  await importFiles(services, store, await createBackupFiles(createBusiness({ nextInvoiceNo: 3 })));
+
+  expect(store.getState().document.profile.nextInvoiceNo).toBe(8);
+});
+
+test('does not read the digits of an earlier prefix as a counter', async () => {
+  const backupFiles = await createBackupFiles(
+    createBusiness(
+      { invoicePrefix: 'INV-', nextInvoiceNo: 13 },
+      { customers: [createCustomer()], invoices: [createInvoice({ number: 'INV-20260012' })] },
+    ),
+  );
+
+  const { store } = await importOver(null, backupFiles);
+
+  expect(store.getState().document.profile.nextInvoiceNo).toBe(13);
+});
+
 test('raises a counter that is below a number in the backup', async () => {
   const records = {
     customers: [createCustomer()],

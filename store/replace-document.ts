@@ -5,11 +5,10 @@ import { DRAFT_KINDS, removeDrafts } from '@/lib/storage/form-drafts';
 import { throwSaveFailure } from './save-failure';
 import type { StoreContext } from './store-context';
 
-/** Without a loaded document, any part of the damaged data that is readable gives the counters. */
+/** A snapshot can hold higher counters than the profile, when that is damaged or started over. */
 async function readKnownCounters({ getState, repositories }: StoreContext): Promise<Counters[]> {
-  const { document } = getState();
-  if (document) return [document.profile];
-  const profile = await repositories.storage.loadProfile().catch(() => null);
+  const profile =
+    getState().document?.profile ?? (await repositories.storage.loadProfile().catch(() => null));
   const snapshots = await repositories.snapshots.listCopies().catch(() => []);
   return [...(profile ? [profile] : []), ...snapshots.map(({ counters }) => counters)];
 }

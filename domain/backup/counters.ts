@@ -1,4 +1,4 @@
-import { QUOTE_PREFIX } from '../numbering';
+import { formatDocumentNumber, QUOTE_PREFIX } from '../numbering';
 import type { BusinessDocument } from '../schemas/document';
 import type { BusinessProfile } from '../schemas/profile';
 
@@ -24,9 +24,12 @@ export function raiseCounters(
   const { profile, invoices, quotes } = document;
   const getHighest = (name: keyof Counters) =>
     Math.max(profile[name], ...knownCounters.map((counters) => counters[name]));
+  // A counter that follows the last invoice is intact, and `INV-2026` + `0012` must not raise it.
+  const lastDigits = formatDocumentNumber('', profile.nextInvoiceNo - 1);
+  const isCounterIntact = invoices.at(-1)?.number.endsWith(lastDigits);
   const nextInvoiceNo = Math.max(
     getHighest('nextInvoiceNo'),
-    getCounterAfter(invoices, profile.invoicePrefix),
+    isCounterIntact ? 0 : getCounterAfter(invoices, profile.invoicePrefix),
   );
   const nextQuoteNo = Math.max(getHighest('nextQuoteNo'), getCounterAfter(quotes, QUOTE_PREFIX));
   return { ...document, profile: { ...profile, nextInvoiceNo, nextQuoteNo } };
