@@ -1,4 +1,10 @@
-import { createDocument, createExpense, createJob, createTruck } from '@/test/helpers/factories';
+import {
+  createDocument,
+  createExpense,
+  createHaulItem,
+  createJob,
+  createTruck,
+} from '@/test/helpers/factories';
 
 import { expenseInputSchema, getNewExpenseInput, toExpenseInput } from './expense-input';
 import { deleteExpense, saveExpense } from './expense-rules';
@@ -68,6 +74,17 @@ describe('saveExpense', () => {
     expect(() => saveShares({ jobIds: ['job-1', 'job-2'], shareAmounts: [7000, 2999] })).toThrow(
       'shareSum (9999) differs from amount (10000)',
     );
+  });
+
+  test.each([
+    ['includes the item fees that the jobs have', 2000, true],
+    ['does not include item fees that are logged later', null, false],
+  ])('by default %s', (_description, disposalFee, expectedValue) => {
+    const document = { ...DOCUMENT, haulItems: [createHaulItem({ disposalFee })] };
+
+    const [{ disposal }] = saveExpense(document, createInput()).expenses;
+
+    expect(disposal.includesItemFees).toBe(expectedValue);
   });
 
   test('rejects an unknown job', () => {

@@ -3,6 +3,7 @@ import { DomainError } from '../errors/domain-error';
 import { findRecord, getRecord, removeRecord, upsertRecord } from '../records';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
+import { sumItemFees } from './disposal-jobs';
 import { type ExpenseInput, getSelectedJobIds } from './expense-input';
 import { createEvenShares, type JobShare } from './shares';
 
@@ -21,7 +22,10 @@ function createShares(document: BusinessDocument, input: ExpenseInput): JobShare
 }
 
 function createDisposalDetails(document: BusinessDocument, input: ExpenseInput) {
-  const { facility, weight, weightUnit, includesItemFees } = input;
+  const { facility, weight, weightUnit } = input;
+  // The form asks only about existing fees, so its default must not hide a fee logged later.
+  const includesItemFees =
+    input.includesItemFees && sumItemFees(document, getSelectedJobIds(document, input)) > 0;
   return { facility, weight, weightUnit, shares: createShares(document, input), includesItemFees };
 }
 
