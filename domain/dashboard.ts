@@ -1,4 +1,5 @@
 import { calculateOutstandingBalance, getOpenInvoices, isInvoiceOverdue } from './balances';
+import { completeDocument, type CoreDocument } from './core-document';
 import { addMonths, getMonthPart, getMonthRange, toDateString } from './dates';
 import { calculateRevenue } from './revenue';
 import { getUpcomingJobs } from './schedule/active-jobs';
@@ -27,7 +28,8 @@ function calculateRevenueByMonth(document: BusinessDocument, today: string): Mon
   }));
 }
 
-export function calculateDashboard(document: BusinessDocument, now: Date) {
+export function calculateDashboard(coreDocument: CoreDocument, now: Date) {
+  const document = completeDocument(coreDocument);
   const today = toDateString(now);
   const revenueByMonth = calculateRevenueByMonth(document, today);
 

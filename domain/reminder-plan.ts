@@ -1,6 +1,7 @@
 import { MAX_SCHEDULED_REMINDER_COUNT } from '@/constants/limits';
 
 import { calculateInvoiceBalance, getOpenInvoices } from './balances';
+import { completeDocument, type CoreDocument } from './core-document';
 import { addDays, toDateString } from './dates';
 import { createFormatter, formatCount, type Formatter, joinDetails } from './formatter';
 import { memoizeByIdentity, memoizeByKey } from './memoize';
@@ -49,10 +50,11 @@ function describeOverdue(document: BusinessDocument, invoice: Invoice, formatter
 
 /** Returns the reminders after now, soonest first, up to MAX_SCHEDULED_REMINDER_COUNT. */
 export function planReminders(
-  document: BusinessDocument,
+  coreDocument: CoreDocument,
   now: Date,
-  formatter: Formatter = getDefaultFormatter(document.profile.currency),
+  formatter: Formatter = getDefaultFormatter(coreDocument.profile.currency),
 ): PlannedReminder[] {
+  const document = completeDocument(coreDocument);
   const { overdueReminderDays } = document.profile;
   const today = toDateString(now);
   const earliestDueDate = addDays(today, -overdueReminderDays);
