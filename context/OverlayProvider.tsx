@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createRequiredContext } from './required-context';
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 export interface SheetRequest {
   title: string;
   /** Rendered outside the calling screen, so it does not receive later props or form context. */
@@ -21,6 +23,9 @@ interface OverlayState {
   toast: (ToastRequest & { key: number }) | null;
   /** The height of the footer that was focused last. */
   footerHeight: number;
+  isFooterLocked: boolean;
+  /** Makes footers ignore touches for DOUBLE_TAP_INTERVAL_MS. */
+  lockFooter(): void;
   showSheet(request: SheetRequest): void;
   closeSheet(): void;
   removeSheet(key: number): void;
@@ -34,6 +39,11 @@ function createOverlayStore() {
     sheet: null,
     toast: null,
     footerHeight: 0,
+    isFooterLocked: false,
+    lockFooter() {
+      setState({ isFooterLocked: true });
+      setTimeout(() => setState({ isFooterLocked: false }), DOUBLE_TAP_INTERVAL_MS);
+    },
     showSheet: (request) => setState({ sheet: { ...request, key: ++lastKey, isOpen: true } }),
     closeSheet: () => setState(({ sheet }) => ({ sheet: sheet && { ...sheet, isOpen: false } })),
     removeSheet: (key) => setState(({ sheet }) => ({ sheet: sheet?.key === key ? null : sheet })),

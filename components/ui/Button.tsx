@@ -3,6 +3,7 @@ import { ActivityIndicator, Pressable } from 'react-native';
 
 import { useTheme } from '@/context/ThemeProvider';
 import { useBusyHandler } from '@/hooks/useBusyHandler';
+import { useFooterLock } from '@/hooks/useFooterLock';
 import type { ColorName } from '@/theme';
 
 import { mergeClasses } from './class-names';
@@ -58,6 +59,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const { isBusy, runHandler } = useBusyHandler(onPress);
+  const pressHandlers = useFooterLock(runHandler);
   const color = CONTENT_COLORS[variant];
 
   return (
@@ -66,7 +68,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
-      onPress={runHandler}
+      {...pressHandlers}
       className={mergeClasses(getButtonClasses({ variant, size, isDisabled }), className)}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}

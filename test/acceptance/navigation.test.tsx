@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { doubleTap } from '@/test/helpers/double-tap';
 import { createCustomer, createDocument, createJob } from '@/test/helpers/factories';
 import { renderJobDetail } from '@/test/helpers/job-screens';
 import { renderApp } from '@/test/helpers/render-app';
-import { openTab, tap, typeText } from '@/test/helpers/screen-actions';
+import { flushUpdates, openTab, tap, typeText } from '@/test/helpers/screen-actions';
 
 const document = createDocument({ customers: [createCustomer()], jobs: [createJob()] });
 
@@ -36,4 +36,19 @@ test('a picker opened by a double tap still returns its result', async () => {
   await tap('Save customer');
 
   expect(screen.getByRole('button', { name: /^Customer, Sam Ortiz/ })).toBeOnTheScreen();
+});
+
+test('the second tap on Start job does not complete the job', async () => {
+  const { readSavedJobs } = await renderJobDetail();
+  // The footer unlocks in a timer, which must not fire between the taps.
+  jest.useFakeTimers();
+  const startButton = screen.getByRole('button', { name: 'Start job' });
+  fireEvent(startButton, 'pressIn');
+  fireEvent.press(startButton);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Complete job' }));
+  jest.useRealTimers();
+  await flushUpdates();
+
+  expect(await readSavedJobs()).toMatchObject([{ status: 'in_progress' }]);
 });
