@@ -9,8 +9,10 @@ export function useOpenAlert() {
   return function openAlert(alert: Alert) {
     if (alert.kind === 'backupDue') return navigation.navigate('Backup');
     const [record] = alert.records;
-    if (!record || alert.records.length > 1)
+    if (!record || alert.records.length > 1) {
+      if (alert.kind === 'uninvoicedJobs') return navigation.navigate('UninvoicedJobs');
       return navigation.navigate('AlertRecords', { kind: alert.kind });
+    }
     if ('truck' in record) return navigation.navigate('TruckForm', { truckId: record.truck.id });
 
     switch (alert.kind) {

@@ -18,7 +18,7 @@ declare global {
     ItemForm: { jobId: string; itemId?: string };
     ItemSaleForm: { itemId: string };
     Alerts: undefined;
-    AlertRecords: { kind: RecordAlertKind };
+    AlertRecords: { kind: Exclude<RecordAlertKind, 'uninvoicedJobs'> };
   }
 
   interface ScreenResults {

@@ -3,15 +3,14 @@ import { NoAlertsState } from '@/components/alerts/NoAlertsState';
 import { RecordList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import type { AlertRecord, RecordAlertKind } from '@/domain/alerts/alerts';
+import type { AlertRecord } from '@/domain/alerts/alerts';
 import { useAlerts } from '@/hooks/alerts/useAlerts';
 
-const TEXTS: Record<RecordAlertKind, { title: string; hint: string }> = {
+const TEXTS: Record<StackParamList['AlertRecords']['kind'], { title: string; hint: string }> = {
   overdueInvoices: {
     title: 'Overdue invoices',
     hint: 'Open an invoice to send a reminder or record a payment.',
   },
-  uninvoicedJobs: { title: 'Jobs to invoice', hint: 'Open a job to create its invoice.' },
   unsentInvoices: { title: 'Invoices not sent', hint: 'Open an invoice to send it.' },
   unfinishedJobs: {
     title: 'Jobs not finished',

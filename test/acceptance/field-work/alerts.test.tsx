@@ -97,6 +97,16 @@ test('an alert with several records opens their list', async () => {
   ]);
 });
 
+test('several jobs to invoice can each be invoiced from their list', async () => {
+  await renderDashboard({
+    jobs: ['job-1', 'job-2'].map((id) => createJob({ id, status: 'completed' })),
+  });
+
+  await tap('2 jobs to invoice');
+
+  expect(screen.getAllByRole('button', { name: /^Create invoice/ })).toHaveLength(2);
+});
+
 test('the bell counts the alerts and opens those that the Dashboard omits', async () => {
   await renderDashboard({
     invoices: [createInvoice({ dueDate: '2027-03-20' })],
