@@ -25,7 +25,7 @@ const BEFORE_TAX_NOTE = 'Payments are shown before tax.';
 const PROFIT_PART_LABELS: Record<Report['profitParts'][number]['key'], string> = {
   payments: 'Payments received',
   refunds: 'Refunds',
-  tax: 'Sales tax in them',
+  tax: 'Sales tax collected',
   resale: 'Resale',
   expenses: 'Dump fees and expenses',
   itemFees: 'Item disposal fees',

@@ -1,6 +1,7 @@
 import { addDays } from '../dates';
 import { getJobItems, getJobsOnDate } from '../indexes';
 import { calculateItemTotals } from '../items/item-log';
+import { isFeeLine } from '../jobs/job-fees';
 import { findRecord } from '../records';
 import { compareByStart } from '../schedule/active-jobs';
 import { isJobBooked } from '../schedule/schedule-jobs';
@@ -11,7 +12,10 @@ import { getJobDisposalShares } from './disposal-costs';
 
 type DisposalTrip = Pick<Expense, 'id' | 'date' | 'truckId'>;
 
-/** The truck's started jobs of the day that no other disposal expense carried, earliest first. */
+/**
+ * The truck's started jobs of the day that no other disposal expense carried, earliest first. A job
+ * with only a fee hauled nothing.
+ */
 export function suggestJobIds(document: BusinessDocument, trip: DisposalTrip): string[] {
   if (trip.truckId === null) return [];
   const isOnOtherTrip = (jobId: string) =>
@@ -19,6 +23,7 @@ export function suggestJobIds(document: BusinessDocument, trip: DisposalTrip): s
 
   return getJobsOnDate(document.jobs, trip.date)
     .filter(({ status }) => status === 'completed' || status === 'in_progress')
+    .filter(({ lines }) => lines.length === 0 || !lines.every(isFeeLine))
     .filter(({ id, truckId }) => truckId === trip.truckId && !isOnOtherTrip(id))
     .sort(compareByStart)
     .map(({ id }) => id);

@@ -62,7 +62,7 @@ export function ReportsScreen() {
       <CardRow
         leading={<IconCircle icon="clock" tone="warning" />}
         title="Who owes what"
-        detail={outstanding > 0 ? `${formatAmount(outstanding)} by age` : 'Nothing is owed'}
+        detail={outstanding > 0 ? `${formatAmount(outstanding)} outstanding` : 'Nothing is owed'}
         onPress={() => navigation.navigate('Receivables')}
       />
       <ProfitTrendCard {...cardProps} />

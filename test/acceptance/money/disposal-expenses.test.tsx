@@ -6,6 +6,7 @@ import {
   createDocument,
   createHaulItem,
   createJob,
+  createLineItem,
   createTruck,
 } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
@@ -43,8 +44,8 @@ const DOCUMENT = createDocument({
   ],
 });
 
-async function openNewDisposalExpense() {
-  const app = await renderApp({ document: DOCUMENT });
+async function openNewDisposalExpense(document = DOCUMENT) {
+  const app = await renderApp({ document });
   await tap('Expenses');
   await tap('New expense');
   await typeText('Amount', '100.01');
@@ -227,4 +228,13 @@ describe('job profit', () => {
     // 330 + 80 − 20 − 50
     expect(await screen.findByLabelText('Job profit $340.00')).toBeOnTheScreen();
   });
+});
+
+test('a no-show starts unchecked on a dump run', async () => {
+  const lines = [createLineItem({ description: 'Trip fee' })];
+  const jobs = DOCUMENT.jobs.map((job) => (job.id === 'job-Ray' ? { ...job, lines } : job));
+
+  await openNewDisposalExpense({ ...DOCUMENT, jobs });
+
+  expect(screen.getByRole('checkbox', { name: /^Ray/ })).not.toBeChecked();
 });

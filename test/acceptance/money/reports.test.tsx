@@ -26,7 +26,7 @@ test('shows every figure of the month', async () => {
     'Profit in March 2027 $634.69',
     'Payments received $1,191.26',
     'Refunds -$80.00',
-    'Sales tax in them -$54.22',
+    'Sales tax collected -$54.22',
     'Resale $145.00',
     'Dump fees and expenses -$537.35',
     'Item disposal fees -$30.00',
