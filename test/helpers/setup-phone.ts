@@ -2,7 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { TextDecoder } from 'node:util';
 
-import { configure } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
 
 // Where Node's Buffer exists, @exodus/bytes assumes that the global TextDecoder is Node's too.
 Object.assign(globalThis, { TextDecoder });
@@ -30,6 +30,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 72 }),
   };
 });
+
+// The tab navigator and the lists set state in timers, which can fire between two awaited actions.
+// requestAnimationFrame is a timer here too.
+const setNodeTimeout = globalThis.setTimeout;
+globalThis.setTimeout = (callback, delayMs, ...values) =>
+  setNodeTimeout(() => act(() => void callback(...values)), delayMs);
 
 // The first render of a test file transforms lazily loaded modules when the cache is cold.
 configure({ asyncUtilTimeout: 15_000 });
