@@ -25,6 +25,29 @@ const hermesRestrictions = [
   ),
 ];
 
+/** Mistakes that the preview and Jest accept and a phone does not. */
+const nativeJsxRestrictions = [
+  {
+    selector:
+      "JSXOpeningElement[name.name=/^(Switch|ActivityIndicator|Picker|Image|WebView)$/] > JSXAttribute[name.name='aria-label']",
+    message: 'A phone ignores aria-label on this component. Use accessibilityLabel.',
+  },
+  {
+    selector: "JSXOpeningElement[name.name='Text'] > JSXAttribute[name.name='aria-live']",
+    message: 'A phone ignores aria-live on Text. Use accessibilityLiveRegion.',
+  },
+  {
+    selector:
+      "JSXOpeningElement:matches([name.object.name='Animated'], [name.name=/^(FlashList|RecordList|Image|Svg|BottomSheet.*|Keyboard.*View)$/]) > JSXAttribute[name.name='className']",
+    message: 'NativeWind does not style this component on a phone. Use style.',
+  },
+  {
+    selector:
+      "JSXElement[openingElement.name.name!='Text'] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.left.property.name='length'][expression.operator='&&'])",
+    message: 'A phone renders a string or number only inside Text.',
+  },
+];
+
 const staleFormMessage = 'It goes stale under React Compiler. Use useWatch or useFormState.';
 
 module.exports = defineConfig([
@@ -59,6 +82,7 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', ...hermesRestrictions],
       'no-restricted-syntax': [
         'error',
+        ...nativeJsxRestrictions,
         {
           selector: 'Property[key.name=/^(notation|signDisplay)$/]',
           message: 'Hermes on iOS lacks this Intl option.',

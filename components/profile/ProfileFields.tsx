@@ -31,13 +31,21 @@ export function ProfileFields({ control, logoFailureMessage, lockedCurrency }: P
   return (
     <>
       <LogoField control={control} name="logoUri" failureMessage={logoFailureMessage} />
-      <TextField control={control} name="name" label="Business name" kind="title" isRequired />
-      <TextField control={control} name="phone" label="Phone" kind="phone" />
+      <TextField
+        control={control}
+        name="name"
+        label="Business name"
+        kind="title"
+        isRequired
+        hasNextInput
+      />
+      <TextField control={control} name="phone" label="Phone" kind="phone" hasNextInput />
       <TextField
         control={control}
         name="email"
         label="Email"
         kind="email"
+        hasNextInput
         placeholder="you@example.com"
       />
       <TextField control={control} name="address" label="Business address" kind="address" />

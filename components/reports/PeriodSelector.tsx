@@ -74,7 +74,7 @@ function PeriodStepper({ period, onChange }: PeriodSelectorProps) {
         accessibilityLabel={`Previous ${period.kind}`}
         onPress={() => onChange(shiftPeriod(period, -1))}
       />
-      <Text variant="row" aria-live="polite" className="flex-1 text-center">
+      <Text variant="row" accessibilityLiveRegion="polite" className="flex-1 text-center">
         {formatPeriod(period, formatter)}
       </Text>
       <IconButton

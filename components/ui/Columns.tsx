@@ -1,11 +1,11 @@
 import { Children, isValidElement, type PropsWithChildren } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-const STACKING_FONT_SCALE = 1.4;
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 /** Lays out its children in equal columns, or stacks them when the text size is large. */
 export function Columns({ children }: PropsWithChildren) {
-  const isStacked = useWindowDimensions().fontScale >= STACKING_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const columns = Children.toArray(children).filter(isValidElement);
 
   return (

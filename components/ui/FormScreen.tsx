@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -17,6 +17,8 @@ import { Screen, type ScreenProps } from './Screen';
 
 /** The space kept below a focused input, which holds its error message. */
 const KEYBOARD_MARGIN = 48;
+/** A footer above this fraction of the window's height would, with the keyboard, hide the input. */
+const MAX_STICKY_FOOTER_FRACTION = 0.25;
 
 interface FormScreenProps<Values extends FieldValues> extends Omit<ScreenProps, 'isTab'> {
   form: RecordForm<Values>;
@@ -33,6 +35,7 @@ export function FormScreen<Values extends FieldValues>({
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const isFooterSticky = footerHeight <= useWindowDimensions().height * MAX_STICKY_FOOTER_FRACTION;
 
   function scrollToField(field: View) {
     if (!contentRef.current) return;
@@ -46,7 +49,7 @@ export function FormScreen<Values extends FieldValues>({
       <DiscardGuard form={form} />
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={footerHeight + KEYBOARD_MARGIN}
+        bottomOffset={(isFooterSticky ? footerHeight : 0) + KEYBOARD_MARGIN}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         style={{ flex: 1 }}
@@ -56,6 +59,7 @@ export function FormScreen<Values extends FieldValues>({
         </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView
+        enabled={isFooterSticky}
         offset={{ opened: insets.bottom }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >

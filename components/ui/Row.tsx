@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ColorName } from '@/theme';
 
 import { Badge, type BadgeProps } from './Badge';
@@ -35,32 +36,39 @@ function RowContent({
   trailing,
   onPress,
 }: RowProps) {
-  const hasSummary = Boolean(value || badge);
-  const chevron = onPress && !hasSummary && <Icon name="chevron-right" color="muted" />;
+  const isStacked = useIsLargeText();
+  const lineLimit = isStacked ? 4 : 2;
+  const summary = Boolean(value || badge) && (
+    <View
+      className={
+        isStacked ? 'flex-row flex-wrap items-center gap-2 pt-1' : 'max-w-[60%] items-end gap-1'
+      }
+    >
+      {value ? (
+        <Text variant="strong" color={valueColor} isTabular>
+          {value}
+        </Text>
+      ) : null}
+      {badge && <Badge {...badge} />}
+    </View>
+  );
+  const chevron = onPress && !summary && <Icon name="chevron-right" color="muted" />;
 
   return (
     <View className="min-h-11 flex-row items-center gap-3">
       {leading}
       <View className="flex-1 gap-0.5">
-        <Text variant="row" color={titleColor} numberOfLines={2}>
+        <Text variant="row" color={titleColor} numberOfLines={lineLimit}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="detail" numberOfLines={2}>
+          <Text variant="detail" numberOfLines={lineLimit}>
             {detail}
           </Text>
         ) : null}
+        {isStacked && summary}
       </View>
-      {hasSummary && (
-        <View className="max-w-[60%] items-end gap-1">
-          {value ? (
-            <Text variant="strong" color={valueColor} isTabular>
-              {value}
-            </Text>
-          ) : null}
-          {badge && <Badge {...badge} />}
-        </View>
-      )}
+      {!isStacked && summary}
       {trailing === undefined ? chevron : trailing}
     </View>
   );

@@ -36,6 +36,7 @@ export function ScrollScreen({ children, ...screenProps }: ScreenProps) {
     <Screen {...screenProps}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerClassName="gap-3 px-5 pb-6 pt-4"
       >
         {children}

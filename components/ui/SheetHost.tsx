@@ -46,6 +46,8 @@ function Sheet({ title, content, isOpen, onClosed }: SheetProps) {
       aria-label={title}
       aria-modal={isOpen}
       aria-hidden={!isOpen}
+      onAccessibilityEscape={closeSheet}
+      collapsable={false}
       className="absolute inset-0"
       style={{ pointerEvents: isOpen ? 'auto' : 'none' }}
     >
@@ -62,6 +64,8 @@ function Sheet({ title, content, isOpen, onClosed }: SheetProps) {
         backdropComponent={Backdrop}
         backgroundStyle={{ backgroundColor: colors.background, borderRadius: 24 }}
         handleIndicatorStyle={{ backgroundColor: colors.border, width: 36 }}
+        // forceClose does nothing before the first layout, after which the sheet would still open.
+        onChange={(index) => index === 0 && !isOpen && sheetRef.current?.forceClose()}
         onClose={onClosed}
       >
         <BottomSheetScrollView>

@@ -23,10 +23,12 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
       </View>
       <Switch
         accessible
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         hitSlop={12}
+        // On iOS, Switch defaults to alignSelf: 'flex-start'.
+        style={{ alignSelf: 'center' }}
         thumbColor={colors['on-primary']}
         trackColor={{ false: colors.muted, true: colors.brand }}
       />

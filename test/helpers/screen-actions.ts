@@ -53,7 +53,7 @@ export async function toggleSwitch(label) {
 export async function chooseOption(label, value) {
   if (Platform.OS === 'ios') await tap(new RegExp(`^${label}, `));
   const picker = screen
-    .UNSAFE_getAllByProps({ accessibilityLabel: label })
+    .UNSAFE_getAllByProps(Platform.OS === 'ios' ? { accessibilityLabel: label } : { prompt: label })
     .findLast(({ props }) => props.onValueChange && Array.isArray(props.children));
   const index = picker.props.children.findIndex((item) => item.props.value === value);
   if (index === -1) throw new Error(`${label} has no option with value ${value}`);

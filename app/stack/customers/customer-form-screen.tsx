@@ -62,10 +62,11 @@ export function CustomerFormScreen({ route }: StackScreenProps<'CustomerForm'>) 
         kind="name"
         isRequired
         autoFocus={!customer}
+        hasNextInput
       />
-      <TextField control={control} name="phone" label="Phone" kind="phone" />
+      <TextField control={control} name="phone" label="Phone" kind="phone" hasNextInput />
       <DuplicatePhoneWarning control={control} />
-      <TextField control={control} name="address" label="Address" kind="address" />
+      <TextField control={control} name="address" label="Address" kind="address" hasNextInput />
       <TextField control={control} name="email" label="Email" kind="email" />
       <TextField
         control={control}

@@ -54,7 +54,11 @@ export function PdfPreviewScreen({ route }: StackScreenProps<'PdfPreview'>) {
           {html ? (
             <HtmlPreview html={html} accessibilityLabel={`${kindLabel} page`} />
           ) : (
-            <ActivityIndicator aria-label="Preparing the preview" color={COLORS.light.primary} />
+            <ActivityIndicator
+              accessible
+              accessibilityLabel="Preparing the preview"
+              color={COLORS.light.primary}
+            />
           )}
         </View>
       </View>

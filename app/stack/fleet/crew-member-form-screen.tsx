@@ -42,6 +42,7 @@ export function CrewMemberFormScreen({ route }: StackScreenProps<'CrewMemberForm
         name="name"
         label="Name"
         kind="name"
+        hasNextInput
         isRequired
         autoFocus={!crewMember}
       />
@@ -49,6 +50,7 @@ export function CrewMemberFormScreen({ route }: StackScreenProps<'CrewMemberForm
         control={control}
         name="role"
         label="Role"
+        hasNextInput
         placeholder="Driver, loader, crew lead"
       />
       <TextField control={control} name="phone" label="Phone" kind="phone" />

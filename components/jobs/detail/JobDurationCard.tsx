@@ -23,7 +23,7 @@ export function JobDurationCard({ job }: { job: Job }) {
     <Card className="flex-row items-center py-3">
       <View className="flex-1 gap-0.5">
         <Text variant="detail">Time on site</Text>
-        <Text variant="section" aria-live="polite">
+        <Text variant="section" accessibilityLiveRegion="polite">
           {formatDuration(job.durationMin)}
         </Text>
       </View>

@@ -64,7 +64,7 @@ function DialogChoice({
   return (
     <View>
       <Picker
-        accessibilityLabel={label}
+        accessibilityLabel={`${label}, ${text}`}
         prompt={label}
         selectedValue={value}
         onValueChange={(_value, index) => onChange(options[index]?.value ?? value)}

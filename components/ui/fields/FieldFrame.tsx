@@ -1,13 +1,18 @@
-import type { PropsWithChildren, Ref } from 'react';
-import { View } from 'react-native';
+import { type PropsWithChildren, type Ref, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 export function FieldError({ message }: { message: string | undefined }) {
+  // iOS has no live regions, and the alert role does not announce on either platform.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <View role="alert" aria-live="polite" className="flex-row gap-1.5">
+    <View role="alert" className="flex-row gap-1.5">
       <View className="pt-0.5">
         <Icon name="alert-circle" color="danger" size={16} />
       </View>
@@ -37,9 +42,7 @@ export function FieldFrame({
 }: FieldFrameProps) {
   return (
     <View ref={ref} collapsable={false} className="gap-2">
-      <Text variant="label" aria-hidden>
-        {isRequired ? `${label} *` : label}
-      </Text>
+      <Text variant="label">{isRequired ? `${label} *` : label}</Text>
       {children}
       <FieldError message={errorMessage} />
       {hint && !errorMessage ? <Text variant="detail">{hint}</Text> : null}

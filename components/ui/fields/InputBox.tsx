@@ -7,31 +7,37 @@ import { Input, type InputProps } from '../Input';
 import { Text } from '../Text';
 import { getFieldBoxClasses } from './field-box';
 
+// For either hint, iOS adds a button above a number pad, which has no return key.
+const DONE_KEY_PROPS: InputProps = { enterKeyHint: 'done' };
+const NEXT_KEY_PROPS: InputProps = {
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
+
 export interface InputBoxProps extends InputProps {
   isInvalid: boolean;
   icon?: IconName;
   prefix?: string;
   suffix?: string;
+  /** Makes the return key focus the next input. By default it closes the keyboard. */
+  hasNextInput?: boolean;
 }
 
-/** A bordered text input. The return key of a single-line input moves to the next input. */
+/** A bordered text input. */
 export function InputBox({
   isInvalid,
   icon,
   prefix,
   suffix,
+  hasNextInput,
+  onFocus,
   onBlur,
   ...inputProps
 }: InputBoxProps) {
   const [isFocused, setIsFocused] = useState(false);
   const validState = isFocused ? 'focused' : 'idle';
-  const returnKeyProps: InputProps = inputProps.multiline
-    ? {}
-    : {
-        enterKeyHint: 'next',
-        submitBehavior: 'submit',
-        onSubmitEditing: () => KeyboardController.setFocusTo('next'),
-      };
+  const returnKeyProps = hasNextInput ? NEXT_KEY_PROPS : DONE_KEY_PROPS;
 
   return (
     <View className={getFieldBoxClasses({ state: isInvalid ? 'invalid' : validState })}>
@@ -47,9 +53,12 @@ export function InputBox({
         </Text>
       ) : null}
       <Input
-        {...returnKeyProps}
+        {...(!inputProps.multiline && returnKeyProps)}
         {...inputProps}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
 
 import type { NumberTextResult } from '@/domain/number-text';
 import { describeNumberProblem } from '@/lib/error-messages/describe-field-issue';
@@ -66,6 +67,12 @@ export function NumericField<Values extends FieldValues>({
     onChange(parseValue(text));
   }
 
+  // On Android, selectTextOnFocus selects again at the next layout, which can follow a typed digit.
+  const selectionProps =
+    Platform.OS === 'android'
+      ? { onFocus: () => inputRef.current?.setSelection(0, getText().length) }
+      : { selectTextOnFocus: true };
+
   return (
     <FieldFrame
       ref={containerRef}
@@ -77,8 +84,9 @@ export function NumericField<Values extends FieldValues>({
       <InputBox
         ref={inputRef}
         aria-label={label}
+        accessibilityHint={getErrorMessage()}
         inputMode={syntax.decimalCount === 0 ? 'numeric' : 'decimal'}
-        selectTextOnFocus
+        {...selectionProps}
         prefix={syntax.prefix}
         value={getText()}
         onChangeText={changeText}

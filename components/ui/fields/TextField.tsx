@@ -27,6 +27,7 @@ interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values> 
   kind?: keyof typeof KINDS;
   placeholder?: string;
   autoFocus?: boolean;
+  hasNextInput?: boolean;
 }
 
 export function TextField<Values extends FieldValues>({
@@ -35,6 +36,7 @@ export function TextField<Values extends FieldValues>({
   kind = 'text',
   placeholder,
   autoFocus,
+  hasNextInput,
   ...frameProps
 }: TextFieldProps<Values>) {
   const { value, onChange, error, containerRef, inputRef } = useField<string, Values>(
@@ -47,10 +49,12 @@ export function TextField<Values extends FieldValues>({
       <InputBox
         ref={inputRef}
         aria-label={frameProps.label}
+        accessibilityHint={error?.message}
         value={value}
         onChangeText={onChange}
         placeholder={placeholder}
         autoFocus={autoFocus}
+        hasNextInput={hasNextInput}
         isInvalid={Boolean(error)}
         {...KINDS[kind]}
       />

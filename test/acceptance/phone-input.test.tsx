@@ -1,0 +1,81 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions, Platform, TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { renderApp } from '@/test/helpers/render-app';
+import { tap, typeText } from '@/test/helpers/screen-actions';
+
+async function openCustomerForm() {
+  await renderApp();
+  await tap('Add your first customer');
+}
+
+test('the return key of an input that another follows moves the focus', async () => {
+  await openCustomerForm();
+
+  fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+
+  expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('next');
+});
+
+test('a number pad has a Done key', async () => {
+  await openCustomerForm();
+
+  expect(screen.getByLabelText('Payment terms')).toHaveProp('enterKeyHint', 'done');
+});
+
+test('focusing a number selects it, without selectTextOnFocus on Android', async () => {
+  const setSelection = jest.fn();
+  Object.assign(TextInput.prototype, { setSelection });
+  await openCustomerForm();
+  await typeText('Payment terms', '30');
+  const input = screen.getByLabelText('Payment terms');
+
+  fireEvent(input, 'focus');
+
+  expect([input.props.selectTextOnFocus, setSelection.mock.calls]).toEqual(
+    Platform.select({ ios: [true, []], android: [undefined, [[0, 2]]] }),
+  );
+});
+
+test('a switch is named by the prop that a phone reads', async () => {
+  await openCustomerForm();
+
+  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Tax exempt');
+});
+
+test('a field error is announced', async () => {
+  await openCustomerForm();
+
+  await tap('Save customer');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Please fill this in.',
+  );
+});
+
+test.each([
+  [0.2, true],
+  [0.3, false],
+])('a footer of %d of the window’s height has sticky %s', async (fraction, isSticky) => {
+  await openCustomerForm();
+  const footer = screen.UNSAFE_root.findAll(({ props }) => props.offset && props.onLayout)[0];
+
+  const layout = { height: Dimensions.get('window').height * fraction };
+  act(() => footer.props.onLayout({ nativeEvent: { layout } }));
+
+  expect(footer.props.enabled).toBe(isSticky);
+});
+
+test('a sheet that was closed before its first layout closes again once it opens', async () => {
+  await renderApp();
+  await tap('Schedule');
+  await tap('Truck, All trucks');
+  await tap('Close');
+  const forceClose = jest.spyOn(BottomSheet.prototype, 'forceClose');
+
+  act(() => screen.UNSAFE_getByType(BottomSheet).props.onChange(0));
+
+  expect(forceClose).toHaveBeenCalledTimes(1);
+});
