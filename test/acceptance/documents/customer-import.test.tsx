@@ -76,10 +76,10 @@ test('imports with a changed column mapping', async () => {
 });
 
 test('asks for the name column when no header names one', async () => {
-  await chooseFile(await renderApp(), { name: 'list.csv', content: 'Who,Phone\nAl,555-010-0101' });
+  await chooseFile(await renderApp(), { name: 'list.csv', content: 'Naam,Phone\nAl,555-010-0101' });
   expect(await screen.findByText('Which column has the names?')).toBeOnTheScreen();
 
-  await tap('Who, Don’t import');
+  await tap('Naam, Don’t import');
   await tap('Name');
   await tap('Show preview');
   await flushUpdates();
