@@ -19,8 +19,15 @@ function createDateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
   };
 }
 
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
+/** Groups digits as English does, because a count is part of an English phrase. */
+export function formatInteger(count: number): string {
+  return COUNT_FORMAT.format(count);
+}
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** 90 gives `1 hr 30 min`. */

@@ -56,6 +56,10 @@ test('formats negative zero without a sign', () => {
   expect(formatAmount(-0, US_DOLLARS)).toBe('$0.00');
 });
 
+test('formats a negative amount with a minus sign', () => {
+  expect(formatAmount(-2500, US_DOLLARS)).toBe('−$25.00');
+});
+
 test('converts minor units to a decimal string', () => {
   expect(toDecimalString(-125005, 'USD')).toBe('-1250.05');
 });

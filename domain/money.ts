@@ -31,7 +31,8 @@ const getLocaleFormatters = memoizeByKey((locale) =>
 export function formatAmount(amount: number, { currency, locale }: MoneyFormat): string {
   // Negating a zero amount gives -0, which Intl prints with a minus sign.
   const majorUnits = amount === 0 ? 0 : amount / 10 ** getCurrencyDecimalCount(currency);
-  return getLocaleFormatters(locale)(currency).format(majorUnits);
+  // The typographic minus sign is harder to overlook than the hyphen of Intl.
+  return getLocaleFormatters(locale)(currency).format(majorUnits).replace('-', '−');
 }
 
 /** Returns major units with a `.` and no grouping or symbol, such as `1250.00`. */

@@ -4,7 +4,6 @@ import { CustomerList } from '@/components/customers/CustomerList';
 import { AddButton } from '@/components/ui/AddButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { getActiveCustomers, getArchivedCustomers } from '@/domain/customers/customer-lists';
@@ -48,8 +47,11 @@ export function CustomersScreen() {
       isTab
       title="Customers"
       headerActions={
-        <IconButton
-          icon="download"
+        <Button
+          variant="link"
+          size="small"
+          label="Import"
+          className="pr-2.5"
           accessibilityLabel="Import customers"
           onPress={importCustomers}
         />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { DividedRows } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
+import { formatInteger } from '@/domain/formatter';
 import type { CollectionName } from '@/domain/backup/collections';
 import type { BusinessDocument } from '@/domain/schemas/document';
 
@@ -35,7 +36,7 @@ function CountRow({ label, backupCount, currentCount }: CountRowProps) {
       <Text className="flex-1">{label}</Text>
       {hasCurrentCount && (
         <Text color="muted" isTabular className="flex-1 text-right">
-          {currentCount}
+          {formatInteger(currentCount)}
         </Text>
       )}
       <Text
@@ -44,7 +45,7 @@ function CountRow({ label, backupCount, currentCount }: CountRowProps) {
         isTabular
         className="flex-1 text-right"
       >
-        {backupCount}
+        {formatInteger(backupCount)}
       </Text>
     </View>
   );

@@ -72,7 +72,7 @@ export const PaymentRow = memo(function PaymentRow({
         variant === 'summary' && methodLabel,
         variant !== 'inline' && invoiceNumber,
       )}
-      value={`${isReceived ? '' : '−'}${formatAmount(entry.amount)}`}
+      value={formatAmount(isReceived ? entry.amount : -entry.amount)}
       valueColor={isReceived ? 'foreground' : 'danger'}
       badge={badge}
       onPress={openEntry}

@@ -14,7 +14,7 @@ interface ContactButtonsProps {
   messages?: MessageTemplate[];
 }
 
-const BUTTON_PROPS = { variant: 'secondary', size: 'small', className: 'grow px-2' } as const;
+const BUTTON_PROPS = { variant: 'secondary', size: 'small', className: 'grow px-1' } as const;
 
 export function ContactButtons({ phone, address, messages = [] }: ContactButtonsProps) {
   const { checkPhone, startCall, composeText, openDirections } = useContactActions();

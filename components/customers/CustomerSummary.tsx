@@ -1,13 +1,11 @@
-import { View } from 'react-native';
-
 import { ContactButtons } from '@/components/contact/ContactButtons';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { Divider } from '@/components/ui/Divider';
 import { IconLine } from '@/components/ui/IconLine';
+import { RecordHeading } from '@/components/ui/RecordHeading';
 import { StatTile } from '@/components/ui/StatTile';
-import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/context/FormatterProvider';
 import { calculateCustomerBalance } from '@/domain/balances';
 import { calculatePaidToDate, type HistoryKind } from '@/domain/customers/customer-history';
@@ -35,21 +33,11 @@ export function CustomerSummary({ customer, onShowHistory }: CustomerSummaryProp
   return (
     <>
       <Card>
-        <View className="flex-row items-center gap-3">
-          <Avatar name={name} size={56} />
-          <View className="flex-1 gap-0.5">
-            <Text variant="header" role="heading">
-              {name}
-            </Text>
-            {[phone, email, address].map((text, index) =>
-              text ? (
-                <Text key={index} variant="detail" selectable>
-                  {text}
-                </Text>
-              ) : null,
-            )}
-          </View>
-        </View>
+        <RecordHeading
+          leading={<Avatar name={name} size={56} />}
+          name={name}
+          details={[phone, email, address]}
+        />
         <ContactButtons phone={phone} address={address} />
         {notes || billingTerms ? <Divider /> : null}
         {notes ? <IconLine icon="info" text={notes} /> : null}

@@ -7,7 +7,6 @@ import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { PAYMENT_METHOD_LABELS } from '@/domain/billing/payment-methods';
 import { joinDetails } from '@/domain/formatter';
-import { formatSignedAmount } from '@/domain/signed-amount';
 import { STATEMENT_ENTRY_LABELS, type StatementEntry } from '@/domain/statement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
@@ -17,8 +16,7 @@ export const StatementEntryRow = memo(function StatementEntryRow({
   entry: StatementEntry;
 }) {
   const navigation = useAppNavigation();
-  const formatter = useFormatter();
-  const { formatAmount, formatShortDate } = formatter;
+  const { formatAmount, formatShortDate } = useFormatter();
   const today = useToday();
   const { kind, date, invoice, method, amount, balance } = entry;
 
@@ -32,7 +30,7 @@ export const StatementEntryRow = memo(function StatementEntryRow({
           {STATEMENT_ENTRY_LABELS[kind]}
         </Text>
         <Text variant="strong" isTabular color={amount < 0 ? 'success' : 'foreground'}>
-          {formatSignedAmount(amount, formatter)}
+          {formatAmount(amount)}
         </Text>
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">

@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useFormatter } from '@/context/FormatterProvider';
 import { sumAmounts } from '@/domain/balances';
-import { formatSignedAmount } from '@/domain/signed-amount';
 import type { Statement } from '@/domain/statement';
 
 interface StatementSummaryProps {
@@ -17,8 +16,7 @@ interface StatementSummaryProps {
 }
 
 export function StatementSummary({ customerName, statement }: StatementSummaryProps) {
-  const formatter = useFormatter();
-  const { formatAmount } = formatter;
+  const { formatAmount } = useFormatter();
   const { openingBalance, entries, closingBalance, heldDeposit } = statement;
   const invoicedAmount = sumAmounts(entries.filter(({ kind }) => kind === 'invoice'));
   const settledAmount = sumAmounts(entries) - invoicedAmount;
@@ -40,7 +38,7 @@ export function StatementSummary({ customerName, statement }: StatementSummaryPr
         <Divider />
         <ValueRow label="Opening balance" value={formatAmount(openingBalance)} />
         <ValueRow label="Invoiced" value={formatAmount(invoicedAmount)} />
-        <ValueRow label="Paid or credited" value={formatSignedAmount(settledAmount, formatter)} />
+        <ValueRow label="Paid or credited" value={formatAmount(settledAmount)} />
       </Card>
       {heldDeposit > 0 && (
         <Banner

@@ -53,7 +53,13 @@ export function ResourceChips({
           onPress={() => setIsExpanded(true)}
         />
       )}
-      <Chip icon="plus" label={addLabel} className="border-dashed" onPress={onAdd} />
+      <Chip
+        icon="plus"
+        label="New"
+        accessibilityLabel={addLabel}
+        className="border-dashed"
+        onPress={onAdd}
+      />
     </View>
   );
 }

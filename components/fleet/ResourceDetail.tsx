@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MenuButton, type MenuItem } from '@/components/ui/Menu';
+import { RecordHeading } from '@/components/ui/RecordHeading';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/ClockProvider';
@@ -68,15 +69,7 @@ export function ResourceDetail({
         />
       )}
       <Card>
-        <View className="flex-row items-center gap-3">
-          {leading}
-          <View className="flex-1 gap-0.5">
-            <Text variant="header" role="heading">
-              {resource.name}
-            </Text>
-            {detail ? <Text variant="detail">{detail}</Text> : null}
-          </View>
-        </View>
+        <RecordHeading leading={leading} name={resource.name} details={[detail]} />
         {children}
       </Card>
       <Text variant="section" role="heading" className="pt-2">

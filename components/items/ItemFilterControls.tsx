@@ -8,7 +8,7 @@ import { ITEM_FATES } from '@/domain/schemas/haul-item';
 
 const SALE_OPTIONS = [
   { value: 'all', label: 'All' },
-  { value: 'unsold', label: 'Not sold' },
+  { value: 'unsold', label: 'Unsold' },
   { value: 'sold', label: 'Sold' },
 ] as const;
 

@@ -1,10 +1,8 @@
-import { View } from 'react-native';
-
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { IconCircle } from '@/components/ui/IconCircle';
-import { Text } from '@/components/ui/Text';
+import { RecordHeading } from '@/components/ui/RecordHeading';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useFormatter } from '@/context/FormatterProvider';
 import { ITEM_FATE_LABELS } from '@/domain/items/item-text';
@@ -17,13 +15,11 @@ export function ItemSummaryCard({ item }: { item: HaulItem }) {
 
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <IconCircle {...ITEM_FATE_STYLES[item.fate]} size={48} />
-        <Text variant="header" role="heading" className="min-w-0 flex-1">
-          {item.description}
-        </Text>
-        {item.sold && <Badge {...getItemBadge(item)} />}
-      </View>
+      <RecordHeading
+        leading={<IconCircle {...ITEM_FATE_STYLES[item.fate]} size={56} />}
+        name={item.description}
+        trailing={item.sold && <Badge {...getItemBadge(item)} />}
+      />
       <Divider />
       <ValueRow label="Quantity" value={String(item.qty)} />
       <ValueRow label="Where it goes" value={ITEM_FATE_LABELS[item.fate]} />

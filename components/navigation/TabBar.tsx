@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useServices } from '@/context/services-context';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Dashboard: 'home',
@@ -13,6 +14,13 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { haptics } = useServices();
+
+  function selectTab(name: string) {
+    haptics.playFeedback('selection');
+    navigation.navigate(name);
+  }
+
   return (
     <View
       role="tablist"
@@ -28,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={name}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => selectTab(name)}
             className="h-[60px] min-w-[52px] grow items-center justify-center gap-1 active:opacity-60 min-[360px]:basis-0"
           >
             <Icon name={TAB_ICONS[name as keyof TabParamList]} color={color} size={22} />

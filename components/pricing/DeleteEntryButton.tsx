@@ -35,5 +35,12 @@ export function DeleteEntryButton({ entryId, description, onDeleted }: DeleteEnt
     navigation.goBack();
   }
 
-  return <IconButton icon="trash-2" accessibilityLabel="Delete" onPress={requestDeletion} />;
+  return (
+    <IconButton
+      icon="trash-2"
+      color="danger"
+      accessibilityLabel="Delete"
+      onPress={requestDeletion}
+    />
+  );
 }

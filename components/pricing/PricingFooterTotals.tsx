@@ -18,7 +18,7 @@ export function PricingFooterTotals<Values extends Pricing>(props: { control: Co
   });
   const totals = calculateLiveTotals({ lines, discount, taxRatePct });
   const adjustmentText = joinDetails(
-    totals.discount > 0 && `Discount −${formatAmount(totals.discount)}`,
+    totals.discount > 0 && `Discount ${formatAmount(-totals.discount)}`,
     `Tax\u00a0${formatAmount(totals.tax)}`,
   );
 

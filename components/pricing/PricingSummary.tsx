@@ -20,7 +20,7 @@ export function PricingSummary({ pricing }: { pricing: Pricing }) {
       ))}
       {pricing.lines.length > 0 && <Divider />}
       {(discount > 0 || hasTax) && <ValueRow label="Subtotal" value={formatAmount(subtotal)} />}
-      {discount > 0 && <ValueRow label="Discount" value={`−${formatAmount(discount)}`} />}
+      {discount > 0 && <ValueRow label="Discount" value={formatAmount(-discount)} />}
       {hasTax && (
         <ValueRow label={`Tax ${formatDecimal(pricing.taxRatePct)}%`} value={formatAmount(tax)} />
       )}

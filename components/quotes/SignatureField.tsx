@@ -44,6 +44,10 @@ export function SignatureField<Values extends FieldValues>({
         style={{ backgroundColor: COLORS.light.background }}
       >
         <SignaturePad ref={padRef} onChange={onChange} />
+        <View
+          className="absolute bottom-9 left-5 right-5 h-px"
+          style={{ backgroundColor: COLORS.light.muted, pointerEvents: 'none' }}
+        />
       </View>
       <FieldError message={error && 'Sign in the box above.'} />
     </View>

@@ -11,9 +11,11 @@ interface BreakdownCardProps extends ReportCardProps {
   getDetail?: (figure: ReportFigure) => string;
 }
 
-/** Charts the figures of section that have entries, and renders nothing when none has. */
+/** Charts the figures of section that have entries, largest first, and renders nothing when none has. */
 export function BreakdownCard({ report, period, section, getDetail }: BreakdownCardProps) {
-  const figures = report[section].filter(({ entries }) => entries.length > 0);
+  const figures = report[section]
+    .filter(({ entries }) => entries.length > 0)
+    .sort((left, right) => right.value - left.value);
   if (figures.length === 0) return null;
 
   return (

@@ -1,7 +1,7 @@
 import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
-import { formatCount } from '@/domain/formatter';
+import { formatCount, formatInteger } from '@/domain/formatter';
 import { calculateDiversion } from '@/domain/reports/diversion';
 
 import { FigureBars } from './FigureBars';
@@ -16,7 +16,7 @@ export function DiversionCard({ report, period }: ReportCardProps) {
       <Row
         leading={<IconCircle icon="refresh-cw" />}
         title={`${divertedPercent}% kept out of landfill`}
-        detail={`${divertedCount} of ${formatCount(itemCount, 'item')}`}
+        detail={`${formatInteger(divertedCount)} of ${formatCount(itemCount, 'item')}`}
       />
       <FigureBars
         period={period}

@@ -1,7 +1,7 @@
 import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
-import { formatCount } from '@/domain/formatter';
+import { formatCount, formatInteger } from '@/domain/formatter';
 import { summarizeQuoteOutcomes } from '@/domain/reports/quote-outcomes';
 
 import { FigureBars } from './FigureBars';
@@ -16,7 +16,7 @@ export function QuoteOutcomesCard({ report, period }: ReportCardProps) {
       <Row
         leading={<IconCircle icon="clipboard" tone="info" />}
         title={`${wonPercent}% of quotes won`}
-        detail={`${wonCount} of ${formatCount(quoteCount, 'quote')}`}
+        detail={`${formatInteger(wonCount)} of ${formatCount(quoteCount, 'quote')}`}
       />
       <FigureBars
         period={period}

@@ -1,5 +1,10 @@
 import { Pressable } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
+import { PAGE_PADDING } from '@/theme';
+
+import { useAddButtonStore } from './AddButtonProvider';
 import { Icon } from './Icon';
 
 /** The bottom padding with which scrolled content clears the button. */
@@ -11,15 +16,24 @@ interface AddButtonProps {
 }
 
 export function AddButton({ accessibilityLabel, onPress }: AddButtonProps) {
+  const isHidden = useStore(useAddButtonStore(), (state) => state.isHidden);
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(isHidden ? 0 : 1, { duration: 180 }) }],
+  }));
+
   return (
-    <Pressable
-      role="button"
-      aria-label={accessibilityLabel}
-      onPress={() => onPress()}
-      className="absolute bottom-5 right-5 h-14 w-14 items-center justify-center rounded-full bg-primary active:opacity-80"
-      style={{ boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)' }}
+    <Animated.View
+      style={[{ position: 'absolute', right: PAGE_PADDING, bottom: PAGE_PADDING }, scaleStyle]}
     >
-      <Icon name="plus" color="on-primary" size={26} />
-    </Pressable>
+      <Pressable
+        role="button"
+        aria-label={accessibilityLabel}
+        onPress={() => onPress()}
+        className="h-14 w-14 items-center justify-center rounded-full bg-primary active:opacity-80"
+        style={{ boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)' }}
+      >
+        <Icon name="plus" color="on-primary" size={26} />
+      </Pressable>
+    </Animated.View>
   );
 }

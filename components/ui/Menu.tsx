@@ -29,7 +29,7 @@ export function Menu({ items }: { items: MenuItems }) {
   }
 
   return (
-    <View className="gap-2">
+    <View className="gap-3">
       {items.map(
         (item, index) =>
           item && (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ColorName } from '@/theme';
@@ -7,12 +7,17 @@ import type { ColorName } from '@/theme';
 import { Badge, type BadgeProps } from './Badge';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { hasRoomBesideTitle } from './row-layout';
 import { Text } from './Text';
 
 interface RowProps {
   title: string;
   titleColor?: ColorName;
+  /** Shows the whole title, however long. */
+  isTitleUnlimited?: boolean;
   detail?: string;
+  /** Shortens detail in the middle, so that both of its ends stay on one line. */
+  isDetailSingleLine?: boolean;
   /** An Avatar, IconCircle or thumbnail. */
   leading?: ReactNode;
   /** Usually a formatted amount. */
@@ -28,7 +33,9 @@ interface RowProps {
 function RowContent({
   title,
   titleColor,
+  isTitleUnlimited,
   detail,
+  isDetailSingleLine,
   leading,
   value,
   valueColor,
@@ -36,8 +43,16 @@ function RowContent({
   trailing,
   onPress,
 }: RowProps) {
-  const isStacked = useIsLargeText();
-  const lineLimit = isStacked ? 4 : 2;
+  const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const isStacked =
+    isLargeText ||
+    !hasRoomBesideTitle(width, { hasLeading: Boolean(leading), value, badgeLabel: badge?.label });
+  const lineLimit = isLargeText ? 4 : 2;
+  const detailProps =
+    isDetailSingleLine && !isLargeText
+      ? ({ numberOfLines: 1, ellipsizeMode: 'middle' } as const)
+      : { numberOfLines: lineLimit };
   const summary = Boolean(value || badge) && (
     <View
       className={
@@ -58,11 +73,15 @@ function RowContent({
     <View className="min-h-11 flex-row items-center gap-3">
       {leading}
       <View className="flex-1 gap-0.5">
-        <Text variant="row" color={titleColor} numberOfLines={lineLimit}>
+        <Text
+          variant="row"
+          color={titleColor}
+          numberOfLines={isTitleUnlimited ? undefined : lineLimit}
+        >
           {title}
         </Text>
         {detail ? (
-          <Text variant="detail" numberOfLines={lineLimit}>
+          <Text variant="detail" {...detailProps}>
             {detail}
           </Text>
         ) : null}

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AddButtonProvider } from './AddButtonProvider';
 import { Footer } from './Footer';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -24,7 +25,9 @@ export function Screen({ title, isTab = false, headerActions, footer, children }
       style={{ paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }}
     >
       {title !== undefined && <ScreenHeader title={title} isTab={isTab} actions={headerActions} />}
-      <View className="flex-1">{children}</View>
+      <View className="flex-1">
+        <AddButtonProvider>{children}</AddButtonProvider>
+      </View>
       {footer ? <Footer>{footer}</Footer> : null}
     </View>
   );

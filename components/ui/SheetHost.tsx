@@ -1,6 +1,7 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
@@ -17,6 +18,19 @@ import { Text } from './Text';
 
 function Backdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+// The library's own background and handle are announced as sliders, which they are not.
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, { pointerEvents: 'none' }]} />;
+}
+
+function Handle() {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-1 w-9 rounded-full bg-border" />
+    </View>
+  );
 }
 
 interface SheetProps extends SheetRequest {
@@ -63,7 +77,8 @@ function Sheet({ title, content, isOpen, onClosed }: SheetProps) {
         maxDynamicContentSize={height * 0.85}
         backdropComponent={Backdrop}
         backgroundStyle={{ backgroundColor: colors.background, borderRadius: 24 }}
-        handleIndicatorStyle={{ backgroundColor: colors.border, width: 36 }}
+        backgroundComponent={Background}
+        handleComponent={Handle}
         // forceClose does nothing before the first layout, after which the sheet would still open.
         onChange={(index) => index === 0 && !isOpen && sheetRef.current?.forceClose()}
         onClose={onClosed}

@@ -1,4 +1,4 @@
-import { Switch, View } from 'react-native';
+import { Pressable, Switch, View } from 'react-native';
 
 import { useTheme } from '@/context/ThemeProvider';
 
@@ -15,12 +15,18 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
     <View className="min-h-11 flex-row items-center gap-3">
-      <View className="flex-1 gap-0.5">
+      {/* The label enlarges the touch target. Screen readers use the switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        className="flex-1 gap-0.5"
+      >
         <Text variant="row" aria-hidden>
           {label}
         </Text>
         {hint ? <Text variant="detail">{hint}</Text> : null}
-      </View>
+      </Pressable>
       <Switch
         accessible
         accessibilityLabel={label}

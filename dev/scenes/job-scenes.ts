@@ -32,7 +32,7 @@ export const JOB_SCENES: Scene[] = [
   },
   {
     name: 'job-double-booked',
-    steps: [...OPEN_JOB, 'More actions', 'Edit or reschedule', 'Truck 2', 'Trailer'],
+    steps: [...OPEN_JOB, 'More actions', 'Edit or reschedule', 'Truck 2'],
     expectedText: /already booked$/,
   },
   { name: 'job-price', steps: [...OPEN_JOB, /^(Edit|Set) price$/], expectedText: 'Job price' },
@@ -69,13 +69,13 @@ export const JOB_SCENES: Scene[] = [
   {
     name: 'item',
     data: 'illustrated',
-    steps: ['Items', /Resale$|Sold$/],
+    steps: ['Items', /.Resale$/],
     expectedText: 'Hauled from',
     isDense: true,
   },
   { name: 'item-new', steps: [...OPEN_JOB, 'Add item'], expectedText: 'New item' },
   { name: 'item-job-picker', steps: ['Items', 'New item'], expectedText: 'Choose a job' },
-  { name: 'item-sale', steps: ['Items', /Resale$/, 'Mark sold'], expectedText: 'Item sale' },
+  { name: 'item-sale', steps: ['Items', /.Resale$/, 'Mark sold'], expectedText: 'Item sale' },
   { name: 'crew', steps: ['Team & Trucks'], expectedText: 'Marcus Hill' },
   { name: 'crew-member', steps: ['Team & Trucks', /^Marcus Hill/], expectedText: 'Upcoming jobs' },
   {

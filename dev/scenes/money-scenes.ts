@@ -1,11 +1,18 @@
 import type { Scene } from './scene';
-import { fillInput, OPEN_CUSTOMER, OPEN_INVOICE, OPEN_JOB, OPEN_PAYMENT } from './steps';
+import {
+  fillInput,
+  OPEN_CUSTOMER,
+  OPEN_INVOICE,
+  OPEN_JOB,
+  OPEN_PARTLY_PAID_INVOICE,
+  OPEN_PAYMENT,
+} from './steps';
 
 export const MONEY_SCENES: Scene[] = [
-  { name: 'invoice', steps: [...OPEN_INVOICE], expectedText: 'Record payment', isLong: true },
+  { name: 'invoice', steps: [...OPEN_PARTLY_PAID_INVOICE], expectedText: 'Partial', isLong: true },
   {
     name: 'invoice-unpaid',
-    steps: ['Invoices', /INV-.*Unpaid$/],
+    steps: [...OPEN_INVOICE],
     expectedText: 'Record payment',
     isDense: true,
   },
@@ -31,13 +38,13 @@ export const MONEY_SCENES: Scene[] = [
   { name: 'payment-new', steps: [...OPEN_INVOICE, 'Record payment'], expectedText: 'Save payment' },
   {
     name: 'payment-batch',
-    steps: [...OPEN_CUSTOMER, 'Record payment'],
+    steps: ['Invoices', /^Springfield Housing/, /^Springfield Housing/, 'Record payment'],
     expectedText: 'Save payment',
     isDense: true,
   },
   {
     name: 'refund',
-    steps: [...OPEN_INVOICE, 'More actions', 'Refund'],
+    steps: ['Invoices', 'Paid', /INV-\d+/, 'More actions', 'Refund'],
     expectedText: 'Save refund',
   },
   {
@@ -45,6 +52,7 @@ export const MONEY_SCENES: Scene[] = [
     steps: [
       ...OPEN_JOB,
       'Record deposit',
+      fillInput('Amount', '100'),
       'Save deposit',
       'More actions',
       /^Charge a trip fee/,

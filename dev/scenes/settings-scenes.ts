@@ -57,11 +57,6 @@ export const SETTINGS_SCENES: Scene[] = [
     expectedText: 'Show preview',
   },
   {
-    name: 'csv-import-progress',
-    steps: [...OPEN_CSV_PREVIEW, enableSwitch('stallWrites'), 'Import 2 customers'],
-    expectedText: /^Keep Clearload open/,
-  },
-  {
     name: 'csv-import-done',
     steps: [...OPEN_CSV_PREVIEW, 'Import 2 customers'],
     expectedText: '2 customers added',

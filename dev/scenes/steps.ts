@@ -39,7 +39,13 @@ export function pickSharedFile(controlName: string): Step {
 }
 
 export const OPEN_JOB = ['Schedule', /, Scheduled$/];
-export const OPEN_INVOICE = ['Invoices', /INV-.*Partial$/];
+export const OPEN_INVOICE = ['Invoices', /INV-.*Unpaid$/];
+export const OPEN_PARTLY_PAID_INVOICE = [
+  ...OPEN_INVOICE,
+  'Record payment',
+  fillInput('Amount', '100'),
+  'Save payment',
+];
 export const OPEN_PAYMENT = [/^Revenue this month/, /INV-\d+/];
 export const OPEN_CUSTOMER = ['Schedule', /^Pinecrest Properties/, /^Pinecrest Properties/];
 export const OPEN_SENT_QUOTE = ['Quotes', 'Sent', /Q-\d+/];

@@ -9,7 +9,6 @@ import { getDatePart } from '@/domain/dates';
 import { compareStrings, findRecord, getRecord } from '@/domain/records';
 import type { Invoice } from '@/domain/schemas/invoice';
 import type { JobPhoto } from '@/domain/schemas/job';
-import { formatSignedAmount } from '@/domain/signed-amount';
 import { listTransactions, STATEMENT_ENTRY_LABELS } from '@/domain/statement';
 
 import { readImageDataUri } from './image-data-uri';
@@ -41,7 +40,7 @@ function renderTransactions(invoice: Invoice, { document, formatter }: PdfContex
       const dateText = formatter.formatShortDate(recordDate, invoice.issueDate);
       const methodText = method ? `, ${PAYMENT_METHOD_LABELS[method].toLowerCase()}` : '';
       const label = `${TRANSACTION_LABELS[kind]} ${dateText}${methodText}`;
-      return renderAmount(label, formatSignedAmount(amount, formatter));
+      return renderAmount(label, formatter.formatAmount(amount));
     });
 }
 

@@ -1,7 +1,6 @@
 import type { Formatter } from '@/domain/formatter';
 import { formatLineQuantity } from '@/domain/pricing/line-text';
 import type { LineItem, Pricing } from '@/domain/schemas/fields';
-import { formatSignedAmount } from '@/domain/signed-amount';
 import { calculateLineAmount, calculateTotals } from '@/domain/totals';
 
 import { markup } from './markup';
@@ -43,7 +42,7 @@ export function renderPricingAmounts(
   const { taxRatePct, taxExempt } = pricing;
   return [
     renderAmount('Subtotal', formatAmount(subtotal)),
-    discount > 0 && renderAmount('Discount', formatSignedAmount(-discount, formatter)),
+    discount > 0 && renderAmount('Discount', formatAmount(-discount)),
     taxRatePct > 0
       ? renderAmount(`Tax ${formatDecimal(taxRatePct)}%`, formatAmount(tax))
       : taxExempt && renderAmount('Tax', 'Exempt'),

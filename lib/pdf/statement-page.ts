@@ -3,7 +3,6 @@ import type { DateRange } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatter';
 import { getRecord } from '@/domain/records';
 import { createPeriodFromRange, formatPeriod } from '@/domain/reports/period';
-import { formatSignedAmount } from '@/domain/signed-amount';
 import { calculateStatement, STATEMENT_ENTRY_LABELS } from '@/domain/statement';
 
 import { markup } from './markup';
@@ -58,7 +57,7 @@ export async function createStatementPage(
           {
             label: 'Amount',
             kind: 'number',
-            renderCell: ({ amount }) => amount !== null && formatSignedAmount(amount, formatter),
+            renderCell: ({ amount }) => amount !== null && formatAmount(amount),
           },
           {
             label: 'Balance',

@@ -35,7 +35,7 @@ export function PdfPreviewScreen({ route }: StackScreenProps<'PdfPreview'>) {
       <ScrollScreen title={title}>
         <EmptyState
           icon="alert-circle"
-          title="Couldn’t show the preview"
+          title="Could not show the preview"
           hint="Your records are unchanged. Go back and try again."
           action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />

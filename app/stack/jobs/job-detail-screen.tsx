@@ -36,7 +36,7 @@ export function JobDetailScreen({ route }: StackScreenProps<'JobDetail'>) {
       {progressStep ? (
         <JobProgress currentStep={progressStep} />
       ) : (
-        <Banner tone="danger" icon="x-circle" title="Cancelled" />
+        <Banner tone="neutral" icon="x-circle" title="Cancelled" />
       )}
       {isJobActive(job) && <ConflictBanners booking={job} />}
       <JobSummaryCard job={job} />

@@ -6,7 +6,7 @@ import { RecordList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { formatCount } from '@/domain/formatter';
+import { formatCount, formatInteger } from '@/domain/formatter';
 import type { MappedFile } from '@/hooks/documents/useCustomerImport';
 import type { ImportPreview } from '@/lib/csv/import/import-preview';
 
@@ -40,9 +40,9 @@ export function ImportPreviewStep({
   const [listName, setListName] = useState<ListName>('newCustomers');
   const newCount = preview.newCustomers.length;
   const options = [
-    { value: 'newCustomers', label: `${newCount} new` },
+    { value: 'newCustomers', label: `${formatInteger(newCount)} new` },
     { value: 'duplicates', label: formatCount(preview.duplicates.length, 'duplicate') },
-    { value: 'skippedRows', label: `${preview.skippedRows.length} skipped` },
+    { value: 'skippedRows', label: `${formatInteger(preview.skippedRows.length)} skipped` },
   ] as const;
 
   return (

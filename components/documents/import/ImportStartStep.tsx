@@ -24,7 +24,7 @@ export function ImportStartStep({ error, onPickFile }: ImportStartStepProps) {
       {error !== undefined && (
         <Banner
           tone="danger"
-          title="Couldn’t read that file"
+          title="Could not read that file"
           detail={describeError(error, formatter)}
         />
       )}

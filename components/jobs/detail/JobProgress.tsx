@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { PROGRESS_STEPS, type ProgressStep } from '@/domain/jobs/job-progress';
 
@@ -21,8 +22,9 @@ export function JobProgress({ currentStep }: { currentStep: ProgressStep }) {
     >
       {PROGRESS_STEPS.map((step, index) => (
         <View key={step} aria-hidden className="flex-1 gap-1.5">
-          <View
-            className={`h-1.5 rounded-full ${index <= currentIndex ? 'bg-brand' : 'bg-track'}`}
+          <ProgressBar
+            fraction={index <= currentIndex ? 1 : 0}
+            accessibilityLabel={getStepLabel(step)}
           />
           <Text
             variant={index === currentIndex ? 'badge' : 'caption'}
