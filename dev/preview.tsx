@@ -1,5 +1,7 @@
 import '../global.css';
+import './preview/covered-screens.css';
 import './preview/fonts.css';
+import './preview/switch.css';
 
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
@@ -16,6 +18,8 @@ import { SystemOverlays } from './preview/SystemOverlays';
 const MIN_FRAMED_WINDOW_WIDTH = 800;
 
 window.preview = previewApi;
+// A phone has no landmarks, so the page supplies the one that browsers expect.
+document.getElementById('root')?.setAttribute('role', 'main');
 setBrowserAppearance('system');
 const servicesPromise = applyUrlParameters().then(() =>
   innerWidth < MIN_FRAMED_WINDOW_WIDTH ? createBrowserServices() : null,
