@@ -5,17 +5,36 @@ export interface Identified {
   id: string;
 }
 
-const getIdIndex = memoizeByIdentity((records: readonly Identified[]) => {
-  const recordsById = new Map<string, Identified>();
-  for (const record of records) recordsById.set(record.id, record);
-  return recordsById;
+/** Building an index costs about as much as this many scans. */
+const MAX_SCAN_COUNT = 4;
+
+/** A commit or a detail screen reads few records, so the index is built only for a larger demand. */
+const getIdLookup = memoizeByIdentity((records: readonly Identified[]) => {
+  const recordsById = new Map<string, Identified | undefined>();
+  let isIndexed = false;
+
+  return (id: string) => {
+    if (isIndexed || recordsById.has(id)) return recordsById.get(id);
+    if (recordsById.size < MAX_SCAN_COUNT) {
+      recordsById.set(id, records[findRecordIndex(records, id)]);
+    } else {
+      for (const record of records) recordsById.set(record.id, record);
+      isIndexed = true;
+    }
+    return recordsById.get(id);
+  };
 });
+
+/** Returns -1 when no record has id. New and recently edited records are near the end. */
+function findRecordIndex(records: readonly Identified[], id: string): number {
+  return records.findLastIndex((record) => record.id === id);
+}
 
 export function findRecord<Item extends Identified>(
   records: readonly Item[],
   id: string | null | undefined,
 ): Item | undefined {
-  return id ? (getIdIndex(records).get(id) as Item | undefined) : undefined;
+  return id ? (getIdLookup(records)(id) as Item | undefined) : undefined;
 }
 
 export function getRecord<Item extends Identified>(records: readonly Item[], id: string): Item {
@@ -26,10 +45,22 @@ export function getRecord<Item extends Identified>(records: readonly Item[], id:
 
 /** Replaces the record with the same id, or appends it. Other records keep their identity. */
 export function upsertRecord<Item extends Identified>(records: Item[], record: Item): Item[] {
-  // New and recently edited records are near the end.
-  const index = records.findLastIndex(({ id }) => id === record.id);
+  const index = findRecordIndex(records, record.id);
   const nextRecords = records.slice();
   nextRecords[index === -1 ? records.length : index] = record;
+  return nextRecords;
+}
+
+/** Applies getReplacement to each of targets, which must be elements of records. */
+export function replaceRecords<Item>(
+  records: Item[],
+  targets: readonly Item[],
+  getReplacement: (target: Item) => Item,
+): Item[] {
+  if (targets.length === 0) return records;
+  const nextRecords = records.slice();
+  // A comparison by identity reads no record, which makes it much faster than one by id.
+  for (const target of targets) nextRecords[records.lastIndexOf(target)] = getReplacement(target);
   return nextRecords;
 }
 

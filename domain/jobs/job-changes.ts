@@ -1,3 +1,4 @@
+import { upsertRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Job } from '../schemas/job';
 
@@ -23,5 +24,6 @@ export function updateJob(
   fields: Partial<Job>,
 ): BusinessDocument {
   const changes = getChangedFields(job, fields);
-  return replaceJobs(document, Object.keys(changes).length > 0 ? [{ ...job, ...changes }] : []);
+  if (Object.keys(changes).length === 0) return document;
+  return { ...document, jobs: upsertRecord(document.jobs, { ...job, ...changes }) };
 }
