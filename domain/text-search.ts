@@ -36,6 +36,11 @@ export function createTextMatcher(query: string): (normalizedText: string) => bo
   };
 }
 
+/** Runs search once for the indexes that it caches. A digit is matched against all of them. */
+export function buildSearchIndexes(search: (query: string) => unknown): void {
+  search('0');
+}
+
 export const getNormalizedName = memoizeByIdentity((record: { name: string }) =>
   normalizeText(record.name),
 );

@@ -7,8 +7,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import type { InvoiceFilter } from '@/domain/billing/invoice-lists';
+import { useToday } from '@/context/ClockProvider';
+import { filterInvoices, type InvoiceFilter, searchInvoices } from '@/domain/billing/invoice-lists';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDocumentGetter } from '@/hooks/useDocument';
 
 const FILTER_OPTIONS = [
   { value: 'unpaid', label: 'Unpaid' },
@@ -19,6 +21,8 @@ const FILTER_OPTIONS = [
 
 export function InvoicesScreen({ route }: TabScreenProps<'Invoices'>) {
   const navigation = useAppNavigation();
+  const getDocument = useDocumentGetter();
+  const today = useToday();
   const filter = route.params?.filter ?? 'unpaid';
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
@@ -26,6 +30,11 @@ export function InvoicesScreen({ route }: TabScreenProps<'Invoices'>) {
 
   const selectFilter = (nextFilter: InvoiceFilter) => navigation.setParams({ filter: nextFilter });
   const addInvoice = () => navigation.navigate('UninvoicedJobs');
+
+  function search(text: string) {
+    const { invoices, customers } = getDocument();
+    return searchInvoices(filterInvoices(invoices, filter, today), customers, text);
+  }
 
   const searchButton = (
     <IconButton
@@ -38,7 +47,13 @@ export function InvoicesScreen({ route }: TabScreenProps<'Invoices'>) {
     <Screen isTab title="Invoices" headerActions={searchButton}>
       <View className="gap-3 px-5 pt-4">
         {isSearching && (
-          <SearchField label="Customer, number or PO" value={query} onChange={setQuery} autoFocus />
+          <SearchField
+            label="Customer, number or PO"
+            value={query}
+            onChange={setQuery}
+            search={search}
+            autoFocus
+          />
         )}
         <SegmentedControl options={FILTER_OPTIONS} value={filter} onChange={selectFilter} />
       </View>

@@ -29,6 +29,8 @@ export function QuotesScreen() {
   const [query, setQuery] = useState('');
   const showsSummary = query === '' && (filter === 'all' || filter === 'sent');
 
+  const search = (text: string) =>
+    listQuotes({ quotes, customers }, { filter, query: text, today });
   const addQuote = () => navigation.navigate('QuoteEditor', {});
 
   function clearFilters() {
@@ -66,14 +68,19 @@ export function QuotesScreen() {
     >
       {quotes.length > 0 && (
         <View className="gap-3 px-5 pb-1 pt-4">
-          <SearchField label="Search by name or number" value={query} onChange={setQuery} />
+          <SearchField
+            label="Search by name or number"
+            value={query}
+            onChange={setQuery}
+            search={search}
+          />
           <QuoteFilterChips value={filter} onChange={setFilter} />
         </View>
       )}
       <RecordList
         // A new key resets the scroll offset.
         key={filter}
-        data={listQuotes({ quotes, customers }, { filter, query, today })}
+        data={search(query)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <QuoteRow quote={item} />}
         ListHeaderComponent={showsSummary ? <SentQuotesSummary quotes={quotes} /> : null}

@@ -24,6 +24,7 @@ export function CustomerList({
   renderControls,
 }: CustomerListProps) {
   const [query, setQuery] = useState('');
+  const search = (text: string) => searchCustomers(customers, text);
   const noMatchState = (
     <NoMatchState
       hint={`No customers match “${query.trim()}”.`}
@@ -35,11 +36,16 @@ export function CustomerList({
   return (
     <>
       <View className="gap-3 px-5 pt-4">
-        <SearchField label="Search by name or phone" value={query} onChange={setQuery} />
+        <SearchField
+          label="Search by name or phone"
+          value={query}
+          onChange={setQuery}
+          search={search}
+        />
         {renderControls(query.trim())}
       </View>
       <RecordList
-        data={searchCustomers(customers, query)}
+        data={search(query)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <CustomerRow customer={item} onPress={onSelect} />}
         ListEmptyComponent={customers.length === 0 ? emptyState : noMatchState}

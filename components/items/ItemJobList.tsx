@@ -20,15 +20,16 @@ export function ItemJobList({
 }) {
   const customers = useDocumentValue((document) => document.customers);
   const [query, setQuery] = useState('');
+  const search = (text: string) => searchJobsByCustomer(jobs, customers, text);
   if (jobs.length === 0) return emptyState;
 
   return (
     <>
       <View className="px-5 pt-4">
-        <SearchField label="Search by customer" value={query} onChange={setQuery} />
+        <SearchField label="Search by customer" value={query} onChange={setQuery} search={search} />
       </View>
       <RecordList
-        data={searchJobsByCustomer(jobs, customers, query)}
+        data={search(query)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ItemJobRow job={item} />}
         ListEmptyComponent={

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { buildSearchIndexes } from '@/domain/text-search';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
@@ -9,10 +11,12 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  /** Runs on focus, so that its indexes are built while the keyboard opens, not on a keystroke. */
+  search: (query: string) => unknown;
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps) {
+export function SearchField({ label, value, onChange, search, autoFocus }: SearchFieldProps) {
   return (
     <View className="min-h-12 flex-row items-center gap-2.5 rounded-2xl border border-border bg-input pl-4 pr-1">
       <Icon name="search" color="muted" size={18} />
@@ -22,6 +26,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        onFocus={() => buildSearchIndexes(search)}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

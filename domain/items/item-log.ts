@@ -1,9 +1,8 @@
-import { searchCustomers } from '../customer-search';
 import { addDays } from '../dates';
+import { createRecordSearch } from '../record-search';
 import { sumBy } from '../records';
 import { compareByStart } from '../schedule/active-jobs';
 import { isJobBooked } from '../schedule/schedule-jobs';
-import type { Customer } from '../schemas/customer';
 import type { HaulItem, ItemFate } from '../schemas/haul-item';
 import type { Job } from '../schemas/job';
 
@@ -43,15 +42,5 @@ export function getHauledJobs(jobs: readonly Job[], today: string): Job[] {
     .reverse();
 }
 
-/** Keeps the order of jobs. */
-export function searchJobsByCustomer(
-  jobs: readonly Job[],
-  customers: readonly Customer[],
-  query: string,
-): readonly Job[] {
-  const matchingCustomers = searchCustomers(customers, query);
-  if (matchingCustomers.length === customers.length) return jobs;
-  const customerIds = new Set<string>();
-  for (const { id } of matchingCustomers) customerIds.add(id);
-  return jobs.filter(({ customerId }) => customerIds.has(customerId));
-}
+/** A job has no text of its own to match. */
+export const searchJobsByCustomer = createRecordSearch<Job>(() => '');
