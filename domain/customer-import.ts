@@ -21,22 +21,28 @@ export function getAddressKey(name: string, address: string): string {
   return normalizeText(`${name}\n\n${address.replace(/[\s,]+/g, ' ')}`);
 }
 
-const getCustomerKeys = memoizeByIdentity((customers: readonly Customer[]) => {
+function getCustomerKeys(customers: readonly Customer[]): Set<string> {
   const keys = new Set<string>();
   for (const { name, phone, email, address } of customers) {
     for (const key of listContactKeys(name, [phone], [email])) keys.add(key);
     keys.add(getAddressKey(name, address));
   }
   return keys;
+}
+
+/** Remembers each result, so that the rule, which cannot yield, reuses those of the preview. */
+const getExistenceCheck = memoizeByIdentity((customers: readonly Customer[]) => {
+  const customerKeys = getCustomerKeys(customers);
+  return memoizeByIdentity(({ name, phone, email, address }: ImportedCustomer) => {
+    const contactKeys = listContactKeys(name, [phone], [email]);
+    const keys = contactKeys.length > 0 ? contactKeys : [getAddressKey(name, address)];
+    return keys.some((key) => customerKeys.has(key));
+  });
 });
 
 /** A candidate without phone and email is matched by name and address. */
 export function isExistingCustomer(customers: readonly Customer[], candidate: ImportedCustomer) {
-  const customerKeys = getCustomerKeys(customers);
-  const contactKeys = listContactKeys(candidate.name, [candidate.phone], [candidate.email]);
-  const keys =
-    contactKeys.length > 0 ? contactKeys : [getAddressKey(candidate.name, candidate.address)];
-  return keys.some((key) => customerKeys.has(key));
+  return getExistenceCheck(customers)(candidate);
 }
 
 /** Adds the candidates that are not on file. Existing customers never change. */

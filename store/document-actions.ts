@@ -2,6 +2,7 @@ import type { Rule } from '@/domain/rule';
 import type { BusinessDocument } from '@/domain/schemas/document';
 import { loadBackupHistory } from '@/lib/backup/backup-history';
 import { DRAFT_KINDS, removeDrafts } from '@/lib/storage/form-drafts';
+import type { ProgressListener } from '@/lib/yield-to-ui';
 
 import { throwSaveFailure } from './save-failure';
 import { getLoadedDocument, type StoreContext } from './store-context';
@@ -25,8 +26,8 @@ export function createDocumentActions({
     return { status: document ? 'ready' : 'firstLaunch', document, backupHistory } as const;
   }
 
-  async function saveAndPublish(document: BusinessDocument) {
-    await storage.saveDocument(document).catch(throwSaveFailure);
+  async function saveAndPublish(document: BusinessDocument, onProgress?: ProgressListener) {
+    await storage.saveDocument(document, { onProgress }).catch(throwSaveFailure);
     setState({ status: 'ready', document });
     return document;
   }
@@ -40,11 +41,11 @@ export function createDocumentActions({
       ),
 
     /** Applies rule to the latest document, saves the result, and only then publishes it. */
-    commit: <Input>(rule: Rule<Input>, input: Input) =>
+    commit: <Input>(rule: Rule<Input>, input: Input, onProgress?: ProgressListener) =>
       enqueueTask(async () => {
         const document = getLoadedDocument(getState());
         const nextDocument = rule(document, input, { now: clock.getNow(), createId });
-        return nextDocument === document ? document : saveAndPublish(nextDocument);
+        return nextDocument === document ? document : saveAndPublish(nextDocument, onProgress);
       }),
 
     /** Saves the first document of a new business. It never replaces a loaded one. */

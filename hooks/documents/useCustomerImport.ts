@@ -67,9 +67,13 @@ export function useCustomerImport() {
   }
 
   async function importPreview({ newCustomers }: ImportPreview) {
-    // The button shows its busy state before the rule and the save occupy the thread.
+    const onProgress = startWork('Saving your customers');
+    // The progress bar renders before the rule occupies the thread.
     await yieldToUi();
-    await commit(importCustomers, newCustomers);
+    await commit(importCustomers, newCustomers, onProgress).catch((error: unknown) => {
+      setState(state);
+      throw error;
+    });
     haptics.playFeedback('success');
     setState({ step: 'done', customerIds: newCustomers.map(({ id }) => id) });
   }

@@ -6,6 +6,7 @@ import type { PickedFile } from '@/services/pickers';
 
 import { decodeText } from '../decode-text';
 import { assertSupportedVersion } from '../storage/document-version';
+import { yieldToUi } from '../yield-to-ui';
 import { BACKUP_FORMAT, type BackupFile, backupFileSchema } from './backup-format';
 
 const formatSchema = backupFileSchema.pick({ format: true });
@@ -45,7 +46,11 @@ function parseJson(text: string, fileName: string): unknown {
 /** Validates the format and version of file, but neither its document nor its images. */
 export async function readBackupFile(file: PickedFile): Promise<BackupFile> {
   const fileName = file.name;
-  const value = parseJson(await readText(file), fileName);
+  const text = await readText(file);
+  // Decoding and parsing are the two steps of an import that cannot be divided.
+  await yieldToUi();
+  const value = parseJson(text, fileName);
+  await yieldToUi();
   if (!formatSchema.safeParse(value).success) {
     throw new DomainError('backupWrongFormat', `format of ${fileName} is not ${BACKUP_FORMAT}`, {
       fileName,

@@ -3,6 +3,7 @@ import { type BusinessProfile, profileSchema } from '@/domain/schemas/profile';
 import type { KeyValueStore } from '@/services/key-value-store';
 
 import { createTaskQueue } from '../task-queue';
+import type { ProgressListener } from '../yield-to-ui';
 import { getKeyGeneration, isChunkKey } from './chunks';
 import {
   listChunkKeys,
@@ -32,6 +33,8 @@ interface StoredDocument {
 interface SaveOptions {
   /** Skips validation for a document that the caller has validated whole. */
   isValidated?: boolean;
+  /** Receives the progress of validation, which is most of the time of a large change. */
+  onProgress?: ProgressListener;
 }
 
 function subtractKeys(keys: readonly string[], excludedKeys: readonly string[]): string[] {
@@ -82,7 +85,8 @@ export function createDocumentStorage(store: KeyValueStore) {
     }
   }
 
-  async function saveDocument(document: BusinessDocument, { isValidated }: SaveOptions = {}) {
+  async function saveDocument(document: BusinessDocument, options: SaveOptions = {}) {
+    const { isValidated, onProgress = () => undefined } = options;
     const existingKeys = (await store.getAllKeys()).filter(isChunkKey);
     const replacedText = lastStored?.manifestText ?? (await store.getItem(MANIFEST_KEY));
     const replaced = lastStored?.manifest ?? tryParseManifest(replacedText);
@@ -91,7 +95,7 @@ export function createDocumentStorage(store: KeyValueStore) {
     const isIntact = subtractKeys(replacedKeys, existingKeys).length === 0;
 
     const plannedFields = planFields(document, lastStored && isIntact ? lastStored.fields : []);
-    if (!isValidated) assertValidChanges(plannedFields);
+    if (!isValidated) await assertValidChanges(plannedFields, onProgress);
 
     const generation =
       1 + Math.max(replaced?.generation ?? 0, ...existingKeys.map(getKeyGeneration));

@@ -22,10 +22,11 @@ function parseEmptyDocument(fields: Record<string, unknown>): BusinessDocument {
 function parseRecords({ collectionName, startIndex, records }: RecordBatch): unknown[] {
   const { data, error } = documentSchema.shape[collectionName].safeParse(records);
   if (!error) return data;
-  const index = startIndex + Number(error.issues[0]?.path[0]);
+  const [offset, ...fieldPath] = error.issues[0]?.path ?? [];
+  const index = startIndex + Number(offset);
   throw new DomainError(
     'invalidRecord',
-    `${collectionName}[${index}]: ${error.issues[0]?.message}`,
+    `${collectionName}[${index}].${fieldPath.join('.')}: ${error.issues[0]?.message}`,
     {
       collectionName,
       index,

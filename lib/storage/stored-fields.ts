@@ -1,8 +1,10 @@
-import { type BusinessDocument, documentSchema } from '@/domain/schemas/document';
+import type { BusinessDocument } from '@/domain/schemas/document';
 import type { KeyValueStore } from '@/services/key-value-store';
 
+import type { ProgressListener } from '../yield-to-ui';
 import { createChunkWriter, readChunks } from './chunks';
 import type { ManifestField } from './manifest';
+import { parseDocument } from './parse-document';
 import { findChangedRecords, planSegments, type Segment, type StoredSegment } from './segments';
 
 /** One top-level field of the document, with the chunks that hold it. */
@@ -49,13 +51,19 @@ export function planFields(
   });
 }
 
-/** Throws a ZodError. The parsed output is discarded, so records are stored exactly as given. */
-export function assertValidChanges(fields: readonly PlannedField[]): void {
+/** The parsed output is discarded, so records are stored exactly as given. */
+export async function assertValidChanges(
+  fields: readonly PlannedField[],
+  onProgress: ProgressListener,
+): Promise<void> {
   const entries = fields.map(({ name, value, changedRecords }) => [
     name,
     Array.isArray(value) ? changedRecords : value,
   ]);
-  documentSchema.parse(Object.fromEntries(entries));
+  await parseDocument(Object.fromEntries(entries), onProgress).catch((cause: unknown) => {
+    // The message of the DomainError would tell the user about a damaged backup file.
+    throw new Error(`the changes are invalid: ${String(cause)}`, { cause });
+  });
 }
 
 /** Writes the segments that have no chunk yet, under keys of generation. */

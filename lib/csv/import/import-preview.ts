@@ -35,8 +35,9 @@ export async function createImportPreview(
   await processInBatches(
     customers,
     (customer) => {
-      if (isExistingCustomer(existingCustomers, customer)) duplicates.push(customer);
-      else newCustomers.push({ id: createId(), ...customer });
+      const candidate = { id: createId(), ...customer };
+      if (isExistingCustomer(existingCustomers, candidate)) duplicates.push(customer);
+      else newCustomers.push(candidate);
     },
     scaleProgress(onProgress, 1, 2),
   );
