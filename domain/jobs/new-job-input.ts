@@ -8,6 +8,7 @@ import type { Job } from '../schemas/job';
 import { isFeeLine } from './job-fees';
 import { DEFAULT_VISIT_COUNT, type JobInput } from './job-input';
 import { getPricingFields } from './job-pricing';
+import { suggestCrewIds } from './truck-crew';
 
 const DEFAULT_TIME = '09:00';
 const FIRST_SUGGESTED_TIME = '07:00';
@@ -69,7 +70,7 @@ export function getNewJobInput(
     durationMin: DEFAULT_JOB_DURATION_MIN,
     arrivalWindowMin: 0,
     truckId: prefill.truckId ?? (firstTruck && !secondTruck ? firstTruck.id : null),
-    crewIds: [],
+    crewIds: suggestCrewIds(document, prefill.truckId, start.date),
     lines: [],
     discount: 0,
     ...getDefaultTax(document.profile, customer),

@@ -1,5 +1,3 @@
-import { CrewField } from '@/components/fleet/CrewField';
-import { TruckField } from '@/components/fleet/TruckField';
 import { PricingEditor } from '@/components/pricing/PricingEditor';
 import { PricingFooterTotals } from '@/components/pricing/PricingFooterTotals';
 import { REMINDER_LEAD_OPTIONS } from '@/components/reminders/reminder-lead-options';
@@ -8,16 +6,18 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { TextField } from '@/components/ui/fields/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { type JobInput, jobInputSchema } from '@/domain/jobs/job-input';
+import { type JobInput, jobInputSchema, toJobInput } from '@/domain/jobs/job-input';
 import { isJobCustomerLocked } from '@/domain/jobs/job-locks';
 import { isJobActive } from '@/domain/jobs/job-status';
 import type { Job } from '@/domain/schemas/job';
 import { PRICING_ERROR_FIELDS } from '@/hooks/pricing/pricing-error-fields';
 import { useDocumentValue } from '@/hooks/useDocument';
 import { useFormDraft } from '@/hooks/useFormDraft';
+import { useFormRebase } from '@/hooks/useFormRebase';
 import { useRecordForm } from '@/hooks/useRecordForm';
 
 import { JobCustomerFields } from './JobCustomerFields';
+import { JobResourceFields } from './JobResourceFields';
 import { JobTimeFields } from './JobTimeFields';
 import { LiveConflictBanners } from './LiveConflictBanners';
 import { RepeatFields } from './RepeatFields';
@@ -36,6 +36,7 @@ export function JobForm({ job, initialInput }: JobFormProps) {
     errorFields: { ...PRICING_ERROR_FIELDS, jobCustomerLocked: 'customerId' },
   });
   useFormDraft(form, 'job');
+  useFormRebase(form, job, toJobInput);
   const submitJob = useJobSubmit(form, job);
   const isCustomerLocked = useDocumentValue((document) =>
     job ? isJobCustomerLocked(document, job) : initialInput.quoteId !== null,
@@ -60,9 +61,8 @@ export function JobForm({ job, initialInput }: JobFormProps) {
         form={form}
         lockedCustomerId={isCustomerLocked ? initialInput.customerId : null}
       />
-      <JobTimeFields control={control} initialInput={initialInput} />
-      <TruckField control={control} name="truckId" />
-      <CrewField control={control} name="crewIds" />
+      <JobTimeFields control={control} storedMinutes={job ?? initialInput} />
+      <JobResourceFields form={form} />
       <TextField
         control={control}
         name="notes"

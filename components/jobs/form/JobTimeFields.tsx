@@ -10,10 +10,11 @@ import { getArrivalWindowOptions, getDurationOptions } from './job-options';
 
 interface JobTimeFieldsProps {
   control: Control<JobInput>;
-  initialInput: JobInput;
+  /** Added to the options, since a stored job can have any number of minutes. */
+  storedMinutes: Pick<JobInput, 'durationMin' | 'arrivalWindowMin'>;
 }
 
-export function JobTimeFields({ control, initialInput }: JobTimeFieldsProps) {
+export function JobTimeFields({ control, storedMinutes }: JobTimeFieldsProps) {
   return (
     <>
       <Columns>
@@ -25,13 +26,13 @@ export function JobTimeFields({ control, initialInput }: JobTimeFieldsProps) {
           control={control}
           name="durationMin"
           label="Duration"
-          options={getDurationOptions(initialInput.durationMin)}
+          options={getDurationOptions(storedMinutes.durationMin)}
         />
         <ChoiceField
           control={control}
           name="arrivalWindowMin"
           label="Arrival window"
-          options={getArrivalWindowOptions(initialInput.arrivalWindowMin)}
+          options={getArrivalWindowOptions(storedMinutes.arrivalWindowMin)}
         />
       </Columns>
     </>

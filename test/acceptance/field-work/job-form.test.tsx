@@ -8,6 +8,7 @@ import {
   createDocument,
   createJob,
   createLineItem,
+  createPayment,
   createProfile,
   createTruck,
 } from '@/test/helpers/factories';
@@ -172,4 +173,45 @@ test('Book again copies the address and the lines to a new job', async () => {
     { status: 'completed' },
     { status: 'scheduled', address: '14 Canal St', lines },
   ]);
+});
+
+describe('choosing a truck', () => {
+  const fleet = {
+    trucks: [createTruck(), createTruck({ id: 'truck-2', name: 'Truck 2' })],
+    crewMembers: [createCrewMember(), createCrewMember({ id: 'crew-2', name: 'Teo' })],
+    jobs: [createJob({ start: '2027-03-23T15:00', truckId: 'truck-2', crewIds: ['crew-2'] })],
+  };
+
+  test('selects the crew that is on it that day', async () => {
+    await openNewJob(fleet);
+
+    await tap('Truck 2');
+
+    expect(screen.getByRole('checkbox', { name: 'Teo' })).toBeChecked();
+  });
+
+  test('keeps a crew that was already chosen', async () => {
+    await openNewJob(fleet);
+    await tap('Marcus');
+
+    await tap('Truck 2');
+
+    expect(screen.getByRole('checkbox', { name: 'Teo' })).not.toBeChecked();
+  });
+});
+
+test('saving keeps a change that a screen above made to the job', async () => {
+  const payments = [createPayment({ invoiceId: null, jobId: 'job-1', amount: 5000 })];
+  const { readSavedJobs } = await renderJobDetail({}, { payments });
+  await tapMenuItem('Edit or reschedule');
+  await typeText('Notes for the crew', 'Side gate');
+  await tap(/Dana Whitfield/);
+  await tapMenuItem('Edit');
+  await typeText('Address', '9 Elm St');
+  await tap('Save customer');
+  await tap('Back');
+
+  await tap('Save job');
+
+  expect(await readSavedJobs()).toMatchObject([{ address: '9 Elm St', notes: 'Side gate' }]);
 });

@@ -1,0 +1,17 @@
+import { getJobsOnDate } from '../indexes';
+import { findRecord } from '../records';
+import { isJobBooked } from '../schedule/schedule-jobs';
+import type { BusinessDocument } from '../schemas/document';
+
+/** The active crew of the truck's last-booked job on date, since a crew keeps its truck all day. */
+export function suggestCrewIds(
+  { jobs, crewMembers }: BusinessDocument,
+  truckId: string | null | undefined,
+  date: string,
+): string[] {
+  if (!truckId) return [];
+  const crewedJob = getJobsOnDate(jobs, date).findLast(
+    (job) => job.truckId === truckId && job.crewIds.length > 0 && isJobBooked(job),
+  );
+  return crewedJob?.crewIds.filter((id) => findRecord(crewMembers, id)?.active) ?? [];
+}
