@@ -9,6 +9,7 @@ export function useSheet() {
       Keyboard.dismiss();
       store.getState().showSheet(request);
     },
+    isSheetOpen: () => store.getState().sheet?.isOpen === true,
     closeSheet: () => store.getState().closeSheet(),
   };
 }

@@ -21,9 +21,11 @@ export type MenuItems = (MenuItem | false | null | undefined)[];
 
 /** The content of a sheet of actions or choices. Pressing an item closes the sheet. */
 export function Menu({ items }: { items: MenuItems }) {
-  const { closeSheet } = useSheet();
+  const { isSheetOpen, closeSheet } = useSheet();
 
   function selectItem(item: MenuItem) {
+    // A sheet still receives presses while it closes.
+    if (!isSheetOpen()) return;
     closeSheet();
     item.onPress();
   }

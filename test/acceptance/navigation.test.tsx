@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { doubleTap } from '@/test/helpers/double-tap';
 import { createCustomer, createDocument, createJob } from '@/test/helpers/factories';
 import { renderJobDetail } from '@/test/helpers/job-screens';
+import { openSavedQuote } from '@/test/helpers/quote-actions';
 import { renderApp } from '@/test/helpers/render-app';
 import { flushUpdates, openTab, tap, typeText } from '@/test/helpers/screen-actions';
 
@@ -51,4 +52,13 @@ test('the second tap on Start job does not complete the job', async () => {
   await flushUpdates();
 
   expect(await readSavedJobs()).toMatchObject([{ status: 'in_progress' }]);
+});
+
+test('a menu item tapped twice runs once', async () => {
+  const { readSavedDocument } = await openSavedQuote();
+  await tap('More actions');
+
+  await doubleTap('Duplicate');
+
+  expect((await readSavedDocument()).quotes).toHaveLength(2);
 });
