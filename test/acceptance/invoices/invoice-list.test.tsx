@@ -30,6 +30,17 @@ test('a partly paid invoice is under Unpaid with its balance', async () => {
   expect(screen.getByText('Partial')).toBeOnTheScreen();
 });
 
+test('a partly paid invoice is under Overdue once it is late', async () => {
+  const invoice = { lines: [createLineItem({ unitPrice: 50000 })], dueDate: '2027-03-22' };
+  await renderInvoiceList(
+    createInvoicedDocument({ invoice, payments: [createPayment({ amount: 20000 })] }),
+  );
+
+  await openTab('Overdue');
+
+  expect(screen.getByRole('button', { name: /INV-0001/ })).toHaveTextContent(/\$300\.00/);
+});
+
 test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
   'an invoice becomes overdue at midnight in %s without a restart',
   async (timeZone) => {
