@@ -43,7 +43,7 @@ export function QuotesScreen() {
       <EmptyState
         icon="clipboard"
         title="No quotes yet"
-        hint="Pick a load size and send a price in seconds."
+        hint="Choose a load size and send a price in seconds."
         action={{ label: 'Write a quote', icon: 'plus', onPress: addQuote }}
       />
     ) : (
@@ -60,7 +60,7 @@ export function QuotesScreen() {
       title="Quotes"
       headerActions={
         <IconButton
-          icon="tag"
+          icon="book-open"
           accessibilityLabel="Price book"
           onPress={() => navigation.navigate('PriceList')}
         />

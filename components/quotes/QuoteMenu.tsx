@@ -29,12 +29,12 @@ export function QuoteMenu({ quote, status, editor }: QuoteMenuProps) {
       },
     !isExpired &&
       status !== 'accepted' && {
-        label: 'Mark accepted',
+        label: 'Mark as accepted',
         icon: 'check-circle',
         onPress: editor.markAccepted,
       },
     status !== 'declined' && {
-      label: 'Mark declined',
+      label: 'Mark as declined',
       icon: 'x-circle',
       onPress: editor.markDeclined,
     },

@@ -7,7 +7,7 @@ export const QUOTE_SCENES: Scene[] = [
   {
     name: 'quote-menu',
     steps: [...OPEN_SENT_QUOTE, 'More actions'],
-    expectedText: 'Mark declined',
+    expectedText: 'Mark as declined',
   },
   {
     name: 'quote-signature',

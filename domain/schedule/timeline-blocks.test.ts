@@ -55,10 +55,10 @@ test('keeps a job that starts at 23:55 within the day', () => {
   expect(createTimelineBlocks([job], DATE)).toMatchObject([{ startMin: 1410, endMin: 1440 }]);
 });
 
-test('starts a free slot at the end of a job and at each later hour', () => {
-  const slots = findFreeSlots([{ startMin: 480, endMin: 570 }], { startMin: 420, endMin: 660 });
+test('starts a free slot at the end of a job and extends a short one through the next hour', () => {
+  const slots = findFreeSlots([{ startMin: 480, endMin: 570 }], { startMin: 420, endMin: 720 });
 
-  expect(slots.map(({ startMin }) => startMin)).toEqual([420, 570, 600]);
+  expect(slots.map(({ startMin }) => startMin)).toEqual([420, 570, 660]);
 });
 
 test('offers no slot inside a job that contains a shorter one', () => {
@@ -72,8 +72,8 @@ test('offers no slot inside a job that contains a shorter one', () => {
   ]);
 });
 
-test('offers no slot shorter than 30 minutes', () => {
-  expect(findFreeSlots([{ startMin: 480, endMin: 525 }], { startMin: 480, endMin: 540 })).toEqual(
+test('offers no slot shorter than 45 minutes', () => {
+  expect(findFreeSlots([{ startMin: 480, endMin: 510 }], { startMin: 480, endMin: 540 })).toEqual(
     [],
   );
 });

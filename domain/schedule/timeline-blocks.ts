@@ -3,8 +3,10 @@ import type { Job } from '../schemas/job';
 
 export const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
-/** A shorter job is drawn at this duration, and a shorter gap is not offered as a slot. */
+/** A shorter job is drawn at this duration. */
 const MIN_INTERVAL_MIN = 30;
+/** A shorter slot would be drawn smaller than a touch target. */
+const MIN_SLOT_MIN = 45;
 
 /** Minutes since midnight. endMin is exclusive. */
 export interface MinuteInterval {
@@ -57,7 +59,7 @@ export function createTimelineBlocks(jobs: readonly Job[], date: string): Timeli
   );
 }
 
-/** The parts of range that no block covers, split at each hour. blocks must be sorted by start. */
+/** The parts of range that no block covers, split on the hour. blocks must be sorted by start. */
 export function findFreeSlots(
   blocks: readonly MinuteInterval[],
   range: MinuteInterval,
@@ -66,8 +68,9 @@ export function findFreeSlots(
   let startMin = range.startMin;
   for (const block of [...blocks, { startMin: range.endMin, endMin: range.endMin }]) {
     while (startMin < block.startMin) {
-      const endMin = Math.min(floorToHour(startMin) + MINUTES_PER_HOUR, block.startMin);
-      if (endMin - startMin >= MIN_INTERVAL_MIN) slots.push({ startMin, endMin });
+      const nextHourMin = floorToHour(startMin + MIN_SLOT_MIN - 1) + MINUTES_PER_HOUR;
+      const endMin = Math.min(nextHourMin, block.startMin);
+      if (endMin - startMin >= MIN_SLOT_MIN) slots.push({ startMin, endMin });
       startMin = endMin;
     }
     startMin = Math.max(startMin, block.endMin);

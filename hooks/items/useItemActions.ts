@@ -34,7 +34,7 @@ export function useItemActions(item: HaulItem) {
     openSaleForm: () => navigation.navigate('ItemSaleForm', { itemId }),
     markUnsold: () =>
       runAction(() => commit(markItemUnsold, { itemId }), {
-        successMessage: 'Marked unsold',
+        successMessage: 'Marked as unsold',
         undo,
       }),
     requestDeletion,

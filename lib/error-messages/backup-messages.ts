@@ -48,7 +48,7 @@ export const backupMessages: MessageTable<BackupErrors> = {
     'Only photo files were chosen. Also choose the file whose name starts with “Clearload-backup”.',
   backupPhotosUnrelated: () => 'None of these photos belongs to a record on this phone.',
   exportTooLarge: () =>
-    `Your records are larger than the ${SIZE_LIMIT} that one backup file can hold. Export them as CSV files instead.`,
+    `Your records are larger than the ${SIZE_LIMIT} that one backup file can hold. Export them as spreadsheets instead.`,
   exportFailed: () =>
     'Could not export the backup. Check that your phone has free space, then try again.',
   restoreFailed: () => 'That copy couldn’t be read. Nothing has changed.',

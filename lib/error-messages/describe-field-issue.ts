@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 
+import { formatCount } from '@/domain/formatter';
 import type { NumberTextProblem } from '@/domain/number-text';
 
 const limitFormat = new Intl.NumberFormat();
@@ -31,7 +32,9 @@ export function describeNumberProblem(
     case 'negative':
       return 'Leave out the minus sign.';
     case 'tooManyDecimals':
-      return decimalCount === 0 ? 'Enter a whole number.' : `Use at most ${decimalCount} decimals.`;
+      return decimalCount === 0
+        ? 'Enter a whole number.'
+        : `Use at most ${formatCount(decimalCount, 'decimal')}.`;
     case 'tooLarge':
       return `Enter ${maximumText} or less.`;
   }

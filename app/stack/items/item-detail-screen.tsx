@@ -21,7 +21,7 @@ function ItemDetail({ item }: { item: HaulItem }) {
   const hasSaleAction = item.sold || isSellableFate(item.fate);
 
   const menuItems: MenuItems = [
-    item.sold && { label: 'Mark unsold', icon: 'rotate-ccw', onPress: markUnsold },
+    item.sold && { label: 'Mark as unsold', icon: 'rotate-ccw', onPress: markUnsold },
     { label: 'Delete item', icon: 'trash-2', isDestructive: true, onPress: requestDeletion },
   ];
   const footer = (

@@ -15,7 +15,7 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 const NEXT_STEP_LABELS = { invoice: 'Save and create invoice', payment: 'Save and take payment' };
 
 const invoiceablePricingSchema = pricingSchema.extend({
-  lines: pricingSchema.shape.lines.min(1, 'Pick a load size or add a line.'),
+  lines: pricingSchema.shape.lines.min(1, 'Choose a load size or add a line.'),
 });
 
 interface JobPriceFormProps {

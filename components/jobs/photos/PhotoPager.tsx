@@ -37,6 +37,7 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps) {
         ref={listRef}
         horizontal
         pagingEnabled
+        tabIndex={0}
         showsHorizontalScrollIndicator={false}
         data={photos}
         keyExtractor={({ imageUri }) => imageUri}

@@ -57,7 +57,7 @@ describe('close-out', () => {
     await tap('Create invoice');
     await tap('Save and create invoice');
 
-    expect(screen.getByText('Pick a load size or add a line.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose a load size or add a line.')).toBeOnTheScreen();
   });
 
   test('a price changed on site is invoiced with its discount and tax', async () => {

@@ -65,7 +65,7 @@ test('the list shows a change made in the editor', async () => {
   await openQuotes();
 
   await tap(/Q-0002/);
-  await tapMenuItem('Mark declined');
+  await tapMenuItem('Mark as declined');
   await tap('Back');
 
   expect(screen.getByRole('button', { name: /Q-0002/ })).toHaveTextContent(/Declined/);

@@ -24,8 +24,8 @@ test('Send from the preview marks a draft as sent', async () => {
 });
 
 test.each([
-  ['Mark accepted', 'Accepted'],
-  ['Mark declined', 'Declined'],
+  ['Mark as accepted', 'Accepted'],
+  ['Mark as declined', 'Declined'],
 ])('%s shows %s, and Undo restores Sent', async (action, label) => {
   await openSavedQuote({ status: 'sent' });
 

@@ -142,7 +142,7 @@ test('marks an item unsold, and Undo restores its sale', async () => {
   const { readSavedItems } = await renderItems();
   await tap('Sofa');
 
-  await tapMenuItem('Mark unsold');
+  await tapMenuItem('Mark as unsold');
   expect((await readSavedItems())[0]).toMatchObject({ sold: false, salePrice: null });
 
   await tap('Undo');
