@@ -2,6 +2,7 @@ import {
   createCrewMember,
   createCustomer,
   createDocument,
+  createInvoice,
   createJob,
   createLineItem,
   createProfile,
@@ -69,6 +70,13 @@ describe('a copied job', () => {
     const crewMembers = [createCrewMember({ active: false }), createCrewMember({ id: 'crew-2' })];
 
     expect(copyJob({ crewIds: ['crew-1', 'crew-2'] }, { crewMembers }).crewIds).toEqual(['crew-2']);
+  });
+
+  test('has the lines of its invoice, which can be corrected after the job', () => {
+    const lines = [createLineItem({ unitPrice: 28000 })];
+    const invoices = [createInvoice({ lines })];
+
+    expect(copyJob({ invoiceId: 'invoice-1' }, { invoices }).lines).toEqual(lines);
   });
 
   test('omits a trip fee', () => {

@@ -7,7 +7,7 @@ import type { BusinessDocument } from '../schemas/document';
 import type { Job } from '../schemas/job';
 import { isFeeLine } from './job-fees';
 import { DEFAULT_VISIT_COUNT, type JobInput } from './job-input';
-import { getPricingFields } from './job-pricing';
+import { getJobPricing, getPricingFields } from './job-pricing';
 import { suggestCrewIds } from './truck-crew';
 
 const DEFAULT_TIME = '09:00';
@@ -36,14 +36,15 @@ function suggestStart(currentMinute: string, date: string | undefined) {
 }
 
 /** The discount, PO number, tax rate and any fee were specific to the earlier job. */
-function getCopiedFields({ trucks, crewMembers }: BusinessDocument, job: Job): Partial<JobInput> {
+function getCopiedFields(document: BusinessDocument, job: Job): Partial<JobInput> {
+  const { trucks, crewMembers } = document;
   return {
     address: job.address,
     durationMin: job.durationMin,
     arrivalWindowMin: job.arrivalWindowMin,
     truckId: findRecord(trucks, job.truckId)?.active ? job.truckId : null,
     crewIds: job.crewIds.filter((id) => findRecord(crewMembers, id)?.active),
-    lines: job.lines.filter((line) => !isFeeLine(line)),
+    lines: getJobPricing(document, job).lines.filter((line) => !isFeeLine(line)),
     notes: job.notes,
   };
 }
