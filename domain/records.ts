@@ -16,7 +16,11 @@ const getIdLookup = memoizeByIdentity((records: readonly Identified[]) => {
   return (id: string) => {
     if (isIndexed || recordsById.has(id)) return recordsById.get(id);
     if (recordsById.size < MAX_SCAN_COUNT) {
-      recordsById.set(id, records[findRecordIndex(records, id)]);
+      // New and recently edited records are near the end.
+      recordsById.set(
+        id,
+        records.findLast((record) => record.id === id),
+      );
     } else {
       for (const record of records) recordsById.set(record.id, record);
       isIndexed = true;
@@ -24,11 +28,6 @@ const getIdLookup = memoizeByIdentity((records: readonly Identified[]) => {
     return recordsById.get(id);
   };
 });
-
-/** Returns -1 when no record has id. New and recently edited records are near the end. */
-function findRecordIndex(records: readonly Identified[], id: string): number {
-  return records.findLastIndex((record) => record.id === id);
-}
 
 export function findRecord<Item extends Identified>(
   records: readonly Item[],
@@ -45,10 +44,9 @@ export function getRecord<Item extends Identified>(records: readonly Item[], id:
 
 /** Replaces the record with the same id, or appends it. Other records keep their identity. */
 export function upsertRecord<Item extends Identified>(records: Item[], record: Item): Item[] {
-  const index = findRecordIndex(records, record.id);
-  const nextRecords = records.slice();
-  nextRecords[index === -1 ? records.length : index] = record;
-  return nextRecords;
+  const storedRecord = findRecord(records, record.id);
+  if (!storedRecord) return records.concat([record]);
+  return replaceRecords(records, [storedRecord], () => record);
 }
 
 /** Applies getReplacement to each of targets, which must be elements of records. */

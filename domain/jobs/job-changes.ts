@@ -10,11 +10,10 @@ export function getChangedFields(job: Job, fields: Partial<Job>): Partial<Job> {
   return Object.fromEntries(changedEntries);
 }
 
-/** Replaces jobs by id in one pass. Returns document itself when changedJobs is empty. */
+/** Replaces jobs by id. Returns document itself when changedJobs is empty. */
 export function replaceJobs(document: BusinessDocument, changedJobs: Job[]): BusinessDocument {
   if (changedJobs.length === 0) return document;
-  const changedJobsById = new Map(changedJobs.map((job) => [job.id, job]));
-  return { ...document, jobs: document.jobs.map((job) => changedJobsById.get(job.id) ?? job) };
+  return { ...document, jobs: changedJobs.reduce(upsertRecord, document.jobs) };
 }
 
 /** Returns document itself when job already has these values. */
@@ -24,6 +23,5 @@ export function updateJob(
   fields: Partial<Job>,
 ): BusinessDocument {
   const changes = getChangedFields(job, fields);
-  if (Object.keys(changes).length === 0) return document;
-  return { ...document, jobs: upsertRecord(document.jobs, { ...job, ...changes }) };
+  return replaceJobs(document, Object.keys(changes).length > 0 ? [{ ...job, ...changes }] : []);
 }
