@@ -25,7 +25,7 @@ export function CsvExportRow({ csvExport, onShare }: CsvExportRowProps) {
   const { colors } = useTheme();
   const { isBusy, runHandler } = useBusyHandler(() => onShare(csvExport));
   const { title, hint, icon } = KINDS[csvExport.kind];
-  const rowCount = csvExport.table.rows.length;
+  const { rowCount } = csvExport.table;
   const countText = formatCount(rowCount, 'row');
 
   if (rowCount === 0) {

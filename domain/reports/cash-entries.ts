@@ -38,16 +38,17 @@ function calculateNetPaidBefore(document: BusinessDocument, sale: Invoice | Job,
   return sumAmountsBefore(payments, date) - sumAmountsBefore(refunds, date);
 }
 
+export function listCashRecords({ payments, refunds }: BusinessDocument, range: DateRange) {
+  const isDatedInRange = ({ date }: Payment | Refund) => isInRange(date, range);
+  return [...payments.filter(isDatedInRange), ...refunds.filter(isDatedInRange)];
+}
+
 /**
  * Lists the payments, deposits and refunds dated in range, oldest first. The tax of an entry is
  * the change that it makes to round(net paid × tax ÷ total), so a sale's entries sum to its tax.
  */
 export function listCashEntries(document: BusinessDocument, range: DateRange): CashEntry[] {
-  const isDatedInRange = ({ date }: Payment | Refund) => isInRange(date, range);
-  const records = [
-    ...document.payments.filter(isDatedInRange),
-    ...document.refunds.filter(isDatedInRange),
-  ].sort(compareByDate);
+  const records = listCashRecords(document, range).sort(compareByDate);
   const netPaidBySale = new Map<Invoice | Job, number>();
 
   return records.map((record) => {

@@ -1,6 +1,7 @@
 import { isPayment } from '../billing/payment-lists';
-import { type DateRange, getDatePart, isInRange } from '../dates';
+import { type DateRange, getDatePart } from '../dates';
 import { calculateEvenPart } from '../expenses/shares';
+import { getJobsStartingInRange } from '../schedule/schedule-jobs';
 import type { Job } from '../schemas/job';
 import type { CashEntry } from './cash-entries';
 import { createRankedFigures, type ReportEntry, type ReportFigure } from './figures';
@@ -18,9 +19,9 @@ function getCrewIds(job: Job | undefined): readonly (string | null)[] {
 /** The minutes of each crew member, with one entry for each completed job dated in range. */
 export function calculateCrewMinutes(jobs: readonly Job[], range: DateRange): ReportFigure[] {
   const entries: CrewEntry[] = [];
-  for (const job of jobs) {
+  for (const job of getJobsStartingInRange(jobs, range)) {
+    if (job.status !== 'completed') continue;
     const date = getDatePart(job.start);
-    if (job.status !== 'completed' || !isInRange(date, range)) continue;
     for (const crewMemberId of getCrewIds(job)) {
       entries.push({ type: 'job', recordId: job.id, date, value: job.durationMin, crewMemberId });
     }

@@ -1,6 +1,7 @@
 import { type DateRange, getDatePart, isInRange } from '../dates';
 import { areItemFeesIncluded } from '../expenses/disposal-costs';
 import { getRecord } from '../records';
+import { getJobsStartingInRange } from '../schedule/schedule-jobs';
 import type { BusinessDocument } from '../schemas/document';
 import type { HaulItem } from '../schemas/haul-item';
 import type { Job } from '../schemas/job';
@@ -31,7 +32,11 @@ function createEntry(type: EntryType, item: HaulItem, job: Job, date: string, va
 
 export function listItemEntries(document: BusinessDocument, range: DateRange): ItemEntries {
   const entries: ItemEntries = { hauled: [], sales: [], fees: [] };
-  for (const item of document.haulItems) {
+  const jobIds = new Set(getJobsStartingInRange(document.jobs, range).map(({ id }) => id));
+  const items = document.haulItems.filter(
+    ({ jobId, saleDate }) => jobIds.has(jobId) || (saleDate && isInRange(saleDate, range)),
+  );
+  for (const item of items) {
     const job = getRecord(document.jobs, item.jobId);
     const jobDate = getDatePart(job.start);
     const saleDate = item.saleDate ?? jobDate;

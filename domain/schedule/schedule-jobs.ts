@@ -19,13 +19,15 @@ export function filterJobs(jobs: readonly Job[], { truckId, crewMemberId }: Sche
   );
 }
 
+export function getJobsStartingInRange(jobs: readonly Job[], { from, to }: DateRange): Job[] {
+  const lastMinute = `${to}T23:59`;
+  return jobs.filter(({ start }) => start >= from && start <= lastMinute);
+}
+
 /** The jobs that overlap range, earliest first, including those that cross midnight into it. */
 function getJobsInRange(jobs: readonly Job[], { from, to }: DateRange): Job[] {
   // A job lasts at most 24 hours, so only one that starts on the previous day can reach from.
-  const previousDate = addDays(from, -1);
-  const nextDate = addDays(to, 1);
-  return jobs
-    .filter(({ start }) => start >= previousDate && start < nextDate)
+  return getJobsStartingInRange(jobs, { from: addDays(from, -1), to })
     .filter((job) => job.start >= from || getJobEnd(job) > `${from}T00:00`)
     .sort(compareByStart);
 }

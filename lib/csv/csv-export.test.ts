@@ -129,3 +129,13 @@ describe('totals of the sample data', () => {
     expect(sumBy(data, (row) => Math.round(Number(row[header]) * 100))).toBe(expectedSum);
   });
 });
+
+test('counts the rows that each file has', () => {
+  const document = createSampleDocument({ jobCount: 150, seed: 1, now: NOW });
+
+  const tables = listCsvExports({ document, range: RANGE, today: TODAY }).map(({ table }) => table);
+
+  expect(tables.map((table) => table.rowCount)).toEqual(
+    tables.map((table) => table.listRows().length),
+  );
+});

@@ -23,7 +23,7 @@ export function CsvExportScreen({ route }: StackScreenProps<'CsvExport'>) {
     initialRange ? createPeriodFromRange(initialRange) : createPeriod('year', today),
   );
   const csvExports = listCsvExports({ document, range: period.range, today });
-  const nonEmptyExports = csvExports.filter(({ table }) => table.rows.length > 0);
+  const nonEmptyExports = csvExports.filter(({ table }) => table.rowCount > 0);
 
   return (
     <ScrollScreen

@@ -8,14 +8,20 @@ import { sortByName } from '@/domain/text-search';
 
 import { createExportTable, type ExportQuery } from './export-table';
 
-function createTotalReader(entries: readonly SaleEntry[]) {
-  const entriesByCustomer = groupBy(entries, ({ sale }) => sale.customerId);
-  return ({ id }: Customer) => ({ amount: sumValues(entriesByCustomer.get(id) ?? []) });
+/** Calls listEntries for the first cell, because the export screen only counts the rows. */
+function createTotalReader(listEntries: () => readonly SaleEntry[]) {
+  let entriesByCustomer: Map<string, SaleEntry[]> | undefined;
+  return ({ id }: Customer) => {
+    entriesByCustomer ??= groupBy(listEntries(), ({ sale }) => sale.customerId);
+    return { amount: sumValues(entriesByCustomer.get(id) ?? []) };
+  };
 }
 
 /** Lists every customer, so that the balances sum to the outstanding balance. */
 export function createCustomerTable({ document, range }: ExportQuery) {
-  return createExportTable(sortByName(document.customers), {
+  const { customers } = document;
+  const rows = { length: customers.length, listRows: () => sortByName(customers) };
+  return createExportTable(rows, {
     Name: ({ name }) => name,
     Phone: ({ phone }) => phone,
     Email: ({ email }) => email,
@@ -23,8 +29,8 @@ export function createCustomerTable({ document, range }: ExportQuery) {
     Notes: ({ notes }) => notes,
     'Tax exempt': ({ taxExempt }) => (taxExempt ? 'Yes' : 'No'),
     Archived: ({ archived }) => (archived ? 'Yes' : 'No'),
-    'Invoiced in period': createTotalReader(listInvoicedEntries(document, range)),
-    'Paid in period': createTotalReader(listCashEntries(document, range)),
+    'Invoiced in period': createTotalReader(() => listInvoicedEntries(document, range)),
+    'Paid in period': createTotalReader(() => listCashEntries(document, range)),
     'Balance today': ({ id }) => ({ amount: calculateCustomerBalance(document, id) }),
   });
 }

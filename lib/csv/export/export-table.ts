@@ -6,8 +6,9 @@ export type ExportCell = string | number | { amount: number } | null;
 
 export interface ExportTable {
   headers: string[];
-  /** Cells are computed on demand, so that counting rows is cheap and writing them can yield. */
-  rows: (() => ExportCell[])[];
+  rowCount: number;
+  /** Cells are computed on demand, so that writing them can yield. */
+  listRows: () => (() => ExportCell[])[];
 }
 
 export interface ExportQuery {
@@ -16,14 +17,22 @@ export interface ExportQuery {
   today: string;
 }
 
+/** Rows that are cheaper to count than to list. The export screen only counts them. */
+interface LazyRows<Row> {
+  length: number;
+  listRows: () => Row[];
+}
+
 /** columns maps each header to the function that reads its cell, in column order. */
 export function createExportTable<Row>(
-  rows: readonly Row[],
+  rows: Row[] | LazyRows<Row>,
   columns: Record<string, (row: Row) => ExportCell>,
 ): ExportTable {
   const cellReaders = Object.values(columns);
+  const listRows = () => (Array.isArray(rows) ? rows : rows.listRows());
   return {
     headers: Object.keys(columns),
-    rows: rows.map((row) => () => cellReaders.map((readCell) => readCell(row))),
+    rowCount: rows.length,
+    listRows: () => listRows().map((row) => () => cellReaders.map((readCell) => readCell(row))),
   };
 }

@@ -1,6 +1,6 @@
 import { PAYMENT_METHOD_LABELS } from '@/domain/billing/payment-methods';
 import { findRecord, getRecord } from '@/domain/records';
-import { type CashEntry, listCashEntries } from '@/domain/reports/cash-entries';
+import { type CashEntry, listCashEntries, listCashRecords } from '@/domain/reports/cash-entries';
 
 import { createExportTable, type ExportQuery } from './export-table';
 
@@ -10,7 +10,9 @@ function getTypeLabel({ type, record }: CashEntry): string {
 }
 
 export function createPaymentTable({ document, range }: ExportQuery) {
-  return createExportTable(listCashEntries(document, range), {
+  const { length } = listCashRecords(document, range);
+  const rows = { length, listRows: () => listCashEntries(document, range) };
+  return createExportTable(rows, {
     Date: ({ date }) => date,
     Type: getTypeLabel,
     Invoice: ({ sale }) => ('number' in sale ? sale.number : null),

@@ -27,7 +27,7 @@ function formatCell(cell: ExportCell, { currency, locale }: MoneyFormat): string
 
 export async function writeCsvFile(
   fileName: string,
-  { headers, rows }: ExportTable,
+  { headers, listRows }: ExportTable,
   { directory, format, onProgress }: WriteOptions,
 ): Promise<void> {
   // Where the decimal mark is a comma, Excel splits columns at semicolons.
@@ -39,7 +39,7 @@ export async function writeCsvFile(
     });
 
   const lines = [formatLine(headers)];
-  await processInBatches(rows, (getCells) => lines.push(formatLine(getCells())), onProgress);
+  await processInBatches(listRows(), (getCells) => lines.push(formatLine(getCells())), onProgress);
   await directory.writeBase64(fileName, BYTE_ORDER_MARK_BASE64);
   await directory.writeText(fileName, `${lines.join('\r\n')}\r\n`, { append: true });
 }
