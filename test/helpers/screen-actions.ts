@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { waitInAct } from './act-scope';
+
 const PRESSABLE_ROLES = /^(button|tab|radio|checkbox)$/;
 /** The tab navigator sets state in a timer shortly after it mounts or changes tab. */
 export const TAB_TRANSITION_MS = 40;
@@ -9,7 +11,7 @@ let tapCount = 0;
 
 /** Lets pending promises and the renders that follow them finish. */
 export async function flushUpdates(delayMs = 0) {
-  await act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
+  await waitInAct(delayMs);
 }
 
 /** Presses the one visible button, tab or chip whose accessible name or text matches name. */

@@ -2,7 +2,9 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { TextDecoder } from 'node:util';
 
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
+
+import { wrapTimersInAct } from './act-scope';
 
 // Where Node's Buffer exists, @exodus/bytes assumes that the global TextDecoder is Node's too.
 Object.assign(globalThis, { TextDecoder });
@@ -31,11 +33,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// The tab navigator and the lists set state in timers, which can fire between two awaited actions.
-// requestAnimationFrame is a timer here too.
-const setNodeTimeout = globalThis.setTimeout;
-globalThis.setTimeout = (callback, delayMs, ...values) =>
-  setNodeTimeout(() => act(() => void callback(...values)), delayMs);
+wrapTimersInAct();
 
 // The first render of a test file transforms lazily loaded modules when the cache is cold.
 configure({ asyncUtilTimeout: 15_000 });
