@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { MonthButton } from '@/components/schedule/MonthButton';
 import { ScheduleContent } from '@/components/schedule/ScheduleContent';
 import { ScheduleFilterChips } from '@/components/schedule/ScheduleFilterChips';
+import { TodayButton } from '@/components/schedule/TodayButton';
 import { TruckScheduleButton } from '@/components/schedule/TruckScheduleButton';
 import { WeekStrip } from '@/components/schedule/WeekStrip';
 import { AddButton } from '@/components/ui/AddButton';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -54,15 +54,7 @@ export function ScheduleScreen({ route }: TabScreenProps<'Schedule'>) {
 
   const headerActions = (
     <>
-      {date !== today && (
-        <Button
-          variant="link"
-          size="small"
-          label="Today"
-          accessibilityLabel="Back to today"
-          onPress={() => selectDate(today)}
-        />
-      )}
+      {date !== today && <TodayButton onPress={() => selectDate(today)} />}
       <TruckScheduleButton date={date} truckId={filter.truckId} />
     </>
   );

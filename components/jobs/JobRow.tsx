@@ -29,11 +29,7 @@ interface JobRowProps {
   isCard?: boolean;
 }
 
-export const JobRow = memo(function JobRow({
-  job,
-  variant = 'day',
-  isCard = variant !== 'upNext',
-}: JobRowProps) {
+export const JobRow = memo(function JobRow({ job, variant = 'day', isCard }: JobRowProps) {
   const navigation = useAppNavigation();
   const { formatAmount, formatRelativeDate, formatShortDate } = useFormatter();
   const today = useToday();
@@ -56,7 +52,7 @@ export const JobRow = memo(function JobRow({
       : { title, detail: joinDetails(formatRelativeDate(date, today), address), value };
   }
 
-  const Container = isCard ? CardRow : Row;
+  const Container = (isCard ?? variant !== 'upNext') ? CardRow : Row;
   return (
     <Container
       {...getContent()}

@@ -15,7 +15,8 @@ interface MonthButtonProps {
 /** Shows the month of date and opens the date picker. */
 export function MonthButton({ date, onSelectDate }: MonthButtonProps) {
   const { formatMonthYear, formatShortMonth } = useFormatter();
-  const isNarrow = useWindowDimensions().width < FULL_MONTH_MIN_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < FULL_MONTH_MIN_WINDOW_WIDTH;
   const monthText = isNarrow
     ? `${formatShortMonth(date)} ${date.slice(0, 4)}`
     : formatMonthYear(date);

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { Pressable, ScrollView } from 'react-native';
 
 import { useServices } from '@/context/services-context';
+import { MAX_FONT_SCALE } from '@/theme';
 
 import { mergeClasses } from './class-names';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +17,7 @@ interface ChipProps {
   icon?: IconName;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   className?: string;
 }
 
@@ -27,6 +29,7 @@ export function Chip({
   icon,
   trailingIcon,
   accessibilityLabel = label,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   className,
 }: ChipProps) {
   const { haptics } = useServices();
@@ -50,7 +53,13 @@ export function Chip({
       )}
     >
       {icon && <Icon name={icon} color={color} size={16} />}
-      <Text variant="control" color={color} numberOfLines={1} className="shrink">
+      <Text
+        variant="control"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="shrink"
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} color={color} size={16} />}

@@ -32,6 +32,8 @@ export function MenuChip<Value>({ label, icon, options, value, onChange }: MenuC
       label={selectedLabel}
       accessibilityLabel={`${label}, ${selectedLabel}`}
       isSelected={value !== options[0]?.value}
+      // Two of these chips share one row.
+      maxFontSizeMultiplier={1.2}
       className="max-w-[42%] shrink px-3"
       onPress={() => showSheet({ title: label, content: <Menu items={items} /> })}
     />

@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '@/context/services-context';
 
@@ -20,6 +20,8 @@ export function SegmentedControl<Value extends string>({
   className,
 }: SegmentedControlProps<Value>) {
   const { haptics } = useServices();
+  // Four labels fill a narrow screen at the default text size.
+  const canWrap = useWindowDimensions().fontScale > 1;
 
   function selectValue(nextValue: Value) {
     haptics.playFeedback('selection');
@@ -27,7 +29,14 @@ export function SegmentedControl<Value extends string>({
   }
 
   return (
-    <View role="tablist" className={mergeClasses('flex-row rounded-2xl bg-track px-1', className)}>
+    <View
+      role="tablist"
+      className={mergeClasses(
+        'flex-row rounded-2xl bg-track px-1',
+        canWrap && 'flex-wrap',
+        className,
+      )}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -1,6 +1,7 @@
 import { type ComponentType, useState } from 'react';
 import { View } from 'react-native';
 
+import { useToday } from '@/context/ClockProvider';
 import { useServices } from '@/context/services-context';
 import { useTheme } from '@/context/ThemeProvider';
 import { getTimePart, toDateString, toDateTimeString, toInstant } from '@/domain/dates';
@@ -8,9 +9,6 @@ import { useSheet } from '@/hooks/useSheet';
 import type { DateTimeRequest, InlineDateTimePickerProps } from '@/services/device-views';
 
 import { Button } from './Button';
-
-/** A date without a daylight saving transition, on which every time of day exists. */
-const TIME_REFERENCE_DATE = '2001-01-15';
 
 interface InlinePickerProps extends DateTimeRequest {
   PickerView: ComponentType<InlineDateTimePickerProps>;
@@ -53,6 +51,9 @@ interface PickRequest {
 export function useDateTimePicker() {
   const { dateTimePicker } = useServices().views;
   const { showSheet } = useSheet();
+  // January 15 has no daylight saving transition. The year is the current one because Hermes
+  // applies a zone's present UTC offset to every year, and the native picker does not.
+  const timeReferenceDate = `${useToday().slice(0, 4)}-01-15`;
 
   function openPicker(title: string, request: DateTimeRequest, onPick: (value: Date) => void) {
     if (dateTimePicker.presentation === 'dialog') {
@@ -73,7 +74,7 @@ export function useDateTimePicker() {
     pickTime: ({ title, value, onPick }: PickRequest) =>
       openPicker(
         title,
-        { mode: 'time', value: toInstant(`${TIME_REFERENCE_DATE}T${value}`) },
+        { mode: 'time', value: toInstant(`${timeReferenceDate}T${value}`) },
         (picked) => onPick(getTimePart(toDateTimeString(picked))),
       ),
   };

@@ -79,3 +79,17 @@ test('a sheet that was closed before its first layout closes again once it opens
 
   expect(forceClose).toHaveBeenCalledTimes(1);
 });
+
+test('the time picker opens on a date of the current year', async () => {
+  const { services } = await renderApp();
+  const { dateTimePicker } = services.views;
+  const openDialog = dateTimePicker.open && jest.spyOn(dateTimePicker, 'open');
+  await tap('Schedule');
+  await tap('New job');
+
+  await tap(/^Start time, /);
+
+  const request =
+    openDialog?.mock.calls[0][0] ?? screen.UNSAFE_getByType(dateTimePicker.View).props;
+  expect(request.value.getFullYear()).toBe(2027);
+});
