@@ -25,14 +25,14 @@ test('shows every figure of the month', async () => {
   expect(getButtonLabels().filter((label) => /\d/.test(label))).toEqual([
     'Profit in March 2027 $634.69',
     'Payments received $1,191.26',
-    'Refunds -$80.00',
-    'Sales tax collected -$54.22',
+    'Refunds −$80.00',
+    'Sales tax collected −$54.22',
     'Resale $145.00',
-    'Dump fees and expenses -$537.35',
-    'Item disposal fees -$30.00',
+    'Dump fees and expenses −$537.35',
+    'Item disposal fees −$30.00',
     'Truck 1 $622.61',
     'Truck 2 $172.08',
-    'Unassigned -$160.00',
+    'Unassigned −$160.00',
     'Resale 1 item',
     'Disposal 5 items',
     'Recycle 3 items',
@@ -43,13 +43,13 @@ test('shows every figure of the month', async () => {
     'Taxable sales $657.04',
     'Exempt sales $400.00',
     'Tax collected $54.22',
+    'Cheque $450.00',
     'Cash $328.88',
     'Card $250.00',
     'Transfer $162.38',
-    'Cheque $450.00',
+    'Labor $300.00',
     'Dump fee $145.01',
     'Fuel $80.00',
-    'Labor $300.00',
     'Other $12.34',
     'Marcus 2 jobs 5 hr',
     'Teo 3 jobs 4 hr 15 min',
@@ -71,7 +71,7 @@ test('gives the chart a text equivalent', async () => {
 
   expect(
     screen.getByLabelText(
-      'Profit by week: 1–7 $391.19, 8–14 -$86.20, 15–21 $231.19, 22–28 $110.85, 29–31 -$12.34',
+      'Profit by week: 1–7 $391.19, 8–14 −$86.20, 15–21 $231.19, 22–28 $110.85, 29–31 −$12.34',
     ),
   ).toBeOnTheScreen();
 });
@@ -82,7 +82,7 @@ test('steps to the previous month', async () => {
   await tap('Previous month');
 
   // 92.38 − 120
-  expect(screen.getByLabelText('Profit in February 2027 -$27.62')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Profit in February 2027 −$27.62')).toBeOnTheScreen();
 });
 
 test.each([
@@ -109,13 +109,13 @@ test('shows chosen dates', async () => {
 test('lists the records of a figure with their part of it', async () => {
   await openReports();
 
-  await tap('Unassigned -$160.00');
+  await tap('Unassigned −$160.00');
 
   expect(screen.getByText('March 2027 · 3 records')).toBeOnTheScreen();
-  expect(screen.getAllByText(/^-?\$/).map(({ props }) => props.children)).toEqual([
-    '-$160.00',
-    '-$300.00',
-    '-$10.00',
+  expect(screen.getAllByText(/^−?\$/).map(({ props }) => props.children)).toEqual([
+    '−$160.00',
+    '−$300.00',
+    '−$10.00',
     '$150.00',
   ]);
 });
