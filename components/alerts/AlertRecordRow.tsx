@@ -5,7 +5,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { CardRow } from '@/components/ui/Row';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
-import type { AlertRecord } from '@/domain/alerts/alerts';
+import type { AlertRecord, RecordAlertKind } from '@/domain/alerts/alerts';
 import { formatRenewal } from '@/domain/fleet/fleet-text';
 import type { TruckRenewal } from '@/domain/fleet/truck-renewals';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -25,8 +25,11 @@ function RenewalRow({ renewal }: { renewal: TruckRenewal }) {
   );
 }
 
-export function AlertRecordRow({ record }: { record: AlertRecord }) {
+export function AlertRecordRow({ record, kind }: { record: AlertRecord; kind: RecordAlertKind }) {
   if ('truck' in record) return <RenewalRow renewal={record} />;
-  if ('start' in record) return <JobRow job={record} variant="summary" />;
+  if ('start' in record) {
+    const targetRoute = kind === 'unassignedJobs' ? 'JobForm' : 'JobDetail';
+    return <JobRow job={record} variant="summary" targetRoute={targetRoute} />;
+  }
   return 'validUntil' in record ? <QuoteRow quote={record} /> : <InvoiceRow invoice={record} />;
 }

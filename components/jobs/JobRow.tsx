@@ -27,9 +27,15 @@ interface JobRowProps {
   variant?: 'day' | 'upNext' | 'history' | 'summary';
   /** False for a row inside a card, which is the default of upNext. */
   isCard?: boolean;
+  targetRoute?: 'JobDetail' | 'JobForm';
 }
 
-export const JobRow = memo(function JobRow({ job, variant = 'day', isCard }: JobRowProps) {
+export const JobRow = memo(function JobRow({
+  job,
+  variant = 'day',
+  isCard,
+  targetRoute = 'JobDetail',
+}: JobRowProps) {
   const navigation = useAppNavigation();
   const { formatAmount, formatRelativeDate, formatShortDate } = useFormatter();
   const today = useToday();
@@ -57,7 +63,7 @@ export const JobRow = memo(function JobRow({ job, variant = 'day', isCard }: Job
     <Container
       {...getContent()}
       badge={JOB_STATUS_BADGES[job.status]}
-      onPress={() => navigation.push('JobDetail', { jobId: job.id })}
+      onPress={() => navigation.push(targetRoute, { jobId: job.id })}
     />
   );
 });

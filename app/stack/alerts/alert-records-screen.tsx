@@ -18,7 +18,7 @@ const TEXTS: Record<StackParamList['AlertRecords']['kind'], { title: string; hin
   },
   unassignedJobs: {
     title: 'No truck or crew',
-    hint: 'Open a job and edit it to choose its truck and crew.',
+    hint: 'Open a job to choose its truck and crew.',
   },
   expiringQuotes: {
     title: 'Quotes expiring',
@@ -43,7 +43,7 @@ export function AlertRecordsScreen({ route }: StackScreenProps<'AlertRecords'>) 
         keyExtractor={(record) =>
           'truck' in record ? `${record.truck.id}:${record.kind}` : record.id
         }
-        renderItem={({ item }) => <AlertRecordRow record={item} />}
+        renderItem={({ item }) => <AlertRecordRow record={item} kind={kind} />}
         ListHeaderComponent={alert && <Text color="muted">{hint}</Text>}
         ListEmptyComponent={NoAlertsState}
       />

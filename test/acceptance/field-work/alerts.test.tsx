@@ -107,6 +107,18 @@ test('several jobs to invoice can each be invoiced from their list', async () =>
   expect(screen.getAllByRole('button', { name: /^Create invoice/ })).toHaveLength(2);
 });
 
+test('a job in the list without a truck opens its form', async () => {
+  await renderDashboard({
+    trucks: [createTruck()],
+    jobs: [createJob(), createJob({ id: 'job-2', start: '2027-03-24T09:00' })],
+  });
+  await tap('2 jobs need a truck or crew');
+
+  await tap(/Tomorrow/);
+
+  expect(screen.getByRole('heading', { name: 'Edit job' })).toBeOnTheScreen();
+});
+
 test('the bell counts the alerts and opens those that the Dashboard omits', async () => {
   await renderDashboard({
     invoices: [createInvoice({ dueDate: '2027-03-20' })],
