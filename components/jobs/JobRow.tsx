@@ -62,6 +62,7 @@ export const JobRow = memo(function JobRow({
   return (
     <Container
       {...getContent()}
+      isDetailSingleLine
       badge={JOB_STATUS_BADGES[job.status]}
       onPress={() => navigation.push(targetRoute, { jobId: job.id })}
     />

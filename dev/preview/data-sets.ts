@@ -1,5 +1,6 @@
 import { clear } from 'idb-keyval';
 
+import { MAX_BACKUP_PHOTO_BYTES } from '@/constants/limits';
 import { createEmptyDocument } from '@/domain/empty-document';
 import type { BusinessDocument } from '@/domain/schemas/document';
 import { createDocumentCopies } from '@/lib/storage/document-copies';
@@ -19,15 +20,24 @@ export async function replaceStoredData(businessDocument: BusinessDocument | nul
   await createDocumentStorage(browserKeyValueStore).saveDocument(businessDocument);
 }
 
+async function storeIllustratedSample(sample: BusinessDocument) {
+  await replaceStoredData(attachSampleImages(sample));
+  const { images } = await openBrowserFiles();
+  await writeSampleImages(images);
+  return images;
+}
+
 /** The values of the `data` URL parameter. Each function stores its variant of the sample. */
 export const DATA_SETS = {
   empty: () => replaceStoredData(null),
   new: (sample) => replaceStoredData(createEmptyDocument(sample.profile)),
   sample: replaceStoredData,
   extreme: (sample) => replaceStoredData(createExtremeDocument(sample)),
-  async illustrated(sample) {
-    await replaceStoredData(attachSampleImages(sample));
-    await writeSampleImages((await openBrowserFiles()).images);
+  illustrated: storeIllustratedSample,
+  /** Pads one photo, so that a backup needs several files. */
+  async largePhotos(sample) {
+    const images = await storeIllustratedSample(sample);
+    await images.writeText('before.png', ' '.repeat(MAX_BACKUP_PHOTO_BYTES), { append: true });
   },
   /** An unreadable manifest, with a previous save and a daily snapshot to recover from. */
   async damaged(sample) {
@@ -36,6 +46,6 @@ export const DATA_SETS = {
     await createDocumentCopies(await createBrowserServices(), 'snapshot').writeCopy(sample);
     await browserKeyValueStore.setItem(MANIFEST_KEY, '{');
   },
-} satisfies Record<string, (sample: BusinessDocument) => Promise<void>>;
+} satisfies Record<string, (sample: BusinessDocument) => Promise<unknown>>;
 
 export type DataSetName = keyof typeof DATA_SETS;

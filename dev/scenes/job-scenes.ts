@@ -2,7 +2,7 @@ import type { Scene } from './scene';
 import { OPEN_CUSTOMER, OPEN_JOB } from './steps';
 
 export const JOB_SCENES: Scene[] = [
-  { name: 'job', steps: [...OPEN_JOB], expectedText: 'Start job', isDense: true, isLong: true },
+  { name: 'job', steps: OPEN_JOB, expectedText: 'Start job', isDense: true, isLong: true },
   {
     name: 'job-completed',
     data: 'illustrated',
@@ -51,7 +51,7 @@ export const JOB_SCENES: Scene[] = [
     ],
     expectedText: 'Put back on schedule',
   },
-  { name: 'customer', steps: [...OPEN_CUSTOMER], expectedText: 'Paid to date', isDense: true },
+  { name: 'customer', steps: OPEN_CUSTOMER, expectedText: 'Paid to date', isDense: true },
   { name: 'customer-menu', steps: [...OPEN_CUSTOMER, 'More actions'], expectedText: 'Statement' },
   { name: 'customer-new', steps: ['Customers', 'New customer'], expectedText: 'Save customer' },
   {

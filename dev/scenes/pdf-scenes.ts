@@ -16,7 +16,7 @@ export const PDF_SCENES: Scene[] = [
     expectedText: 'Invoice preview',
   },
   {
-    name: 'preview-invoice-photos',
+    name: 'preview-invoice-paid',
     data: 'illustrated',
     steps: ['Schedule', /, Completed$/, 'View invoice', 'More actions', 'Preview PDF'],
     expectedText: 'Invoice preview',

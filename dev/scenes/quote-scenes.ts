@@ -1,9 +1,9 @@
 import type { Scene } from './scene';
-import { OPEN_SENT_QUOTE, OPEN_SIGNED_QUOTE } from './steps';
+import { fillInput, OPEN_SENT_QUOTE, OPEN_SIGNED_QUOTE } from './steps';
 
 export const QUOTE_SCENES: Scene[] = [
   { name: 'quote-new', steps: ['New quote'], expectedText: 'Save draft', isLong: true },
-  { name: 'quote', steps: [...OPEN_SENT_QUOTE], expectedText: 'Convert to job', isDense: true },
+  { name: 'quote', steps: OPEN_SENT_QUOTE, expectedText: 'Convert to job', isDense: true },
   {
     name: 'quote-menu',
     steps: [...OPEN_SENT_QUOTE, 'More actions'],
@@ -18,7 +18,7 @@ export const QUOTE_SCENES: Scene[] = [
   {
     name: 'quote-signed',
     data: 'illustrated',
-    steps: [...OPEN_SIGNED_QUOTE],
+    steps: OPEN_SIGNED_QUOTE,
     expectedText: /^Signed by /,
   },
   {
@@ -40,4 +40,18 @@ export const QUOTE_SCENES: Scene[] = [
   },
   { name: 'price-book-load-size', steps: ['Price book', /^1\/2 /], expectedText: 'Edit load size' },
   { name: 'price-book-extra', steps: ['Price book', 'Add extra'], expectedText: 'New extra' },
+  {
+    name: 'price-missing',
+    steps: [
+      'Price book',
+      'Add extra',
+      fillInput('Name', 'Piano'),
+      'Save',
+      (page) => page.getByText('Price book saved').waitFor(),
+      'Back',
+      'New quote',
+      'Add Piano',
+    ],
+    expectedText: 'Set a price',
+  },
 ];

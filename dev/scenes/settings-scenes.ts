@@ -49,8 +49,8 @@ export const SETTINGS_SCENES: Scene[] = [
     steps: ['Settings', /^Export spreadsheets/],
     expectedText: 'Save all to a folder',
   },
-  { name: 'csv-import', steps: [...OPEN_CSV_IMPORT], expectedText: 'How it works' },
-  { name: 'csv-import-preview', steps: [...OPEN_CSV_PREVIEW], expectedText: 'Import 2 customers' },
+  { name: 'csv-import', steps: OPEN_CSV_IMPORT, expectedText: 'How it works' },
+  { name: 'csv-import-preview', steps: OPEN_CSV_PREVIEW, expectedText: 'Import 2 customers' },
   {
     name: 'csv-import-columns',
     steps: [...OPEN_CSV_PREVIEW, 'Match columns'],
@@ -61,12 +61,12 @@ export const SETTINGS_SCENES: Scene[] = [
     steps: [...OPEN_CSV_PREVIEW, 'Import 2 customers'],
     expectedText: '2 customers added',
   },
-  { name: 'backup', steps: [...OPEN_BACKUP], expectedText: 'No backup yet' },
+  { name: 'backup', steps: OPEN_BACKUP, expectedText: 'No backup yet' },
   {
-    name: 'backup-photos',
-    data: 'illustrated',
-    steps: [...OPEN_BACKUP],
-    expectedText: 'No backup yet',
+    name: 'backup-files',
+    data: 'largePhotos',
+    steps: OPEN_BACKUP,
+    expectedText: 'Backup files',
   },
   {
     name: 'backup-progress',
