@@ -71,7 +71,9 @@ export function planBackup(
   imageFiles: readonly FileEntry[],
 ): BackupFilePlan[] {
   const byteCounts = new Map(imageFiles.map(({ name, byteCount }) => [name, byteCount]));
-  const images = [...getImageReferences(document).values()].flatMap((reference) => {
+  // The Backup screen first renders without imageFiles, and must not wait for a scan of document.
+  const references = imageFiles.length > 0 ? [...getImageReferences(document).values()] : [];
+  const images = references.flatMap((reference) => {
     const byteCount = byteCounts.get(reference.name);
     return byteCount === undefined ? [] : { ...reference, byteCount };
   });
