@@ -38,7 +38,12 @@ export const MONEY_SCENES: Scene[] = [
   { name: 'payment-new', steps: [...OPEN_INVOICE, 'Record payment'], expectedText: 'Save payment' },
   {
     name: 'payment-batch',
-    steps: ['Invoices', /^Springfield Housing/, /^Springfield Housing/, 'Record payment'],
+    steps: [
+      'Customers',
+      fillInput('Search by name or phone', 'Springfield Housing'),
+      /^Springfield Housing/,
+      'Record payment',
+    ],
     expectedText: 'Save payment',
     isDense: true,
   },
