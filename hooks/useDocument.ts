@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useSyncExternalStore } from 'react';
+import { use, useState, useSyncExternalStore } from 'react';
 
 import { useAppStore } from '@/context/StoreProvider';
 import type { BusinessDocument } from '@/domain/schemas/document';
@@ -37,4 +37,11 @@ export function useDocument(): BusinessDocument {
 export function useDocumentGetter(): () => BusinessDocument {
   const store = useAppStore();
   return () => getLoadedDocument(store.getState());
+}
+
+/** The document at the first render, so that a form's figures do not change while it closes. */
+export function useDocumentSnapshot(): BusinessDocument {
+  const getDocument = useDocumentGetter();
+  const [document] = useState(getDocument);
+  return document;
 }

@@ -1,14 +1,13 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
-import { Menu } from '@/components/ui/Menu';
+import { useMenu } from '@/components/ui/Menu';
 import { useServices } from '@/context/services-context';
 import { findRecord } from '@/domain/records';
 import type { BusinessDocument } from '@/domain/schemas/document';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentGetter } from '@/hooks/useDocument';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useSheet } from '@/hooks/useSheet';
 import { type FormDraft, loadDrafts, removeDrafts } from '@/lib/storage/form-drafts';
 
 /** The form for a job's price has no customer field. */
@@ -25,7 +24,7 @@ export function DraftPrompt() {
   const { keyValueStore } = useServices();
   const navigation = useAppNavigation();
   const getDocument = useDocumentGetter();
-  const { showSheet } = useSheet();
+  const showMenu = useMenu();
   const { runAction } = useFeedback();
 
   const offerDrafts = useEffectEvent((drafts: FormDraft[]) => {
@@ -49,10 +48,7 @@ export function DraftPrompt() {
           ),
         ),
     };
-    showSheet({
-      title: 'You have unsaved work',
-      content: <Menu items={[...resumeItems, discardItem]} />,
-    });
+    showMenu('You have unsaved work', [...resumeItems, discardItem]);
   });
 
   useEffect(() => {

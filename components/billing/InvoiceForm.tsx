@@ -14,10 +14,10 @@ import { hasInvoicePayments } from '@/domain/billing/invoice-locks';
 import { getDefaultTax } from '@/domain/customer-terms';
 import type { Customer } from '@/domain/schemas/customer';
 import type { Invoice } from '@/domain/schemas/invoice';
-import { useDocumentSnapshot } from '@/hooks/billing/useDocumentSnapshot';
 import { PRICING_ERROR_FIELDS } from '@/hooks/pricing/pricing-error-fields';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
+import { useDocumentSnapshot } from '@/hooks/useDocument';
 import { useRecordForm } from '@/hooks/useRecordForm';
 
 const ERROR_FIELDS = {

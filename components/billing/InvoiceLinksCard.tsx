@@ -5,18 +5,17 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
-import { findRecord } from '@/domain/records';
 import type { Invoice } from '@/domain/schemas/invoice';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 /** The customer and the job of an invoice. */
 export function InvoiceLinksCard({ invoice }: { invoice: Invoice }) {
   const navigation = useAppNavigation();
   const { formatShortDate } = useFormatter();
   const today = useToday();
-  const customer = useDocumentValue(({ customers }) => findRecord(customers, invoice.customerId));
-  const job = useDocumentValue(({ jobs }) => findRecord(jobs, invoice.jobId));
+  const customer = useRecord('customers', invoice.customerId);
+  const job = useRecord('jobs', invoice.jobId);
 
   return (
     <Card className="py-3">

@@ -6,10 +6,10 @@ import { useFormatter } from '@/context/FormatterProvider';
 import { calculateInvoiceBalance, isInvoiceOpen, isInvoiceOverdue } from '@/domain/balances';
 import { countDaysBetween } from '@/domain/dates';
 import { formatCount, joinDetails } from '@/domain/formatter';
-import { findRecord } from '@/domain/records';
 import type { Invoice } from '@/domain/schemas/invoice';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentValue } from '@/hooks/useDocument';
+import { useCustomerName } from '@/hooks/useRecord';
 
 import { getInvoiceBadge } from './invoice-badge';
 
@@ -30,9 +30,7 @@ export const InvoiceRow = memo(function InvoiceRow({
   const navigation = useAppNavigation();
   const { formatAmount, formatShortDate } = useFormatter();
   const today = useToday();
-  const customerName = useDocumentValue(
-    ({ customers }) => findRecord(customers, invoice.customerId)?.name ?? '',
-  );
+  const customerName = useCustomerName(invoice.customerId);
   const balance = useDocumentValue((document) => calculateInvoiceBalance(document, invoice));
   const isOpen = isInvoiceOpen(invoice);
 

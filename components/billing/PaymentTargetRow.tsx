@@ -2,10 +2,9 @@ import { JobRow } from '@/components/jobs/JobRow';
 import { Row } from '@/components/ui/Row';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
-import { findRecord } from '@/domain/records';
 import type { Payment } from '@/domain/schemas/payment';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 import { getInvoiceBadge } from './invoice-badge';
 
@@ -14,8 +13,8 @@ export function PaymentTargetRow({ payment }: { payment: Payment }) {
   const navigation = useAppNavigation();
   const { formatAmount } = useFormatter();
   const today = useToday();
-  const invoice = useDocumentValue(({ invoices }) => findRecord(invoices, payment.invoiceId));
-  const job = useDocumentValue(({ jobs }) => findRecord(jobs, payment.jobId));
+  const invoice = useRecord('invoices', payment.invoiceId);
+  const job = useRecord('jobs', payment.jobId);
   if (!invoice) return job && <JobRow job={job} variant="history" isCard={false} />;
 
   return (

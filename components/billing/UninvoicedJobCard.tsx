@@ -5,11 +5,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { Job } from '@/domain/schemas/job';
 import { useInvoiceJob } from '@/hooks/billing/useInvoiceJob';
-import { useTargetNames } from '@/hooks/billing/useTargetNames';
+import { useCustomerName } from '@/hooks/useRecord';
 
 export const UninvoicedJobCard = memo(function UninvoicedJobCard({ job }: { job: Job }) {
   const invoiceJob = useInvoiceJob();
-  const { customerName } = useTargetNames({ invoiceId: null, jobId: job.id });
+  const customerName = useCustomerName(job.customerId);
 
   return (
     <Card>

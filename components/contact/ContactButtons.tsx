@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Menu, type MenuItem } from '@/components/ui/Menu';
+import { type MenuItem, useMenu } from '@/components/ui/Menu';
 import { useContactActions } from '@/hooks/contact/useContactActions';
-import { useSheet } from '@/hooks/useSheet';
 import type { MessageTemplate } from '@/lib/links/message-templates';
 
 interface ContactButtonsProps {
@@ -18,7 +17,7 @@ const BUTTON_PROPS = { variant: 'secondary', size: 'small', className: 'grow px-
 
 export function ContactButtons({ phone, address, messages = [] }: ContactButtonsProps) {
   const { checkPhone, startCall, composeText, openDirections } = useContactActions();
-  const { showSheet } = useSheet();
+  const showMenu = useMenu();
 
   function chooseMessage() {
     if (messages.length === 0) return composeText(phone);
@@ -31,7 +30,7 @@ export function ContactButtons({ phone, address, messages = [] }: ContactButtons
         onPress: () => composeText(phone, body),
       }),
     );
-    showSheet({ title: 'Send a text', content: <Menu items={items} /> });
+    showMenu('Send a text', items);
   }
 
   return (

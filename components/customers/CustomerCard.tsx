@@ -1,9 +1,8 @@
 import { Avatar } from '@/components/ui/Avatar';
 import type { BadgeProps } from '@/components/ui/Badge';
 import { CardRow } from '@/components/ui/Row';
-import { findRecord } from '@/domain/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 interface CustomerCardProps {
   customerId: string;
@@ -17,7 +16,7 @@ interface CustomerCardProps {
 
 export function CustomerCard({ customerId, detail, onPress, ...rowProps }: CustomerCardProps) {
   const navigation = useAppNavigation();
-  const customer = useDocumentValue(({ customers }) => findRecord(customers, customerId));
+  const customer = useRecord('customers', customerId);
   if (!customer) return null;
 
   return (

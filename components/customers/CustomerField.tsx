@@ -8,9 +8,10 @@ import { FieldError, FieldFrame } from '@/components/ui/fields/FieldFrame';
 import { SelectBox } from '@/components/ui/fields/SelectBox';
 import { type FieldProps, useField } from '@/components/ui/fields/useField';
 import { getRecentCustomers } from '@/domain/customers/customer-lists';
-import { findRecord, getRecord } from '@/domain/records';
+import { getRecord } from '@/domain/records';
 import type { Customer } from '@/domain/schemas/customer';
-import { useDocumentGetter, useDocumentValue } from '@/hooks/useDocument';
+import { useDocumentGetter } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 import { useScreenRequest } from '@/hooks/useScreenResult';
 
 import { CustomerCard } from './CustomerCard';
@@ -35,7 +36,7 @@ export function CustomerField<Values extends FieldValues>({
   const { value, onChange, error, containerRef } = useField<string, Values>(control, name);
   const getDocument = useDocumentGetter();
   const requestResult = useScreenRequest();
-  const customer = useDocumentValue(({ customers }) => findRecord(customers, value));
+  const customer = useRecord('customers', value);
   const [recentCustomers] = useState(() => getRecentCustomers(getDocument()));
 
   function selectCustomer(customerId: string) {

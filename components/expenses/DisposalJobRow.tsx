@@ -5,9 +5,8 @@ import { Row } from '@/components/ui/Row';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { joinDetails } from '@/domain/formatter';
-import { findRecord } from '@/domain/records';
 import type { Job } from '@/domain/schemas/job';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useCustomerName } from '@/hooks/useRecord';
 
 interface DisposalJobRowProps {
   job: Job;
@@ -18,9 +17,7 @@ interface DisposalJobRowProps {
 export function DisposalJobRow({ job, isSelected, onToggle }: DisposalJobRowProps) {
   const { formatRelativeDate, formatTime } = useFormatter();
   const today = useToday();
-  const customerName = useDocumentValue(
-    ({ customers }) => findRecord(customers, job.customerId)?.name ?? '',
-  );
+  const customerName = useCustomerName(job.customerId);
   const startText = `${formatRelativeDate(job.start, today)}, ${formatTime(job.start)}`;
 
   return (

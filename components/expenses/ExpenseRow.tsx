@@ -6,10 +6,9 @@ import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { getExpenseTitle } from '@/domain/expenses/expense-labels';
 import { joinDetails } from '@/domain/formatter';
-import { findRecord } from '@/domain/records';
 import type { Expense } from '@/domain/schemas/expense';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 import { EXPENSE_ICONS } from './expense-categories';
 
@@ -17,7 +16,7 @@ export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expen
   const navigation = useAppNavigation();
   const { formatAmount, formatRelativeDate } = useFormatter();
   const today = useToday();
-  const truckName = useDocumentValue(({ trucks }) => findRecord(trucks, expense.truckId)?.name);
+  const truckName = useRecord('trucks', expense.truckId)?.name;
 
   return (
     <CardRow

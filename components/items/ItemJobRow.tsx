@@ -6,19 +6,16 @@ import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { joinDetails } from '@/domain/formatter';
 import { getShortAddress } from '@/domain/jobs/short-address';
-import { findRecord } from '@/domain/records';
 import type { Job } from '@/domain/schemas/job';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useCustomerName } from '@/hooks/useRecord';
 
 /** A choice of the job picker. It replaces the picker with the item form of job. */
 export const ItemJobRow = memo(function ItemJobRow({ job }: { job: Job }) {
   const navigation = useAppNavigation();
   const { formatRelativeDate } = useFormatter();
   const today = useToday();
-  const customerName = useDocumentValue(
-    ({ customers }) => findRecord(customers, job.customerId)?.name ?? '',
-  );
+  const customerName = useCustomerName(job.customerId);
 
   return (
     <CardRow

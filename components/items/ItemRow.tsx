@@ -7,10 +7,9 @@ import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { joinDetails } from '@/domain/formatter';
 import { formatItemTitle } from '@/domain/items/item-text';
-import { findRecord } from '@/domain/records';
 import type { HaulItem } from '@/domain/schemas/haul-item';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 import { getItemBadge, ITEM_FATE_STYLES } from './item-badges';
 
@@ -20,8 +19,8 @@ export const ItemRow = memo(function ItemRow({ item }: { item: HaulItem }) {
   const navigation = useAppNavigation();
   const { formatAmount, formatRelativeDate } = useFormatter();
   const today = useToday();
-  const job = useDocumentValue(({ jobs }) => findRecord(jobs, item.jobId));
-  const customer = useDocumentValue(({ customers }) => findRecord(customers, job?.customerId));
+  const job = useRecord('jobs', item.jobId);
+  const customer = useRecord('customers', job?.customerId);
   const feeText = item.disposalFee ? `${formatAmount(item.disposalFee)} fee` : null;
 
   return (

@@ -7,11 +7,11 @@ import { getDatePart } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatter';
 import { getJobPricing } from '@/domain/jobs/job-pricing';
 import { getShortAddress } from '@/domain/jobs/short-address';
-import { findRecord } from '@/domain/records';
 import type { Job } from '@/domain/schemas/job';
 import { calculateTotals } from '@/domain/totals';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 import { JOB_STATUS_BADGES } from './job-status-badges';
 import { JobStartTime } from './JobStartTime';
@@ -39,8 +39,8 @@ export const JobRow = memo(function JobRow({
   const navigation = useAppNavigation();
   const { formatAmount, formatRelativeDate, formatShortDate } = useFormatter();
   const today = useToday();
-  const customer = useDocumentValue(({ customers }) => findRecord(customers, job.customerId));
-  const truck = useDocumentValue(({ trucks }) => findRecord(trucks, job.truckId));
+  const customer = useRecord('customers', job.customerId);
+  const truck = useRecord('trucks', job.truckId);
   const pricing = useDocumentValue((document) => getJobPricing(document, job));
 
   function getContent() {

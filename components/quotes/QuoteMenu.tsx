@@ -1,10 +1,9 @@
 import { type MenuItems, MenuButton } from '@/components/ui/Menu';
 import { isConvertibleStatus } from '@/domain/quotes/quote-status';
-import { findRecord } from '@/domain/records';
 import type { Quote, QuoteStatus } from '@/domain/schemas/quote';
 import { useContactActions } from '@/hooks/contact/useContactActions';
 import type { QuoteEditor } from '@/hooks/quotes/useQuoteEditor';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 interface QuoteMenuProps {
   /** Undefined until a new quote is saved. */
@@ -15,9 +14,7 @@ interface QuoteMenuProps {
 
 export function QuoteMenu({ quote, status, editor }: QuoteMenuProps) {
   const { startCall } = useContactActions();
-  const phone = useDocumentValue(
-    ({ customers }) => findRecord(customers, quote?.customerId)?.phone,
-  );
+  const phone = useRecord('customers', quote?.customerId)?.phone;
   const isExpired = status === 'expired';
   const items: MenuItems = [
     { label: 'Preview PDF', icon: 'eye', onPress: editor.openPreview },

@@ -7,11 +7,10 @@ import { toDateString } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatter';
 import { summarizeLines } from '@/domain/pricing/line-text';
 import { getQuoteStatus } from '@/domain/quotes/quote-status';
-import { findRecord } from '@/domain/records';
 import type { Quote } from '@/domain/schemas/quote';
 import { calculateTotals } from '@/domain/totals';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useCustomerName } from '@/hooks/useRecord';
 
 import { QUOTE_STATUS_BADGES } from './quote-status-badges';
 
@@ -25,9 +24,7 @@ export const QuoteRow = memo(function QuoteRow({ quote, showsCustomer = true }: 
   const navigation = useAppNavigation();
   const { formatAmount, formatShortDate } = useFormatter();
   const today = useToday();
-  const customerName = useDocumentValue(
-    ({ customers }) => findRecord(customers, quote.customerId)?.name,
-  );
+  const customerName = useCustomerName(quote.customerId);
   const status = getQuoteStatus(quote, today);
   const dateText =
     status === 'sent'

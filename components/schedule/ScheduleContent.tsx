@@ -7,6 +7,7 @@ import { isJobBooked, type ScheduleFilter } from '@/domain/schedule/schedule-job
 import { createScheduleTimeline } from '@/domain/schedule/schedule-timeline';
 import type { Job } from '@/domain/schemas/job';
 import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 import { JobsByDateList } from './JobsByDateList';
 import { ScheduleTimelineView } from './ScheduleTimelineView';
@@ -30,9 +31,7 @@ export function ScheduleContent({
   onAddJob,
 }: ScheduleContentProps) {
   const trucks = useDocumentValue((document) => document.trucks);
-  const crewMember = useDocumentValue(({ crewMembers }) =>
-    findRecord(crewMembers, filter.crewMemberId),
-  );
+  const crewMember = useRecord('crewMembers', filter.crewMemberId);
   const hasBookedJobs = jobs.some(isJobBooked);
 
   // An empty timeline is useful only for a truck's free slots, which a crew filter would misstate.

@@ -9,10 +9,9 @@ import { useFormatter } from '@/context/FormatterProvider';
 import { useTheme } from '@/context/ThemeProvider';
 import { formatJobTime } from '@/domain/jobs/job-time';
 import { getShortAddress } from '@/domain/jobs/short-address';
-import { findRecord } from '@/domain/records';
 import type { Job } from '@/domain/schemas/job';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useCustomerName } from '@/hooks/useRecord';
 
 import { TIMELINE_MAX_FONT_SCALE } from './timeline-geometry';
 
@@ -39,9 +38,7 @@ export const TimelineJobBlock = memo(function TimelineJobBlock({
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const { colors } = useTheme();
-  const customerName = useDocumentValue(
-    ({ customers }) => findRecord(customers, job.customerId)?.name,
-  );
+  const customerName = useCustomerName(job.customerId);
   const { label: statusLabel, tone } = JOB_STATUS_BADGES[job.status];
   const { backgroundClass, color } = TONES[tone];
   const lineCount = Math.floor((frame.height - VERTICAL_INSET) / (TEXT_LINE_HEIGHT * fontScale));

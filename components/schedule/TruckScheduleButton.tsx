@@ -1,5 +1,5 @@
 import { IconButton } from '@/components/ui/IconButton';
-import { Menu, type MenuItem } from '@/components/ui/Menu';
+import { type MenuItem, useMenu } from '@/components/ui/Menu';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { useServices } from '@/context/services-context';
@@ -15,7 +15,6 @@ import { useSharePdf } from '@/hooks/documents/useSharePdf';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentGetter } from '@/hooks/useDocument';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useSheet } from '@/hooks/useSheet';
 
 interface TruckScheduleButtonProps {
   date: string;
@@ -30,7 +29,7 @@ export function TruckScheduleButton({ date, truckId }: TruckScheduleButtonProps)
   const today = useToday();
   const sharePdf = useSharePdf();
   const { shareSheet } = useServices();
-  const { showSheet } = useSheet();
+  const showMenu = useMenu();
   const { runAction, showErrorMessage } = useFeedback();
 
   function shareText(query: TruckScheduleQuery) {
@@ -59,7 +58,7 @@ export function TruckScheduleButton({ date, truckId }: TruckScheduleButtonProps)
         onPress: () => navigation.navigate('PdfPreview', { source }),
       },
     ];
-    showSheet({ title: `Run sheet: ${summary.truckName}`, content: <Menu items={items} /> });
+    showMenu(`Run sheet: ${summary.truckName}`, items);
   }
 
   function chooseTruck() {
@@ -76,10 +75,7 @@ export function TruckScheduleButton({ date, truckId }: TruckScheduleButtonProps)
       icon: 'truck',
       onPress: () => chooseFormat(summary),
     }));
-    showSheet({
-      title: `Run sheets: ${formatter.formatRelativeDate(date, today)}`,
-      content: <Menu items={items} />,
-    });
+    showMenu(`Run sheets: ${formatter.formatRelativeDate(date, today)}`, items);
   }
 
   return <IconButton icon="share" accessibilityLabel="Share run sheet" onPress={chooseTruck} />;

@@ -20,7 +20,7 @@ export interface MenuItem {
 export type MenuItems = (MenuItem | false | null | undefined)[];
 
 /** The content of a sheet of actions or choices. Pressing an item closes the sheet. */
-export function Menu({ items }: { items: MenuItems }) {
+function Menu({ items }: { items: MenuItems }) {
   const { isSheetOpen, closeSheet } = useSheet();
 
   function selectItem(item: MenuItem) {
@@ -55,14 +55,23 @@ export function Menu({ items }: { items: MenuItems }) {
   );
 }
 
+/** Returns a function that opens a sheet of items. */
+export function useMenu() {
+  const { showSheet } = useSheet();
+
+  return function showMenu(title: string, items: MenuItems) {
+    showSheet({ title, content: <Menu items={items} /> });
+  };
+}
+
 /** The header button that opens a screen's rare and destructive actions. */
 export function MenuButton({ title, items }: { title: string; items: MenuItems }) {
-  const { showSheet } = useSheet();
+  const showMenu = useMenu();
   return (
     <IconButton
       icon="more-horizontal"
       accessibilityLabel="More actions"
-      onPress={() => showSheet({ title, content: <Menu items={items} /> })}
+      onPress={() => showMenu(title, items)}
     />
   );
 }

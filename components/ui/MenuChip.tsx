@@ -1,8 +1,6 @@
-import { useSheet } from '@/hooks/useSheet';
-
 import { Chip } from './Chip';
 import type { IconName } from './Icon';
-import { Menu } from './Menu';
+import { useMenu } from './Menu';
 import type { Option } from './option';
 
 interface MenuChipProps<Value> {
@@ -17,7 +15,7 @@ interface MenuChipProps<Value> {
 
 /** A filter that shows its current option and offers the others in a sheet. */
 export function MenuChip<Value>({ label, icon, options, value, onChange }: MenuChipProps<Value>) {
-  const { showSheet } = useSheet();
+  const showMenu = useMenu();
   const selectedLabel = options.find((option) => option.value === value)?.label ?? label;
   const items = options.map((option) => ({
     label: option.label,
@@ -35,7 +33,7 @@ export function MenuChip<Value>({ label, icon, options, value, onChange }: MenuC
       // Two of these chips share one row.
       maxFontSizeMultiplier={1.2}
       className="max-w-[42%] shrink px-3"
-      onPress={() => showSheet({ title: label, content: <Menu items={items} /> })}
+      onPress={() => showMenu(label, items)}
     />
   );
 }

@@ -7,10 +7,10 @@ import {
   getBatchInput,
   getPayableInvoices,
 } from '@/domain/billing/batch-payment';
+import { useDocumentSnapshot } from '@/hooks/useDocument';
 
 import { useRecordForm } from '../useRecordForm';
 import { PAYMENT_ERROR_FIELDS } from './payment-error-fields';
-import { useDocumentSnapshot } from './useDocumentSnapshot';
 
 /** A form whose allocations are refilled, oldest invoice first, whenever its amount changes. */
 export function useBatchPaymentForm(batch: { customerId: string; batchId: string }) {

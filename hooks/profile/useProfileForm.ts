@@ -1,11 +1,9 @@
-import { useState } from 'react';
-
 import { updateProfile } from '@/domain/profile/profile-rules';
 import { type BusinessProfile, profileSchema } from '@/domain/schemas/profile';
 
 import { useAppNavigation } from '../useAppNavigation';
 import { useCommit } from '../useCommit';
-import { useDocumentGetter } from '../useDocument';
+import { useDocumentSnapshot } from '../useDocument';
 import { useRecordForm } from '../useRecordForm';
 
 /** Omits untouched fields, such as a counter that another screen advanced while the form was open. */
@@ -23,8 +21,7 @@ function getChangedFields(
 export function useProfileForm() {
   const navigation = useAppNavigation();
   const commit = useCommit();
-  const getDocument = useDocumentGetter();
-  const [initialProfile] = useState(() => getDocument().profile);
+  const initialProfile = useDocumentSnapshot().profile;
   const form = useRecordForm({
     schema: profileSchema,
     defaultValues: initialProfile,

@@ -3,13 +3,12 @@ import * as z from 'zod';
 import { useServices } from '@/context/services-context';
 import { DomainError } from '@/domain/errors/domain-error';
 import { signQuote } from '@/domain/quotes/quote-signature';
-import { findRecord } from '@/domain/records';
 import { type Quote, signatureSchema } from '@/domain/schemas/quote';
+import { useRecord } from '@/hooks/useRecord';
 import { saveImage } from '@/lib/images/save-image';
 
 import { useAppNavigation } from '../useAppNavigation';
 import { useCommit } from '../useCommit';
-import { useDocumentValue } from '../useDocument';
 import { useRecordForm } from '../useRecordForm';
 
 const formSchema = signatureSchema.pick({ name: true }).extend({ base64: z.string().min(1) });
@@ -18,7 +17,7 @@ export function useSignatureForm({ id: quoteId, customerId }: Quote) {
   const navigation = useAppNavigation();
   const services = useServices();
   const commit = useCommit();
-  const customer = useDocumentValue(({ customers }) => findRecord(customers, customerId));
+  const customer = useRecord('customers', customerId);
   const form = useRecordForm({
     schema: formSchema,
     defaultValues: { name: customer?.name ?? '', base64: '' },

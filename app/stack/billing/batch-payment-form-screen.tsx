@@ -11,12 +11,11 @@ import { sumAmounts } from '@/domain/balances';
 import { recordBatchPayment } from '@/domain/billing/batch-payment';
 import { getBatchPayments } from '@/domain/billing/payment-lists';
 import { formatCount } from '@/domain/formatter';
-import { findRecord } from '@/domain/records';
 import type { BusinessDocument } from '@/domain/schemas/document';
 import { useBatchPaymentForm } from '@/hooks/billing/useBatchPaymentForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useCustomerName } from '@/hooks/useRecord';
 import { useRecordId } from '@/hooks/useRecordId';
 
 export function BatchPaymentFormScreen({ route }: StackScreenProps<'BatchPaymentForm'>) {
@@ -26,9 +25,7 @@ export function BatchPaymentFormScreen({ route }: StackScreenProps<'BatchPayment
   const commit = useCommit();
   const { formatAmount } = useFormatter();
   const batchId = useRecordId(route.params.batchId);
-  const customerName = useDocumentValue(
-    ({ customers }) => findRecord(customers, customerId)?.name ?? '',
-  );
+  const customerName = useCustomerName(customerId);
   const { form, payableInvoices } = useBatchPaymentForm({ customerId, batchId });
   const limit = sumAmounts(payableInvoices);
   const title = isEditing ? 'Edit payment' : 'Record payment';

@@ -10,7 +10,7 @@ import { calculateExcessDeposit } from '@/domain/billing/excess-deposit';
 import { getRecord } from '@/domain/records';
 import { calculateTotals } from '@/domain/totals';
 import { useInvoiceJob } from '@/hooks/billing/useInvoiceJob';
-import { useDocumentSnapshot } from '@/hooks/billing/useDocumentSnapshot';
+import { useDocumentSnapshot } from '@/hooks/useDocument';
 
 export function ExcessDepositScreen({ route }: StackScreenProps<'ExcessDeposit'>) {
   const { jobId, nextStep } = route.params;

@@ -1,9 +1,8 @@
 import { InvoiceForm } from '@/components/billing/InvoiceForm';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
-import { findRecord } from '@/domain/records';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 export function InvoiceFormScreen({ route }: StackScreenProps<'InvoiceForm'>) {
-  const invoice = useDocumentValue(({ invoices }) => findRecord(invoices, route.params.invoiceId));
+  const invoice = useRecord('invoices', route.params.invoiceId);
   return invoice ? <InvoiceForm invoice={invoice} /> : <MissingRecordScreen recordName="Invoice" />;
 }

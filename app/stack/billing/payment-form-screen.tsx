@@ -15,9 +15,9 @@ import {
 import { toPaymentTarget } from '@/domain/billing/payment-targets';
 import { findRecord } from '@/domain/records';
 import { PAYMENT_ERROR_FIELDS } from '@/hooks/billing/payment-error-fields';
-import { useDocumentSnapshot } from '@/hooks/billing/useDocumentSnapshot';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
+import { useDocumentSnapshot } from '@/hooks/useDocument';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRecordId } from '@/hooks/useRecordId';
 

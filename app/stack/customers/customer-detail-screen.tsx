@@ -18,11 +18,11 @@ import {
   type HistoryKind,
   listCustomerHistory,
 } from '@/domain/customers/customer-history';
-import { findRecord } from '@/domain/records';
 import type { Customer } from '@/domain/schemas/customer';
 import { useCustomerActions } from '@/hooks/customers/useCustomerActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDocument, useDocumentValue } from '@/hooks/useDocument';
+import { useDocument } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 const HISTORY_OPTIONS = [
   { value: 'jobs', label: 'Jobs' },
@@ -105,9 +105,7 @@ function CustomerDetail({ customer }: { customer: Customer }) {
 }
 
 export function CustomerDetailScreen({ route }: StackScreenProps<'CustomerDetail'>) {
-  const customer = useDocumentValue(({ customers }) =>
-    findRecord(customers, route.params.customerId),
-  );
+  const customer = useRecord('customers', route.params.customerId);
   return customer ? (
     <CustomerDetail customer={customer} />
   ) : (

@@ -11,11 +11,11 @@ import {
   getNewCustomerInput,
   saveCustomer,
 } from '@/domain/customers/customer-rules';
-import { findRecord } from '@/domain/records';
 import { useJobAddressPrompt } from '@/hooks/customers/useJobAddressPrompt';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
 import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useScreenResponse } from '@/hooks/useScreenResult';
@@ -27,7 +27,7 @@ export function CustomerFormScreen({ route }: StackScreenProps<'CustomerForm'>) 
   const offerAddressChange = useJobAddressPrompt();
   const { isRequested, returnResult } = useScreenResponse('CustomerForm');
   const id = useRecordId(customerId);
-  const customer = useDocumentValue(({ customers }) => findRecord(customers, customerId));
+  const customer = useRecord('customers', customerId);
   const defaultTermsDays = useDocumentValue(({ profile }) => profile.paymentTermsDays);
   const form = useRecordForm({
     schema: customerInputSchema,

@@ -3,14 +3,13 @@ import { ResourceDetail } from '@/components/fleet/ResourceDetail';
 import { Avatar } from '@/components/ui/Avatar';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { joinDetails } from '@/domain/formatter';
-import { findRecord } from '@/domain/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 export function CrewMemberDetailScreen({ route }: StackScreenProps<'CrewMemberDetail'>) {
   const { crewMemberId } = route.params;
   const navigation = useAppNavigation();
-  const crewMember = useDocumentValue(({ crewMembers }) => findRecord(crewMembers, crewMemberId));
+  const crewMember = useRecord('crewMembers', crewMemberId);
   if (!crewMember) return <MissingRecordScreen recordName="Crew member" />;
 
   return (

@@ -6,9 +6,8 @@ import {
   getNewCrewMemberInput,
   saveCrewMember,
 } from '@/domain/fleet/fleet-rules';
-import { findRecord } from '@/domain/records';
 import { useCommit } from '@/hooks/useCommit';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useScreenResponse } from '@/hooks/useScreenResult';
@@ -18,7 +17,7 @@ export function CrewMemberFormScreen({ route }: StackScreenProps<'CrewMemberForm
   const commit = useCommit();
   const { returnResult } = useScreenResponse('CrewMemberForm');
   const id = useRecordId(crewMemberId);
-  const crewMember = useDocumentValue(({ crewMembers }) => findRecord(crewMembers, crewMemberId));
+  const crewMember = useRecord('crewMembers', crewMemberId);
   const form = useRecordForm({
     schema: crewMemberInputSchema,
     defaultValues: crewMember ?? getNewCrewMemberInput(id),

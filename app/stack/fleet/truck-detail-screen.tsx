@@ -7,9 +7,8 @@ import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { formatRenewal, formatTruckDetail } from '@/domain/fleet/fleet-text';
 import { getDueRenewals, getRenewals } from '@/domain/fleet/truck-renewals';
-import { findRecord } from '@/domain/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 const RENEWAL_ICONS = { registration: 'file-text', insurance: 'shield' } as const;
 
@@ -18,7 +17,7 @@ export function TruckDetailScreen({ route }: StackScreenProps<'TruckDetail'>) {
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const today = useToday();
-  const truck = useDocumentValue(({ trucks }) => findRecord(trucks, truckId));
+  const truck = useRecord('trucks', truckId);
   if (!truck) return <MissingRecordScreen recordName="Truck" />;
 
   const dueKinds = getDueRenewals([truck], today).map(({ kind }) => kind);

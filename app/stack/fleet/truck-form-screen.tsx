@@ -6,9 +6,8 @@ import { TextField } from '@/components/ui/fields/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { getNewTruckInput, saveTruck, truckInputSchema } from '@/domain/fleet/fleet-rules';
 import { RENEWAL_NOTICE_DAYS } from '@/domain/fleet/truck-renewals';
-import { findRecord } from '@/domain/records';
 import { useCommit } from '@/hooks/useCommit';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useScreenResponse } from '@/hooks/useScreenResult';
@@ -18,7 +17,7 @@ export function TruckFormScreen({ route }: StackScreenProps<'TruckForm'>) {
   const commit = useCommit();
   const { returnResult } = useScreenResponse('TruckForm');
   const id = useRecordId(truckId);
-  const truck = useDocumentValue(({ trucks }) => findRecord(trucks, truckId));
+  const truck = useRecord('trucks', truckId);
   const form = useRecordForm({
     schema: truckInputSchema,
     defaultValues: truck ?? getNewTruckInput(id),

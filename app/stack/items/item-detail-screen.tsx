@@ -10,13 +10,12 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { StoredImage } from '@/components/ui/StoredImage';
 import { isSellableFate } from '@/domain/items/item-rules';
-import { findRecord } from '@/domain/records';
 import type { HaulItem } from '@/domain/schemas/haul-item';
 import { useItemActions } from '@/hooks/items/useItemActions';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 function ItemDetail({ item }: { item: HaulItem }) {
-  const job = useDocumentValue(({ jobs }) => findRecord(jobs, item.jobId));
+  const job = useRecord('jobs', item.jobId);
   const { openForm, openSaleForm, markUnsold, requestDeletion } = useItemActions(item);
   const hasSaleAction = item.sold || isSellableFate(item.fate);
 
@@ -64,6 +63,6 @@ function ItemDetail({ item }: { item: HaulItem }) {
 }
 
 export function ItemDetailScreen({ route }: StackScreenProps<'ItemDetail'>) {
-  const item = useDocumentValue(({ haulItems }) => findRecord(haulItems, route.params.itemId));
+  const item = useRecord('haulItems', route.params.itemId);
   return item ? <ItemDetail item={item} /> : <MissingRecordScreen recordName="Item" />;
 }

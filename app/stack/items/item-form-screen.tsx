@@ -9,11 +9,10 @@ import { TextField } from '@/components/ui/fields/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { getNewItemInput, itemInputSchema, saveItem } from '@/domain/items/item-rules';
 import { ITEM_FATE_LABELS } from '@/domain/items/item-text';
-import { findRecord } from '@/domain/records';
 import { ITEM_FATES } from '@/domain/schemas/haul-item';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRecordId } from '@/hooks/useRecordId';
 
@@ -28,7 +27,7 @@ export function ItemFormScreen({ route }: StackScreenProps<'ItemForm'>) {
   const navigation = useAppNavigation();
   const commit = useCommit();
   const id = useRecordId(itemId);
-  const item = useDocumentValue(({ haulItems }) => findRecord(haulItems, itemId));
+  const item = useRecord('haulItems', itemId);
   const form = useRecordForm({
     schema: itemInputSchema,
     defaultValues: item ?? getNewItemInput(id, jobId),

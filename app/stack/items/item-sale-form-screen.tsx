@@ -7,10 +7,9 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/ClockProvider';
 import { itemSaleSchema, markItemSold } from '@/domain/items/item-rules';
 import { formatItemTitle } from '@/domain/items/item-text';
-import { findRecord } from '@/domain/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 import { useRecordForm } from '@/hooks/useRecordForm';
 
 export function ItemSaleFormScreen({ route }: StackScreenProps<'ItemSaleForm'>) {
@@ -18,7 +17,7 @@ export function ItemSaleFormScreen({ route }: StackScreenProps<'ItemSaleForm'>) 
   const navigation = useAppNavigation();
   const commit = useCommit();
   const today = useToday();
-  const item = useDocumentValue(({ haulItems }) => findRecord(haulItems, itemId));
+  const item = useRecord('haulItems', itemId);
   const form = useRecordForm({
     schema: itemSaleSchema,
     defaultValues: {

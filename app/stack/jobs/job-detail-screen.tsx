@@ -1,5 +1,5 @@
-import { JobDepositsCard } from '@/components/billing/JobDepositsCard';
 import { InvoiceRow } from '@/components/billing/InvoiceRow';
+import { JobDepositsCard } from '@/components/billing/JobDepositsCard';
 import { JobItemsCard } from '@/components/items/JobItemsCard';
 import { ConflictBanners } from '@/components/jobs/ConflictBanners';
 import { JobDurationCard } from '@/components/jobs/detail/JobDurationCard';
@@ -15,12 +15,11 @@ import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { getProgressStep } from '@/domain/jobs/job-progress';
 import { isJobActive } from '@/domain/jobs/job-status';
-import { findRecord } from '@/domain/records';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 export function JobDetailScreen({ route }: StackScreenProps<'JobDetail'>) {
-  const job = useDocumentValue(({ jobs }) => findRecord(jobs, route.params.jobId));
-  const invoice = useDocumentValue(({ invoices }) => findRecord(invoices, job?.invoiceId));
+  const job = useRecord('jobs', route.params.jobId);
+  const invoice = useRecord('invoices', job?.invoiceId);
   if (!job) return <MissingRecordScreen recordName="Job" />;
 
   const progressStep = getProgressStep(job, invoice);

@@ -1,10 +1,9 @@
 import { JobFeeForm } from '@/components/jobs/form/JobFeeForm';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
-import { findRecord } from '@/domain/records';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 export function JobFeeScreen({ route }: StackScreenProps<'JobFee'>) {
-  const job = useDocumentValue(({ jobs }) => findRecord(jobs, route.params.jobId));
+  const job = useRecord('jobs', route.params.jobId);
   if (!job) return <MissingRecordScreen recordName="Job" />;
   return <JobFeeForm job={job} kind={route.params.kind} />;
 }

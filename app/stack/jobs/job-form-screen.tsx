@@ -6,8 +6,8 @@ import { useServices } from '@/context/services-context';
 import { toDateTimeString } from '@/domain/dates';
 import { toJobInput } from '@/domain/jobs/job-input';
 import { getNewJobInput } from '@/domain/jobs/new-job-input';
-import { findRecord } from '@/domain/records';
-import { useDocumentGetter, useDocumentValue } from '@/hooks/useDocument';
+import { useDocumentGetter } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 import { useRecordId } from '@/hooks/useRecordId';
 
 export function JobFormScreen({ route }: StackScreenProps<'JobForm'>) {
@@ -15,7 +15,7 @@ export function JobFormScreen({ route }: StackScreenProps<'JobForm'>) {
   const { clock } = useServices();
   const getDocument = useDocumentGetter();
   const id = useRecordId(jobId);
-  const job = useDocumentValue(({ jobs }) => findRecord(jobs, jobId));
+  const job = useRecord('jobs', jobId);
   const [initialInput] = useState(() =>
     job
       ? toJobInput(job)

@@ -7,12 +7,11 @@ import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { removeJobPhoto, saveJobPhoto } from '@/domain/jobs/job-photos';
-import { findRecord } from '@/domain/records';
 import type { JobPhoto } from '@/domain/schemas/job';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
-import { useDocumentValue } from '@/hooks/useDocument';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useRecord } from '@/hooks/useRecord';
 
 const STAGE_OPTIONS = PHOTO_STAGES.map((value) => ({ value, label: PHOTO_STAGE_LABELS[value] }));
 
@@ -21,7 +20,7 @@ export function JobPhotosScreen({ route }: StackScreenProps<'JobPhotos'>) {
   const navigation = useAppNavigation();
   const commit = useCommit();
   const { runAction } = useFeedback();
-  const job = useDocumentValue(({ jobs }) => findRecord(jobs, jobId));
+  const job = useRecord('jobs', jobId);
   // A snapshot keeps the pages in order while a stage changes, and while the screen closes.
   const [initialPhotos] = useState(job?.photos ?? []);
   const [index, setIndex] = useState(initialIndex);

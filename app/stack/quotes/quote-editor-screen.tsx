@@ -1,13 +1,12 @@
 import { ConvertedQuote } from '@/components/quotes/ConvertedQuote';
 import { QuoteForm } from '@/components/quotes/QuoteForm';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
-import { findRecord } from '@/domain/records';
-import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 import { useRecordId } from '@/hooks/useRecordId';
 
 export function QuoteEditorScreen({ route: { params } }: StackScreenProps<'QuoteEditor'>) {
   const quoteId = useRecordId(params.quoteId);
-  const quote = useDocumentValue(({ quotes }) => findRecord(quotes, quoteId));
+  const quote = useRecord('quotes', quoteId);
 
   if (params.quoteId && !quote) return <MissingRecordScreen recordName="Quote" />;
   if (quote?.status === 'converted') return <ConvertedQuote quote={quote} />;

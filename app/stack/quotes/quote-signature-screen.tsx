@@ -13,12 +13,12 @@ import { SectionCard } from '@/components/ui/SectionCard';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
-import { findRecord } from '@/domain/records';
 import type { Quote } from '@/domain/schemas/quote';
 import { calculateTotals } from '@/domain/totals';
 import { useSignatureForm } from '@/hooks/quotes/useSignatureForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 function SignatureForm({ quote }: { quote: Quote }) {
   const navigation = useAppNavigation();
@@ -61,6 +61,6 @@ function SignatureForm({ quote }: { quote: Quote }) {
 }
 
 export function QuoteSignatureScreen({ route }: StackScreenProps<'QuoteSignature'>) {
-  const quote = useDocumentValue(({ quotes }) => findRecord(quotes, route.params.quoteId));
+  const quote = useRecord('quotes', route.params.quoteId);
   return quote ? <SignatureForm quote={quote} /> : <MissingRecordScreen recordName="Quote" />;
 }

@@ -14,10 +14,10 @@ import {
   type MonthTotal,
 } from '@/domain/expenses/expense-list';
 import { joinDetails } from '@/domain/formatter';
-import { findRecord } from '@/domain/records';
 import type { Expense } from '@/domain/schemas/expense';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 const NO_FILTER: ExpenseFilter = { category: null, truckId: null };
 
@@ -29,7 +29,7 @@ export function ExpensesScreen() {
   const navigation = useAppNavigation();
   const [filter, setFilter] = useState(NO_FILTER);
   const expenses = useDocumentValue((document) => document.expenses);
-  const truckName = useDocumentValue(({ trucks }) => findRecord(trucks, filter.truckId)?.name);
+  const truckName = useRecord('trucks', filter.truckId)?.name;
   const filterText = joinDetails(
     filter.category && EXPENSE_CATEGORY_LABELS[filter.category],
     truckName,

@@ -3,13 +3,12 @@ import { usePreventRemove } from '@react-navigation/native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { Menu } from '@/components/ui/Menu';
+import { useMenu } from '@/components/ui/Menu';
 import { RecordList } from '@/components/ui/RecordList';
 import { CardRow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { MappedFile } from '@/hooks/documents/useCustomerImport';
-import { useSheet } from '@/hooks/useSheet';
 import { assignColumn, type CustomerField, hasNameColumn } from '@/lib/csv/import/column-mapping';
 import { listColumnSamples } from '@/lib/csv/import/column-samples';
 import { MISSING_NAME_COLUMN_MESSAGE } from '@/lib/error-messages/csv-messages';
@@ -30,7 +29,7 @@ interface ImportMappingStepProps {
 }
 
 export function ImportMappingStep({ file, onChange, onDone, onPickFile }: ImportMappingStepProps) {
-  const { showSheet } = useSheet();
+  const showMenu = useMenu();
   const { table, columnMapping } = file;
   const hasName = hasNameColumn(columnMapping);
   // This step is not a route, so Back would otherwise close the whole import.
@@ -50,7 +49,7 @@ export function ImportMappingStep({ file, onChange, onDone, onPickFile }: Import
       onPress: () =>
         onChange({ ...file, columnMapping: assignColumn(columnMapping, columnIndex, field) }),
     }));
-    showSheet({ title: `Import “${title}” as`, content: <Menu items={items} /> });
+    showMenu(`Import “${title}” as`, items);
   }
 
   return (

@@ -6,17 +6,17 @@ import { useFormatter } from '@/context/FormatterProvider';
 import { joinDetails } from '@/domain/formatter';
 import { getJobPricing } from '@/domain/jobs/job-pricing';
 import { summarizeLines } from '@/domain/pricing/line-text';
-import { findRecord } from '@/domain/records';
 import type { Job } from '@/domain/schemas/job';
 import { calculateTotals } from '@/domain/totals';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentValue } from '@/hooks/useDocument';
+import { useRecord } from '@/hooks/useRecord';
 
 export function JobPriceCard({ job }: { job: Job }) {
   const navigation = useAppNavigation();
   const { formatAmount } = useFormatter();
   const pricing = useDocumentValue((document) => getJobPricing(document, job));
-  const quote = useDocumentValue(({ quotes }) => findRecord(quotes, job.quoteId));
+  const quote = useRecord('quotes', job.quoteId);
   const { discount, tax, total } = calculateTotals(pricing);
   const hasLines = pricing.lines.length > 0;
   const editAction = {

@@ -1,10 +1,9 @@
 import { Button } from '@/components/ui/Button';
-import { Menu } from '@/components/ui/Menu';
+import { useMenu } from '@/components/ui/Menu';
 import { getLaterVisits } from '@/domain/jobs/job-series';
 import type { Job } from '@/domain/schemas/job';
 import { useJobStatusActions } from '@/hooks/jobs/useJobStatusActions';
 import { useDocumentGetter } from '@/hooks/useDocument';
-import { useSheet } from '@/hooks/useSheet';
 
 import { getSeriesScopeItems } from '../series-scope-items';
 
@@ -12,7 +11,7 @@ import { getSeriesScopeItems } from '../series-scope-items';
 export function RestoreJobButton({ job }: { job: Job }) {
   const getDocument = useDocumentGetter();
   const { restoreJob } = useJobStatusActions(job);
-  const { showSheet } = useSheet();
+  const showMenu = useMenu();
 
   function requestRestoration() {
     const laterVisits = getLaterVisits(getDocument().jobs, job, 'cancelled');
@@ -20,7 +19,7 @@ export function RestoreJobButton({ job }: { job: Job }) {
     const items = getSeriesScopeItems(laterVisits.length, (scope) =>
       restoreJob(scope === 'following' ? laterVisits : []),
     );
-    return showSheet({ title: 'Put back which visits?', content: <Menu items={items} /> });
+    return showMenu('Put back which visits?', items);
   }
 
   return <Button icon="rotate-ccw" label="Put back on schedule" onPress={requestRestoration} />;

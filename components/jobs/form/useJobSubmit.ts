@@ -1,4 +1,4 @@
-import { Menu } from '@/components/ui/Menu';
+import { useMenu } from '@/components/ui/Menu';
 import type { JobInput } from '@/domain/jobs/job-input';
 import { getLaterVisits, type SeriesScope } from '@/domain/jobs/job-series';
 import { isJobActive } from '@/domain/jobs/job-status';
@@ -8,7 +8,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
 import { useDocumentGetter } from '@/hooks/useDocument';
 import type { RecordForm } from '@/hooks/useRecordForm';
-import { useSheet } from '@/hooks/useSheet';
 
 import { getSeriesScopeItems } from '../series-scope-items';
 
@@ -17,7 +16,7 @@ export function useJobSubmit(form: RecordForm<JobInput>, job: Job | undefined) {
   const navigation = useAppNavigation();
   const commit = useCommit();
   const getDocument = useDocumentGetter();
-  const { showSheet } = useSheet();
+  const showMenu = useMenu();
 
   function saveInScope(scope: SeriesScope) {
     const { id, repeat, visitCount } = form.getValues();
@@ -32,6 +31,6 @@ export function useJobSubmit(form: RecordForm<JobInput>, job: Job | undefined) {
       job && isJobActive(job) ? getLaterVisits(getDocument().jobs, job, 'scheduled') : [];
     if (laterVisits.length === 0 || !form.hasUnsavedChanges()) return saveInScope('single');
     const items = getSeriesScopeItems(laterVisits.length, saveInScope);
-    return showSheet({ title: 'Change which visits?', content: <Menu items={items} /> });
+    return showMenu('Change which visits?', items);
   };
 }

@@ -1,11 +1,10 @@
 import { useServices } from '@/context/services-context';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useImagePicker } from '@/hooks/useImagePicker';
-import { useSheet } from '@/hooks/useSheet';
 import { saveImage } from '@/lib/images/save-image';
 import type { ImageRequest } from '@/services/pickers';
 
-import { Menu, type MenuItems } from './Menu';
+import { type MenuItems, useMenu } from './Menu';
 
 type PhotoSource = ImageRequest['source'];
 
@@ -24,7 +23,7 @@ interface PhotoRequest {
 export function usePhotoPicker() {
   const services = useServices();
   const pickImage = useImagePicker();
-  const { showSheet } = useSheet();
+  const showMenu = useMenu();
   const { runAction, showErrorMessage } = useFeedback();
 
   async function offerSystemSettings(source: PhotoSource) {
@@ -57,6 +56,6 @@ export function usePhotoPicker() {
       { label: 'Take a photo', icon: 'camera', onPress: () => pickFromSource('camera') },
       { label: 'Choose from library', icon: 'image', onPress: () => pickFromSource('library') },
     ];
-    showSheet({ title, content: <Menu items={items} /> });
+    showMenu(title, items);
   };
 }

@@ -1,4 +1,4 @@
-import { Menu, type MenuItem } from '@/components/ui/Menu';
+import { type MenuItem, useMenu } from '@/components/ui/Menu';
 import { useFormatter } from '@/context/FormatterProvider';
 import { useServices } from '@/context/services-context';
 import { calculateNetDeposit } from '@/domain/balances';
@@ -8,7 +8,6 @@ import { useJobStatusActions } from '@/hooks/jobs/useJobStatusActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentGetter } from '@/hooks/useDocument';
 import { useScreenRequest } from '@/hooks/useScreenResult';
-import { useSheet } from '@/hooks/useSheet';
 
 import { getSeriesScopeItems } from '../series-scope-items';
 
@@ -20,7 +19,7 @@ export function useJobCancellation(job: Job) {
   const { cancelJob } = useJobStatusActions(job);
   const { formatAmount } = useFormatter();
   const { dialogs } = useServices();
-  const { showSheet } = useSheet();
+  const showMenu = useMenu();
 
   function askAboutDeposit(deposit: number) {
     const items: MenuItem[] = [
@@ -38,7 +37,7 @@ export function useJobCancellation(job: Job) {
       },
     ];
     const title = `This job holds a ${formatAmount(deposit)} deposit`;
-    showSheet({ title, content: <Menu items={items} /> });
+    showMenu(title, items);
   }
 
   function askAboutSeries(laterVisitCount: number) {
@@ -46,7 +45,7 @@ export function useJobCancellation(job: Job) {
       ...item,
       isDestructive: true,
     }));
-    showSheet({ title: 'Cancel which visits?', content: <Menu items={items} /> });
+    showMenu('Cancel which visits?', items);
   }
 
   async function requestCancellation() {
