@@ -105,6 +105,17 @@ describe('saving', () => {
     expect(store.values).toEqual(values);
   });
 
+  test('reports the progress of a large change', async () => {
+    const onProgress = jest.fn();
+
+    await createDocumentStorage(createFakeKeyValueStore()).saveDocument(
+      createDocument({ customers: createCustomers(2_000) }),
+      { onProgress },
+    );
+
+    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+  });
+
   test('stores a valid record without trimming it', async () => {
     const store = await createSavedStore(
       createDocument({ customers: [createCustomer({ name: ' Dana ' })] }),
