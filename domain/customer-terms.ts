@@ -7,6 +7,15 @@ export function getDefaultTax(profile: BusinessProfile, customer: Customer | und
   return { taxExempt, taxRatePct: taxExempt ? 0 : profile.taxRatePct };
 }
 
+/** The tax fields of a form that change with its customer. A rate changes only with the exemption. */
+export function getTaxChanges(
+  profile: BusinessProfile,
+  { taxExempt }: { taxExempt: boolean },
+  customer: Customer,
+) {
+  return customer.taxExempt === taxExempt ? {} : getDefaultTax(profile, customer);
+}
+
 /** A rate that the owner entered overrides an exemption, and a 0% sale follows its customer. */
 export function isExemptSale(
   { taxExempt, taxRatePct }: { taxExempt: boolean; taxRatePct: number },

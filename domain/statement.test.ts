@@ -8,7 +8,7 @@ import {
 } from '@/test/helpers/factories';
 
 import { calculateCustomerBalance } from './balances';
-import { calculateStatement } from './statement';
+import { calculateStatement, summarizeStatement } from './statement';
 
 const FEBRUARY = { from: '2027-02-01', to: '2027-02-28' };
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
@@ -110,4 +110,14 @@ describe('a deposit of 100.00 with 20.00 refunded in February, invoiced in March
     expect(calculateFor(records).closingBalance).toBe(25000);
     expect(calculateCustomerBalance(createDocument(records), 'customer-1')).toBe(25000);
   });
+});
+
+test('the summary separates invoices from the other entries', () => {
+  const statement = calculateFor({
+    invoices: [createInvoice({ status: 'partial' })],
+    payments: [createPayment()],
+    refunds: [createRefund()],
+  });
+
+  expect(summarizeStatement(statement)).toEqual({ invoicedAmount: 33000, settledAmount: -10000 });
 });

@@ -120,3 +120,9 @@ export function calculateStatement(
   );
   return { openingBalance, entries, closingBalance: balance, heldDeposit };
 }
+
+/** settledAmount is negative when payments and credits lowered the balance. */
+export function summarizeStatement({ entries }: Statement) {
+  const invoicedAmount = sumAmounts(entries.filter(({ kind }) => kind === 'invoice'));
+  return { invoicedAmount, settledAmount: sumAmounts(entries) - invoicedAmount };
+}

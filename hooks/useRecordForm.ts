@@ -91,10 +91,16 @@ export function useRecordForm<Values extends FieldValues>(options: RecordFormOpt
   const changeValue: typeof setValue = (name, value) =>
     setValue(name, value, { shouldDirty: true, shouldValidate: getFieldState(name).invalid });
 
+  function changeValues(changes: Partial<Values>) {
+    for (const [name, value] of Object.entries(changes))
+      changeValue(name as FieldPath<Values>, value);
+  }
+
   return {
     control,
     getValues,
     changeValue,
+    changeValues,
     reset,
     subscribe,
     submit,

@@ -5,8 +5,11 @@ import { SectionCard } from '@/components/ui/SectionCard';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
-import { sumAmounts } from '@/domain/balances';
-import type { BatchInput, PayableInvoice } from '@/domain/billing/batch-payment';
+import {
+  type BatchInput,
+  calculateUnallocatedAmount,
+  type PayableInvoice,
+} from '@/domain/billing/batch-payment';
 import { joinDetails } from '@/domain/formatter';
 
 interface AllocationFieldsProps {
@@ -43,7 +46,7 @@ export function AllocationFields({ control, payableInvoices }: AllocationFieldsP
 export function AllocationStatus({ control }: Pick<AllocationFieldsProps, 'control'>) {
   const { formatAmount } = useFormatter();
   const [amount, allocations] = useWatch({ control, name: ['amount', 'allocations'] });
-  const remainder = amount - sumAmounts(allocations);
+  const remainder = calculateUnallocatedAmount({ amount, allocations });
   if (Number.isNaN(remainder) || remainder === 0) return null;
 
   return (

@@ -11,7 +11,7 @@ import { useFormatter } from '@/context/FormatterProvider';
 import { calculatePaidAmount } from '@/domain/balances';
 import { editInvoice, getInvoiceInput, invoiceInputSchema } from '@/domain/billing/edit-invoice';
 import { hasInvoicePayments } from '@/domain/billing/invoice-locks';
-import { getDefaultTax } from '@/domain/customer-terms';
+import { getTaxChanges } from '@/domain/customer-terms';
 import type { Customer } from '@/domain/schemas/customer';
 import type { Invoice } from '@/domain/schemas/invoice';
 import { PRICING_ERROR_FIELDS } from '@/hooks/pricing/pricing-error-fields';
@@ -44,12 +44,11 @@ export function InvoiceForm({ invoice }: { invoice: Invoice }) {
   const { control } = form;
 
   function applyCustomer(customer: Customer) {
-    form.changeValue('billToName', customer.name);
-    form.changeValue('billToAddress', customer.address);
-    if (customer.taxExempt === form.getValues('taxExempt')) return;
-    const { taxExempt, taxRatePct } = getDefaultTax(document.profile, customer);
-    form.changeValue('taxExempt', taxExempt);
-    form.changeValue('taxRatePct', taxRatePct);
+    form.changeValues({
+      billToName: customer.name,
+      billToAddress: customer.address,
+      ...getTaxChanges(document.profile, form.getValues(), customer),
+    });
   }
 
   const save = () =>

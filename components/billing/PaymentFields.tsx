@@ -32,8 +32,7 @@ function TipOffer({ form, limit, onSave }: PaymentFieldsProps<PaymentValues>) {
   if (errors.amount?.type !== 'paymentExceedsBalance' || !offer) return null;
 
   const acceptOffer = () => {
-    form.changeValue('amount', offer.amount);
-    form.changeValue('tip', offer.tip);
+    form.changeValues(offer);
     return onSave();
   };
   const label = `Record ${formatAmount(offer.amount)} and a ${formatAmount(offer.tip)} tip`;

@@ -5,9 +5,8 @@ import { IconLine } from '@/components/ui/IconLine';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useFormatter } from '@/context/FormatterProvider';
-import { sumAmounts } from '@/domain/balances';
+import { sumPaymentParts } from '@/domain/billing/payment-lists';
 import { PAYMENT_METHOD_LABELS } from '@/domain/billing/payment-methods';
-import { sumBy } from '@/domain/records';
 import type { Payment } from '@/domain/schemas/payment';
 
 interface PaymentSummaryCardProps {
@@ -18,13 +17,12 @@ interface PaymentSummaryCardProps {
 
 export function PaymentSummaryCard({ payment, parts }: PaymentSummaryCardProps) {
   const { formatAmount, formatDate } = useFormatter();
-  const amount = sumAmounts(parts);
-  const tip = sumBy(parts, (part) => part.tip);
+  const { amount, tip, total } = sumPaymentParts(parts);
 
   return (
     <Card className="gap-2">
       <Text variant="detail">{`Received ${formatDate(payment.date)}`}</Text>
-      <Figure value={formatAmount(amount + tip)} />
+      <Figure value={formatAmount(total)} />
       <Divider />
       <ValueRow label="Method" value={PAYMENT_METHOD_LABELS[payment.method]} />
       {tip > 0 && (

@@ -7,8 +7,7 @@ import { Figure } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useFormatter } from '@/context/FormatterProvider';
-import { sumAmounts } from '@/domain/balances';
-import type { Statement } from '@/domain/statement';
+import { type Statement, summarizeStatement } from '@/domain/statement';
 
 interface StatementSummaryProps {
   customerName: string;
@@ -17,9 +16,8 @@ interface StatementSummaryProps {
 
 export function StatementSummary({ customerName, statement }: StatementSummaryProps) {
   const { formatAmount } = useFormatter();
-  const { openingBalance, entries, closingBalance, heldDeposit } = statement;
-  const invoicedAmount = sumAmounts(entries.filter(({ kind }) => kind === 'invoice'));
-  const settledAmount = sumAmounts(entries) - invoicedAmount;
+  const { openingBalance, closingBalance, heldDeposit } = statement;
+  const { invoicedAmount, settledAmount } = summarizeStatement(statement);
 
   return (
     <>

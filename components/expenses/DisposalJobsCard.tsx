@@ -36,11 +36,11 @@ export function DisposalJobsCard({ form }: { form: RecordForm<ExpenseInput> }) {
       : `this day or the ${formatCount(earlierDayCount, 'day')} before`;
 
   function toggleJob(jobId: string) {
-    const nextIds = jobs
-      .map((job) => job.id)
-      .filter((candidateId) => selectedIds.includes(candidateId) !== (candidateId === jobId));
-    form.changeValue('shareAmounts', []);
-    form.changeValue('jobIds', nextIds);
+    const nextIds = selectedIds.includes(jobId)
+      ? selectedIds.filter((selectedId) => selectedId !== jobId)
+      : [...selectedIds, jobId];
+    const nextJobs = jobs.filter((job) => nextIds.includes(job.id));
+    form.changeValues({ shareAmounts: [], jobIds: nextJobs.map((job) => job.id) });
   }
 
   return (

@@ -7,8 +7,12 @@ import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useFormatter } from '@/context/FormatterProvider';
 import type { ExpenseInput } from '@/domain/expenses/expense-input';
-import { calculateEvenPart, createEvenShares } from '@/domain/expenses/shares';
-import { getRecord, sumBy } from '@/domain/records';
+import {
+  calculateEvenPart,
+  calculateUnsharedAmount,
+  createEvenShares,
+} from '@/domain/expenses/shares';
+import { getRecord } from '@/domain/records';
 import { useDocument } from '@/hooks/useDocument';
 import type { RecordForm } from '@/hooks/useRecordForm';
 
@@ -16,14 +20,10 @@ interface ControlProps {
   control: Control<ExpenseInput>;
 }
 
-/** A form amount is null while its text is blank and NaN while its text is invalid. */
-function useAmount(control: Control<ExpenseInput>): number {
-  return useWatch({ control, name: 'amount' }) || 0;
-}
-
 function EvenShares({ control, labels }: ControlProps & { labels: string[] }) {
   const { formatAmount } = useFormatter();
-  const amount = useAmount(control);
+  // The value is null while its text is blank and NaN while its text is invalid.
+  const amount = useWatch({ control, name: 'amount' }) || 0;
   return labels.map((label, index) => (
     <ValueRow
       key={index}
@@ -35,8 +35,8 @@ function EvenShares({ control, labels }: ControlProps & { labels: string[] }) {
 
 function ShareRemainder({ control }: ControlProps) {
   const { formatAmount } = useFormatter();
-  const shareAmounts = useWatch({ control, name: 'shareAmounts' });
-  const remainder = useAmount(control) - sumBy(shareAmounts, (share) => share || 0);
+  const [amount, shareAmounts] = useWatch({ control, name: ['amount', 'shareAmounts'] });
+  const remainder = calculateUnsharedAmount(amount, shareAmounts);
   if (remainder === 0)
     return (
       <Text variant="control" color="success">
@@ -65,11 +65,7 @@ export function ShareFields({ form, jobIds }: ShareFieldsProps) {
   function changeSplit(isNextEven: boolean) {
     const shares = isNextEven ? [] : createEvenShares(form.getValues('amount') || 0, jobIds);
     // Adjusted shares belong to these jobs, so the selection stops following the suggestion.
-    form.changeValue('jobIds', jobIds);
-    form.changeValue(
-      'shareAmounts',
-      shares.map(({ amount }) => amount),
-    );
+    form.changeValues({ jobIds, shareAmounts: shares.map(({ amount }) => amount) });
   }
 
   return (

@@ -3,6 +3,7 @@ import { createRuleContext } from '@/test/helpers/factories';
 
 import {
   allocateAmount,
+  calculateUnallocatedAmount,
   getBatchInput,
   getPayableInvoices,
   recordBatchPayment,
@@ -92,4 +93,13 @@ test.each([
   expect(() => applyBatch(createMultiInvoiceDocument(), amount, overrides)).toThrow(
     expectedMessage,
   );
+});
+
+test.each([
+  [25000, 3000],
+  [20000, -2000],
+])('allocating 220.00 of %i leaves %i', (amount, expectedAmount) => {
+  const allocations = [{ amount: 20000 }, { amount: 2000 }];
+
+  expect(calculateUnallocatedAmount({ amount, allocations })).toBe(expectedAmount);
 });

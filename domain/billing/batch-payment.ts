@@ -64,6 +64,14 @@ export function allocateAmount(payableInvoices: PayableInvoice[], amount: number
   });
 }
 
+/** Negative when allocations exceed amount. */
+export function calculateUnallocatedAmount({
+  amount,
+  allocations,
+}: Pick<BatchInput, 'amount' | 'allocations'>): number {
+  return amount - sumAmounts(allocations);
+}
+
 /** The stored batch, or for a new batchId a payment of every open invoice. */
 export function getBatchInput(
   document: BusinessDocument,

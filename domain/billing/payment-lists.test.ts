@@ -1,7 +1,7 @@
 import { createDeposit, createInvoicedDocument } from '@/test/helpers/billing-factories';
 import { createJob, createPayment, createRefund } from '@/test/helpers/factories';
 
-import { getCustomerPayments, groupLedgerByMonth } from './payment-lists';
+import { getCustomerPayments, groupLedgerByMonth, sumPaymentParts } from './payment-lists';
 
 test('lists each payment, deposit and refund of a customer once, newest first', () => {
   const document = createInvoicedDocument({
@@ -34,4 +34,10 @@ test('gives a month that has only a refund its own group', () => {
   };
 
   expect(groupLedgerByMonth(ledger).map(({ month }) => month)).toEqual(['2027-01', '2026-12']);
+});
+
+test('the total of a payment’s parts includes the tip', () => {
+  const parts = [createPayment({ tip: 1500 }), createPayment({ id: 'payment-2', amount: 5000 })];
+
+  expect(sumPaymentParts(parts)).toEqual({ amount: 15000, tip: 1500, total: 16500 });
 });

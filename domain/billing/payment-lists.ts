@@ -1,6 +1,7 @@
+import { sumAmounts } from '../balances';
 import { getMonthPart } from '../dates';
 import { getCustomerInvoices, getCustomerJobs } from '../indexes';
-import { compareStrings, createGroupLookup, groupBy } from '../records';
+import { compareStrings, createGroupLookup, groupBy, sumBy } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Payment, Refund } from '../schemas/payment';
 import { getDepositLedger, getInvoiceLedger, type Ledger } from './payment-targets';
@@ -20,6 +21,12 @@ export function getPaymentParts(
   payment: Payment,
 ): readonly Payment[] {
   return payment.batchId ? getBatchPayments(payments, payment.batchId) : [payment];
+}
+
+export function sumPaymentParts(parts: readonly Payment[]) {
+  const amount = sumAmounts(parts);
+  const tip = sumBy(parts, (part) => part.tip);
+  return { amount, tip, total: amount + tip };
 }
 
 /** Of the entries with one date, the last in entries comes first. */

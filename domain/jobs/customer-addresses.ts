@@ -1,6 +1,7 @@
 import { getCustomerJobs } from '../indexes';
 import { findRecord } from '../records';
 import type { Rule } from '../rule';
+import type { Customer } from '../schemas/customer';
 import type { BusinessDocument } from '../schemas/document';
 import type { Job } from '../schemas/job';
 import { replaceJobs } from './job-changes';
@@ -21,6 +22,17 @@ export function getCustomerAddresses(
     if (addressesByKey.size === MAX_ADDRESS_COUNT) break;
   }
   return [...addressesByKey.values()];
+}
+
+/** Keeps a job's address unless it is blank or is one of previousCustomer's. */
+export function getAddressForCustomer(
+  document: BusinessDocument,
+  address: string,
+  customer: Customer,
+  previousCustomer: Customer | undefined,
+): string {
+  const previousAddresses = getCustomerAddresses(document, previousCustomer?.id ?? '');
+  return address === '' || previousAddresses.includes(address) ? customer.address : address;
 }
 
 export interface AddressChange {

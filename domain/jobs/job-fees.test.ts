@@ -6,7 +6,7 @@ import {
   createRuleContext,
 } from '@/test/helpers/factories';
 
-import { chargeJobFee, suggestFeeAmount, undoJobFee } from './job-fees';
+import { calculateFeeTotals, chargeJobFee, suggestFeeAmount, undoJobFee } from './job-fees';
 
 const context = createRuleContext();
 const job = createJob({ discount: 9000, taxRatePct: 10 });
@@ -56,4 +56,15 @@ test('the suggested cancellation fee leaves nothing owed when no fee equals the 
   const payments = [createPayment({ invoiceId: null, jobId: 'job-1', amount: 4999 })];
 
   expect(suggestFeeAmount(createDocument({ payments }), job, 'cancellation')).toBe(4544);
+});
+
+test.each([
+  [5000, 3250],
+  [10000, -1750],
+])('a taxed fee of 75.00 with a deposit of %i has the balance %i', (deposit, balance) => {
+  expect(calculateFeeTotals(createJob({ taxRatePct: 10 }), 'trip', 7500, deposit)).toEqual({
+    tax: 750,
+    total: 8250,
+    balance,
+  });
 });

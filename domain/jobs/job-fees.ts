@@ -17,9 +17,15 @@ export function isFeeLine({ description }: LineItem): boolean {
   return Object.values(FEE_DESCRIPTIONS).includes(description);
 }
 
-export function createFeePricing(job: Job, kind: FeeKind, amount: number): Pricing {
+function createFeePricing(job: Job, kind: FeeKind, amount: number): Pricing {
   const line = { description: FEE_DESCRIPTIONS[kind], qty: 1, unit: 'each', unitPrice: amount };
   return { lines: [line], discount: 0, taxRatePct: job.taxRatePct };
+}
+
+/** balance is negative when deposit exceeds the total. */
+export function calculateFeeTotals(job: Job, kind: FeeKind, amount: number, deposit: number) {
+  const { tax, total } = calculateTotals(createFeePricing(job, kind, amount));
+  return { tax, total, balance: total - deposit };
 }
 
 /** The last trip fee charged, or the largest cancellation fee that the deposit covers with tax. */

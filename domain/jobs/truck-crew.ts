@@ -2,6 +2,7 @@ import { getJobsOnDate } from '../indexes';
 import { findRecord } from '../records';
 import { isJobBooked } from '../schedule/schedule-jobs';
 import type { BusinessDocument } from '../schemas/document';
+import type { JobInput } from './job-input';
 
 /** The active crew of the truck's last-booked job on date, since a crew keeps its truck all day. */
 export function suggestCrewIds(
@@ -14,4 +15,17 @@ export function suggestCrewIds(
     (job) => job.truckId === truckId && job.crewIds.length > 0 && isJobBooked(job),
   );
   return crewedJob?.crewIds.filter((id) => findRecord(crewMembers, id)?.active) ?? [];
+}
+
+/** Keeps crewIds unless it is empty or is the suggestion for previousTruckId. */
+export function getCrewForTruck(
+  document: BusinessDocument,
+  { date, truckId, crewIds }: Pick<JobInput, 'date' | 'truckId' | 'crewIds'>,
+  previousTruckId: string | null,
+): string[] {
+  const previousSuggestion = suggestCrewIds(document, previousTruckId, date);
+  if (crewIds.length > 0 && crewIds.join() !== previousSuggestion.join()) return crewIds;
+
+  const suggestion = suggestCrewIds(document, truckId, date);
+  return suggestion.length > 0 ? suggestion : crewIds;
 }

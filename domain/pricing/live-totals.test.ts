@@ -1,6 +1,6 @@
 import { createLineItem } from '@/test/helpers/factories';
 
-import { calculateLiveTotals } from './live-totals';
+import { calculateLiveLineAmount, calculateLiveTotals } from './live-totals';
 
 const lines = [createLineItem({ unitPrice: 35000 })];
 
@@ -26,4 +26,12 @@ test('caps a discount above the subtotal and reports it', () => {
   const totals = calculateLiveTotals({ lines, discount: 35001, taxRatePct: 10 });
 
   expect(totals).toMatchObject({ total: 0, isDiscountCapped: true });
+});
+
+test.each([
+  [1.5, 8750, 13125],
+  [NaN, 8750, 0],
+  [1.5, null, 0],
+])('a line with qty %p and unitPrice %p has the amount %i', (qty, unitPrice, expectedAmount) => {
+  expect(calculateLiveLineAmount(createLineItem({ qty, unitPrice }))).toBe(expectedAmount);
 });

@@ -1,5 +1,5 @@
-import type { Pricing } from '../schemas/fields';
-import { calculateSubtotal, calculateTotals } from '../totals';
+import { type LineItem, lineItemSchema, type Pricing } from '../schemas/fields';
+import { calculateLineAmount, calculateSubtotal, calculateTotals } from '../totals';
 
 /**
  * Calculates the totals of unvalidated form values. A null or NaN discount or taxRatePct counts
@@ -13,4 +13,11 @@ export function calculateLiveTotals({ lines, discount, taxRatePct }: Pricing) {
     taxRatePct: Number.isFinite(taxRatePct) ? taxRatePct : 0,
   });
   return { ...totals, isDiscountCapped: discount > subtotal };
+}
+
+const lineFactorsSchema = lineItemSchema.pick({ qty: true, unitPrice: true });
+
+/** Zero while the qty or unitPrice of a form is missing or invalid. */
+export function calculateLiveLineAmount(line: LineItem): number {
+  return lineFactorsSchema.safeParse(line).success ? calculateLineAmount(line) : 0;
 }

@@ -1,6 +1,11 @@
 import { createDocument, createTruck } from '@/test/helpers/factories';
 
-import { estimateVolumeYd3, getFullLoadYd3 } from './load-volume';
+import {
+  convertFractionToPercent,
+  convertPercentToFraction,
+  estimateVolumeYd3,
+  getFullLoadYd3,
+} from './load-volume';
 
 test('assumes 15 cubic yards without a truck', () => {
   expect(getFullLoadYd3(createDocument())).toBe(15);
@@ -25,4 +30,12 @@ test('prefers the volume of the price list to the capacity of a truck', () => {
 
 test('rounds a volume to one decimal', () => {
   expect(estimateVolumeYd3(0.125, 15)).toBe(1.9);
+});
+
+test('converts a fraction to an exact percentage', () => {
+  expect(convertFractionToPercent(0.07)).toBe(7);
+});
+
+test('converts a percentage to an exact fraction', () => {
+  expect(convertPercentToFraction(33.3)).toBe(0.333);
 });

@@ -1,3 +1,5 @@
+import Big from 'big.js';
+
 import type { BusinessDocument } from '../schemas/document';
 import type { Truck } from '../schemas/fleet';
 
@@ -16,4 +18,13 @@ export function getFullLoadYd3({ priceList, trucks }: BusinessDocument): number 
 /** Rounded to one decimal. fraction exceeds 1 for several loads. */
 export function estimateVolumeYd3(fraction: number, fullLoadYd3: number): number {
   return Math.round(fraction * fullLoadYd3 * 10) / 10;
+}
+
+/** Decimal arithmetic, because 0.07 * 100 is 7.000000000000001. */
+export function convertFractionToPercent(fraction: number): number {
+  return new Big(fraction).times(100).toNumber();
+}
+
+export function convertPercentToFraction(percent: number): number {
+  return new Big(percent).div(100).toNumber();
 }

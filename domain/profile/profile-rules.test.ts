@@ -7,7 +7,7 @@ import {
   createRuleContext,
 } from '@/test/helpers/factories';
 
-import { updateProfile } from './profile-rules';
+import { getProfileChanges, updateProfile } from './profile-rules';
 
 const context = createRuleContext();
 
@@ -69,4 +69,10 @@ test.each([
   expect(() => updateProfile(createDocument(), { paymentLink }, context)).toThrow(
     expect.objectContaining({ code: 'invalidPaymentLink' }),
   );
+});
+
+test('the changes of a profile omit its equal fields', () => {
+  expect(getProfileChanges(createProfile(), createProfile({ name: 'Big Haul' }))).toEqual({
+    name: 'Big Haul',
+  });
 });

@@ -1,21 +1,10 @@
-import { updateProfile } from '@/domain/profile/profile-rules';
-import { type BusinessProfile, profileSchema } from '@/domain/schemas/profile';
+import { getProfileChanges, updateProfile } from '@/domain/profile/profile-rules';
+import { profileSchema } from '@/domain/schemas/profile';
 
 import { useAppNavigation } from '../useAppNavigation';
 import { useCommit } from '../useCommit';
 import { useDocumentSnapshot } from '../useDocument';
 import { useRecordForm } from '../useRecordForm';
-
-/** Omits untouched fields, such as a counter that another screen advanced while the form was open. */
-function getChangedFields(
-  before: BusinessProfile,
-  after: BusinessProfile,
-): Partial<BusinessProfile> {
-  const entries = Object.entries(after);
-  return Object.fromEntries(
-    entries.filter(([key, value]) => value !== before[key as keyof BusinessProfile]),
-  );
-}
 
 /** A form over the whole profile, of which each Settings screen shows some fields. */
 export function useProfileForm() {
@@ -34,7 +23,7 @@ export function useProfileForm() {
   });
 
   const saveProfile = () =>
-    form.submit((profile) => commit(updateProfile, getChangedFields(initialProfile, profile)), {
+    form.submit((profile) => commit(updateProfile, getProfileChanges(initialProfile, profile)), {
       successMessage: 'Settings saved',
       onSaved: () => navigation.goBack(),
     });

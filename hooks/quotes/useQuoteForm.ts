@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useToday } from '@/context/ClockProvider';
 import { useServices } from '@/context/services-context';
-import { getDefaultTax } from '@/domain/customer-terms';
+import { getTaxChanges } from '@/domain/customer-terms';
 import {
   assertHasLines,
   createQuoteInput,
@@ -47,12 +47,8 @@ export function useQuoteForm(quoteId: string, customerId = '') {
   });
   useFormDraft(form, 'quote');
 
-  /** The tax rate changes only with the exemption, so a quote keeps its original rate. */
   function applyCustomerTax(customer: Customer) {
-    const { taxExempt, taxRatePct } = getDefaultTax(getDocument().profile, customer);
-    if (taxExempt === form.getValues('taxExempt')) return;
-    form.changeValue('taxExempt', taxExempt);
-    form.changeValue('taxRatePct', taxRatePct);
+    form.changeValues(getTaxChanges(getDocument().profile, form.getValues(), customer));
   }
 
   async function confirmSignatureRemoval(): Promise<boolean> {

@@ -1,9 +1,9 @@
-import { calculateInvoiceBalance, sumAmounts } from '@/domain/balances';
-import { getPaymentParts } from '@/domain/billing/payment-lists';
+import { calculateInvoiceBalance } from '@/domain/balances';
+import { getPaymentParts, sumPaymentParts } from '@/domain/billing/payment-lists';
 import { PAYMENT_METHOD_LABELS } from '@/domain/billing/payment-methods';
 import { getDatePart } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatter';
-import { findRecord, getRecord, sumBy } from '@/domain/records';
+import { findRecord, getRecord } from '@/domain/records';
 import type { Payment } from '@/domain/schemas/payment';
 
 import { markup } from './markup';
@@ -36,8 +36,7 @@ export function createReceiptPage(paymentId: string, context: PdfContext): PageC
   const payment = getRecord(document.payments, paymentId);
   const parts = getPaymentParts(document.payments, payment);
   const customer = getRecord(document.customers, describeSale(payment, context).customerId);
-  const amount = sumAmounts(parts);
-  const tip = sumBy(parts, (part) => part.tip);
+  const { amount, tip, total } = sumPaymentParts(parts);
 
   function renderSale(part: Payment) {
     const { title, detail } = describeSale(part, context);
@@ -68,7 +67,7 @@ export function createReceiptPage(paymentId: string, context: PdfContext): PageC
             renderAmount('Payment', formatAmount(amount)),
             renderAmount('Tip', formatAmount(tip)),
           ],
-          renderAmount('Total received', formatAmount(amount + tip), 'result'),
+          renderAmount('Total received', formatAmount(total), 'result'),
         ],
         markup`<p>Thank you for your business.</p>`,
       ),

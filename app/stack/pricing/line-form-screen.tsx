@@ -9,13 +9,12 @@ import { TextField } from '@/components/ui/fields/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useFormatter } from '@/context/FormatterProvider';
+import { calculateLiveLineAmount } from '@/domain/pricing/live-totals';
 import { DEFAULT_UNIT } from '@/domain/pricing/units';
 import { type LineItem, lineItemSchema } from '@/domain/schemas/fields';
-import { assertValidPricing, calculateLineAmount } from '@/domain/totals';
+import { assertValidPricing } from '@/domain/totals';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useScreenResponse } from '@/hooks/useScreenResult';
-
-const factorsSchema = lineItemSchema.pick({ qty: true, unitPrice: true });
 
 function validateLine(line: LineItem): LineItem {
   assertValidPricing({ lines: [line], discount: 0, taxRatePct: 0 });
@@ -24,8 +23,7 @@ function validateLine(line: LineItem): LineItem {
 
 function LineAmount({ control }: { control: Control<LineItem> }) {
   const { formatAmount } = useFormatter();
-  const line = useWatch({ control }) as LineItem;
-  const amount = factorsSchema.safeParse(line).success ? calculateLineAmount(line) : 0;
+  const amount = useWatch({ control, compute: calculateLiveLineAmount });
   return <ValueRow isTotal label="Line total" value={formatAmount(amount)} />;
 }
 

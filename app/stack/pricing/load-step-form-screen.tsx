@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import { type Control, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
@@ -11,6 +10,7 @@ import { TextField } from '@/components/ui/fields/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TruckIllustration } from '@/components/ui/TruckIllustration';
 import { getLoadDescription } from '@/domain/pricing/load-lines';
+import { convertFractionToPercent, convertPercentToFraction } from '@/domain/pricing/load-volume';
 import { saveLoadStep } from '@/domain/pricing/price-list-rules';
 import { getPriceList } from '@/domain/pricing/suggested-price-list';
 import { findRecord } from '@/domain/records';
@@ -40,7 +40,7 @@ export function LoadStepFormScreen({ route }: StackScreenProps<'LoadStepForm'>) 
     schema: formSchema,
     defaultValues: {
       label: step?.label ?? '',
-      percent: step && new Big(step.fraction).times(100).toNumber(),
+      percent: step && convertFractionToPercent(step.fraction),
       price: step?.price ?? null,
     },
     errorFields: { priceNameTaken: 'label' },
@@ -48,7 +48,7 @@ export function LoadStepFormScreen({ route }: StackScreenProps<'LoadStepForm'>) 
   const { control } = form;
 
   const saveValues = ({ percent, ...values }: FormValues) =>
-    commit(saveLoadStep, { id, ...values, fraction: new Big(percent).div(100).toNumber() });
+    commit(saveLoadStep, { id, ...values, fraction: convertPercentToFraction(percent) });
 
   return (
     <FormScreen

@@ -4,9 +4,8 @@ import { Card } from '@/components/ui/Card';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useFormatter } from '@/context/FormatterProvider';
 import { calculateNetDeposit } from '@/domain/balances';
-import { createFeePricing, type FeeKind } from '@/domain/jobs/job-fees';
+import { calculateFeeTotals, type FeeKind } from '@/domain/jobs/job-fees';
 import type { Job } from '@/domain/schemas/job';
-import { calculateTotals } from '@/domain/totals';
 import { useDocumentValue } from '@/hooks/useDocument';
 
 interface FeeSummaryProps {
@@ -19,7 +18,7 @@ export function FeeSummary({ control, job, kind }: FeeSummaryProps) {
   const { formatAmount, formatDecimal } = useFormatter();
   const amount = useWatch({ control, name: 'amount' }) || 0;
   const deposit = useDocumentValue((document) => calculateNetDeposit(document, job.id));
-  const { tax, total } = calculateTotals(createFeePricing(job, kind, amount));
+  const { tax, total, balance } = calculateFeeTotals(job, kind, amount, deposit);
 
   return (
     <Card className="gap-2.5">
@@ -31,8 +30,8 @@ export function FeeSummary({ control, job, kind }: FeeSummaryProps) {
         <>
           <ValueRow label="Deposit held" value={formatAmount(deposit)} />
           <ValueRow
-            label={deposit > total ? 'Deposit left over' : 'Left to pay'}
-            value={formatAmount(Math.abs(total - deposit))}
+            label={balance < 0 ? 'Deposit left over' : 'Left to pay'}
+            value={formatAmount(Math.abs(balance))}
           />
         </>
       )}

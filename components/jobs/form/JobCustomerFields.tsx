@@ -1,8 +1,8 @@
 import { CustomerCard } from '@/components/customers/CustomerCard';
 import { CustomerField } from '@/components/customers/CustomerField';
 import { TextField } from '@/components/ui/fields/TextField';
-import { getDefaultTax } from '@/domain/customer-terms';
-import { getCustomerAddresses } from '@/domain/jobs/customer-addresses';
+import { getTaxChanges } from '@/domain/customer-terms';
+import { getAddressForCustomer } from '@/domain/jobs/customer-addresses';
 import type { JobInput } from '@/domain/jobs/job-input';
 import type { Customer } from '@/domain/schemas/customer';
 import { useDocumentGetter } from '@/hooks/useDocument';
@@ -19,18 +19,13 @@ interface JobCustomerFieldsProps {
 export function JobCustomerFields({ form, lockedCustomerId }: JobCustomerFieldsProps) {
   const getDocument = useDocumentGetter();
 
-  /** A typed address and a typed tax rate are kept unless they cannot apply to customer. */
   function applyCustomerDefaults(customer: Customer, previousCustomer: Customer | undefined) {
-    const { address, taxExempt } = form.getValues();
-    const previousAddresses = getCustomerAddresses(getDocument(), previousCustomer?.id ?? '');
-    if (address === '' || previousAddresses.includes(address)) {
-      form.changeValue('address', customer.address);
-    }
-    if (taxExempt !== customer.taxExempt) {
-      const tax = getDefaultTax(getDocument().profile, customer);
-      form.changeValue('taxExempt', tax.taxExempt);
-      form.changeValue('taxRatePct', tax.taxRatePct);
-    }
+    const document = getDocument();
+    const values = form.getValues();
+    form.changeValues({
+      address: getAddressForCustomer(document, values.address, customer, previousCustomer),
+      ...getTaxChanges(document.profile, values, customer),
+    });
   }
 
   return (
