@@ -5,7 +5,7 @@ import { describeError } from '@/lib/error-messages/describe-error';
 
 type Action = () => Promise<unknown>;
 
-interface Confirmation {
+export interface SuccessOptions {
   successMessage?: string;
   undo?: Action;
 }
@@ -32,7 +32,7 @@ export function useFeedback() {
   }
 
   /** Resolves to false, after showing the error, when action rejects. */
-  async function runAction(action: Action, { successMessage, undo }: Confirmation = {}) {
+  async function runAction(action: Action, { successMessage, undo }: SuccessOptions = {}) {
     try {
       await action();
     } catch (error) {

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { CardRow, Row } from '@/components/ui/Row';
+import { CardRow } from '@/components/ui/Row';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { calculateInvoiceBalance, isInvoiceOpen, isInvoiceOverdue } from '@/domain/balances';
@@ -17,15 +17,12 @@ interface InvoiceRowProps {
   invoice: Invoice;
   /** False where the customer is already named. The row is then titled by its number. */
   showsCustomer?: boolean;
-  /** False for a row inside a card. */
-  isCard?: boolean;
 }
 
 /** Shows the balance of an open invoice, and the total of any other. */
 export const InvoiceRow = memo(function InvoiceRow({
   invoice,
   showsCustomer = true,
-  isCard = true,
 }: InvoiceRowProps) {
   const navigation = useAppNavigation();
   const { formatAmount, formatShortDate } = useFormatter();
@@ -42,9 +39,8 @@ export const InvoiceRow = memo(function InvoiceRow({
     return `${showsCustomer ? 'due' : 'Due'} ${dueText}`;
   }
 
-  const Container = isCard ? CardRow : Row;
   return (
-    <Container
+    <CardRow
       title={showsCustomer ? customerName : invoice.number}
       detail={joinDetails(showsCustomer && invoice.number, getDateText())}
       value={formatAmount(isOpen ? balance : invoice.total)}

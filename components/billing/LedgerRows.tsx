@@ -8,7 +8,7 @@ export function LedgerRows({ ledger }: { ledger: Ledger }) {
   return (
     <DividedRows>
       {listLedgerEntries(ledger).map((entry) => (
-        <PaymentRow key={entry.id} payment={entry} variant="inline" />
+        <PaymentRow key={entry.id} entry={entry} variant="inline" />
       ))}
     </DividedRows>
   );

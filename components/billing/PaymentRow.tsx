@@ -27,7 +27,7 @@ function getKindBadge(entry: LedgerEntry): BadgeProps | undefined {
 }
 
 interface PaymentRowProps {
-  payment: LedgerEntry;
+  entry: LedgerEntry;
   /**
    * summary: a card titled by the customer, for a list across customers.
    * history: a card titled by the method, for a list of one customer.
@@ -38,7 +38,7 @@ interface PaymentRowProps {
 
 /** A payment, deposit or refund. */
 export const PaymentRow = memo(function PaymentRow({
-  payment: entry,
+  entry,
   variant = 'summary',
 }: PaymentRowProps) {
   const navigation = useAppNavigation();

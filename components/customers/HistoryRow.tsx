@@ -9,7 +9,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
     case 'jobs':
       return <JobRow job={entry.record} variant="history" />;
     case 'payments':
-      return <PaymentRow payment={entry.record} variant="history" />;
+      return <PaymentRow entry={entry.record} variant="history" />;
     case 'invoices':
       return <InvoiceRow invoice={entry.record} showsCustomer={false} />;
     case 'quotes':

@@ -24,7 +24,7 @@ export function UpNextCard() {
       ) : (
         <DividedRows>
           {nextJobs.map((job) => (
-            <JobRow key={job.id} job={job} variant="upNext" />
+            <JobRow key={job.id} job={job} variant="upcoming" isCard={false} />
           ))}
         </DividedRows>
       )}

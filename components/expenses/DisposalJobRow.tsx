@@ -5,6 +5,7 @@ import { Row } from '@/components/ui/Row';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { joinDetails } from '@/domain/formatter';
+import { formatJobStart } from '@/domain/jobs/job-time';
 import type { Job } from '@/domain/schemas/job';
 import { useCustomerName } from '@/hooks/useRecord';
 
@@ -15,10 +16,10 @@ interface DisposalJobRowProps {
 }
 
 export function DisposalJobRow({ job, isSelected, onToggle }: DisposalJobRowProps) {
-  const { formatRelativeDate, formatTime } = useFormatter();
+  const formatter = useFormatter();
   const today = useToday();
   const customerName = useCustomerName(job.customerId);
-  const startText = `${formatRelativeDate(job.start, today)}, ${formatTime(job.start)}`;
+  const startText = formatJobStart(job, today, formatter);
 
   return (
     <Pressable

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
+import { getResourceOptions } from '@/components/fleet/resource-options';
 import { MenuChip } from '@/components/ui/MenuChip';
 import type { ExpenseFilter } from '@/domain/expenses/expense-list';
-import { formatResourceName, sortResources } from '@/domain/fleet/resources';
 import { useDocumentValue } from '@/hooks/useDocument';
 
 import { EXPENSE_CATEGORY_OPTIONS } from './expense-categories';
@@ -16,10 +16,6 @@ interface ExpenseFilterChipsProps {
 
 export function ExpenseFilterChips({ filter, onChange }: ExpenseFilterChipsProps) {
   const trucks = useDocumentValue((document) => document.trucks);
-  const truckOptions = sortResources(trucks).map((truck) => ({
-    value: truck.id,
-    label: formatResourceName(truck),
-  }));
 
   return (
     <View className="flex-row gap-2">
@@ -32,7 +28,7 @@ export function ExpenseFilterChips({ filter, onChange }: ExpenseFilterChipsProps
       {trucks.length > 0 && (
         <MenuChip
           label="Truck"
-          options={[{ value: null, label: 'All trucks' }, ...truckOptions]}
+          options={getResourceOptions('All trucks', trucks)}
           value={filter.truckId}
           onChange={(truckId) => onChange({ ...filter, truckId })}
         />

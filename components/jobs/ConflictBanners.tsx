@@ -10,7 +10,7 @@ import {
   findConflicts,
   findSeriesConflicts,
 } from '@/domain/jobs/job-conflicts';
-import { getJobEnd } from '@/domain/jobs/job-time';
+import { formatJobStart, getJobEnd } from '@/domain/jobs/job-time';
 import { findRecord } from '@/domain/records';
 import { useDocument } from '@/hooks/useDocument';
 
@@ -31,17 +31,16 @@ interface ConflictBannersProps {
 /** Warns of each job that shares a truck or crew member with a booking at the same time. */
 export function ConflictBanners({ booking, laterVisits }: ConflictBannersProps) {
   const document = useDocument();
-  const { formatRelativeDate, formatTime } = useFormatter();
+  const formatter = useFormatter();
   const today = useToday();
   const laterConflicts = findSeriesConflicts(document, laterVisits ?? []);
   const conflicts = [...findConflicts(document, booking), ...laterConflicts];
   const hiddenCount = conflicts.length - MAX_BANNER_COUNT;
 
   function formatDetail({ job }: Conflict): string {
-    const timeRange = `${formatTime(job.start)} – ${formatTime(getJobEnd(job))}`;
     return joinDetails(
       findRecord(document.customers, job.customerId)?.name,
-      `${formatRelativeDate(job.start, today)}, ${timeRange}`,
+      `${formatJobStart(job, today, formatter)} – ${formatter.formatTime(getJobEnd(job))}`,
     );
   }
 

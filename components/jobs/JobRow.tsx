@@ -20,12 +20,12 @@ interface JobRowProps {
   job: Job;
   /**
    * day: time, customer, address and truck, for a list of one date.
-   * upNext: as day, with the date when it is not today.
+   * upcoming: as day, with the date when it is not today.
    * history: date, address and total, for a list of one customer.
    * summary: customer, date, address and total, for any other list.
    */
-  variant?: 'day' | 'upNext' | 'history' | 'summary';
-  /** False for a row inside a card, which is the default of upNext. */
+  variant?: 'day' | 'upcoming' | 'history' | 'summary';
+  /** False for a row inside a card. */
   isCard?: boolean;
   targetRoute?: 'JobDetail' | 'JobForm';
 }
@@ -33,7 +33,7 @@ interface JobRowProps {
 export const JobRow = memo(function JobRow({
   job,
   variant = 'day',
-  isCard,
+  isCard = true,
   targetRoute = 'JobDetail',
 }: JobRowProps) {
   const navigation = useAppNavigation();
@@ -47,8 +47,8 @@ export const JobRow = memo(function JobRow({
     const date = getDatePart(job.start);
     const address = getShortAddress(job.address);
     const title = customer?.name ?? '';
-    if (variant === 'day' || variant === 'upNext') {
-      const dateText = variant === 'upNext' && date !== today && formatRelativeDate(date, today);
+    if (variant === 'day' || variant === 'upcoming') {
+      const dateText = variant === 'upcoming' && date !== today && formatRelativeDate(date, today);
       const detail = joinDetails(dateText, address, truck?.name);
       return { title, detail, leading: <JobStartTime start={job.start} /> };
     }
@@ -58,7 +58,7 @@ export const JobRow = memo(function JobRow({
       : { title, detail: joinDetails(formatRelativeDate(date, today), address), value };
   }
 
-  const Container = (isCard ?? variant !== 'upNext') ? CardRow : Row;
+  const Container = isCard ? CardRow : Row;
   return (
     <Container
       {...getContent()}

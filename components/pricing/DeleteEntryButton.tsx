@@ -1,9 +1,7 @@
 import { IconButton } from '@/components/ui/IconButton';
-import { useServices } from '@/context/services-context';
 import { deletePriceEntry } from '@/domain/pricing/price-list-rules';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useRecordDeletion } from '@/hooks/useRecordDeletion';
 
 interface DeleteEntryButtonProps {
   entryId: string;
@@ -14,26 +12,17 @@ interface DeleteEntryButtonProps {
 
 /** The header button that deletes a load step or an extra from the price list. */
 export function DeleteEntryButton({ entryId, description, onDeleted }: DeleteEntryButtonProps) {
-  const navigation = useAppNavigation();
   const commit = useCommit();
-  const { dialogs } = useServices();
-  const { runAction } = useFeedback();
+  const confirmDeletion = useRecordDeletion();
 
-  async function requestDeletion() {
-    const isConfirmed = await dialogs.confirm({
+  const requestDeletion = () =>
+    confirmDeletion({
       title: `Delete “${description}”?`,
       message: 'Quotes, jobs and invoices that use it stay as they are.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const isDeleted = await runAction(() => commit(deletePriceEntry, entryId), {
+      deleteRecord: () => commit(deletePriceEntry, entryId),
       successMessage: 'Deleted from your price book',
+      onDeleted,
     });
-    if (!isDeleted) return;
-    onDeleted();
-    navigation.goBack();
-  }
 
   return (
     <IconButton

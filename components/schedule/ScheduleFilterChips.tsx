@@ -1,19 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
+import { getResourceOptions } from '@/components/fleet/resource-options';
 import { MenuChip } from '@/components/ui/MenuChip';
-import { formatResourceName, type Resource, sortResources } from '@/domain/fleet/resources';
 import type { ScheduleFilter } from '@/domain/schedule/schedule-jobs';
 import { useDocumentValue } from '@/hooks/useDocument';
 
 const ICONS_MIN_WINDOW_WIDTH = 360;
-
-function createOptions(allLabel: string, resources: readonly Resource[]) {
-  const options = sortResources(resources).map((resource) => ({
-    value: resource.id,
-    label: formatResourceName(resource),
-  }));
-  return [{ value: null, label: allLabel }, ...options];
-}
 
 interface ScheduleFilterChipsProps {
   filter: ScheduleFilter;
@@ -31,14 +23,14 @@ export function ScheduleFilterChips({ filter, onChange }: ScheduleFilterChipsPro
       <MenuChip
         label="Truck"
         icon={hasIcons ? 'truck' : undefined}
-        options={createOptions('All trucks', trucks)}
+        options={getResourceOptions('All trucks', trucks)}
         value={filter.truckId}
         onChange={(truckId) => onChange({ ...filter, truckId })}
       />
       <MenuChip
         label="Crew"
         icon={hasIcons ? 'users' : undefined}
-        options={createOptions('All crew', crewMembers)}
+        options={getResourceOptions('All crew', crewMembers)}
         value={filter.crewMemberId}
         onChange={(crewMemberId) => onChange({ ...filter, crewMemberId })}
       />

@@ -17,3 +17,8 @@ export function formatJobTime(job: Job, { formatTime }: Formatter): string {
     ? `Arriving ${formatTime(job.start)} – ${formatTime(getLatestArrival(job))}`
     : `${formatTime(job.start)} – ${formatTime(getJobEnd(job))}`;
 }
+
+/** `Today, 10:30 AM` */
+export function formatJobStart({ start }: Job, today: string, formatter: Formatter): string {
+  return `${formatter.formatRelativeDate(start, today)}, ${formatter.formatTime(start)}`;
+}

@@ -7,15 +7,15 @@ import {
 import { formatCount } from '@/domain/formatter';
 import { getCustomerQuotes } from '@/domain/indexes';
 import type { Customer } from '@/domain/schemas/customer';
+import { useRecordDeletion } from '@/hooks/useRecordDeletion';
 
-import { useAppNavigation } from '../useAppNavigation';
 import { useCommit } from '../useCommit';
 import { useDocumentGetter } from '../useDocument';
 import { useFeedback } from '../useFeedback';
 
 export function useCustomerActions({ id: customerId, name, archived }: Customer) {
-  const navigation = useAppNavigation();
   const commit = useCommit();
+  const confirmDeletion = useRecordDeletion();
   const getDocument = useDocumentGetter();
   const { dialogs } = useServices();
   const { runAction } = useFeedback();
@@ -35,24 +35,19 @@ export function useCustomerActions({ id: customerId, name, archived }: Customer)
     if (await dialogs.confirm({ title, message, confirmLabel: 'Archive' })) await toggleArchived();
   }
 
-  async function requestDeletion() {
+  function requestDeletion() {
     const document = getDocument();
     if (hasCustomerHistory(document, customerId)) return offerArchive();
 
     const quoteCount = getCustomerQuotes(document.quotes, customerId).length;
     const quotesNotice =
       quoteCount > 0 ? `Their ${formatCount(quoteCount, 'quote')} will be deleted too. ` : '';
-    const isConfirmed = await dialogs.confirm({
+    return confirmDeletion({
       title: `Delete ${name}?`,
       message: `${quotesNotice}This can’t be undone.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const isDeleted = await runAction(() => commit(deleteCustomer, { customerId }), {
+      deleteRecord: () => commit(deleteCustomer, { customerId }),
       successMessage: 'Customer deleted',
     });
-    if (isDeleted) navigation.goBack();
   }
 
   return { toggleArchived, requestDeletion };

@@ -4,6 +4,7 @@ import { useServices } from '@/context/services-context';
 import { setResourceActive } from '@/domain/fleet/fleet-rules';
 import type { Resource, ResourceCollection } from '@/domain/fleet/resources';
 import { formatCount, joinDetails } from '@/domain/formatter';
+import { formatJobStart } from '@/domain/jobs/job-time';
 import { findRecord } from '@/domain/records';
 import type { Job } from '@/domain/schemas/job';
 
@@ -17,7 +18,7 @@ export function useResourceActivation(collection: ResourceCollection, { id, name
   const commit = useCommit();
   const getDocument = useDocumentGetter();
   const today = useToday();
-  const { formatRelativeDate, formatTime } = useFormatter();
+  const formatter = useFormatter();
   const { dialogs } = useServices();
   const { runAction } = useFeedback();
 
@@ -28,9 +29,9 @@ export function useResourceActivation(collection: ResourceCollection, { id, name
     });
   }
 
-  function formatJob({ start, customerId }: Job): string {
-    const customerName = findRecord(getDocument().customers, customerId)?.name;
-    return joinDetails(`${formatRelativeDate(start, today)}, ${formatTime(start)}`, customerName);
+  function formatJob(job: Job): string {
+    const customerName = findRecord(getDocument().customers, job.customerId)?.name;
+    return joinDetails(formatJobStart(job, today, formatter), customerName);
   }
 
   function confirmDeactivation(upcomingJobs: readonly Job[]) {

@@ -15,18 +15,18 @@ import { getPaymentParts } from '@/domain/billing/payment-lists';
 import { deletePayment } from '@/domain/billing/payment-rules';
 import { findTargetCustomerId } from '@/domain/billing/payment-targets';
 import { findRecord } from '@/domain/records';
-import { useEntryDeletion } from '@/hooks/billing/useEntryDeletion';
 import { useSharePdf } from '@/hooks/documents/useSharePdf';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
 import { useDocument } from '@/hooks/useDocument';
+import { useRecordDeletion } from '@/hooks/useRecordDeletion';
 
 export function PaymentDetailScreen({ route }: StackScreenProps<'PaymentDetail'>) {
   const { paymentId } = route.params;
   const navigation = useAppNavigation();
   const commit = useCommit();
   const sharePdf = useSharePdf();
-  const requestDeletion = useEntryDeletion();
+  const confirmDeletion = useRecordDeletion();
   const { formatAmount } = useFormatter();
   const document = useDocument();
   const payment = findRecord(document.payments, paymentId);
@@ -43,11 +43,14 @@ export function PaymentDetailScreen({ route }: StackScreenProps<'PaymentDetail'>
       ? navigation.push('BatchPaymentForm', { customerId, batchId })
       : navigation.push('PaymentForm', { paymentId });
 
-  async function removePayment() {
-    const scope = parts.length > 1 ? ` on all ${parts.length} invoices it covers` : '';
-    const message = `${formatAmount(sumAmounts(parts))} will no longer count as paid${scope}. This can’t be undone.`;
-    const deleteEntry = () => commit(deletePayment, { paymentId });
-    if (await requestDeletion({ recordName, message, deleteEntry })) navigation.goBack();
+  function requestDeletion() {
+    const scopeText = parts.length > 1 ? ` on all ${parts.length} invoices it covers` : '';
+    return confirmDeletion({
+      title: `Delete this ${recordName.toLowerCase()}?`,
+      message: `${formatAmount(sumAmounts(parts))} will no longer count as paid${scopeText}. This can’t be undone.`,
+      deleteRecord: () => commit(deletePayment, { paymentId }),
+      successMessage: `${recordName} deleted`,
+    });
   }
 
   const menuButton = (
@@ -63,7 +66,7 @@ export function PaymentDetailScreen({ route }: StackScreenProps<'PaymentDetail'>
           label: `Delete ${recordName.toLowerCase()}`,
           icon: 'trash-2',
           isDestructive: true,
-          onPress: removePayment,
+          onPress: requestDeletion,
         },
       ]}
     />

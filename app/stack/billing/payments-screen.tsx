@@ -29,7 +29,7 @@ export function PaymentsScreen() {
         keyExtractor={(item) => ('month' in item ? item.month : item.id)}
         getItemType={(item) => ('month' in item ? 'month' : 'entry')}
         renderItem={({ item }) =>
-          'month' in item ? <PaymentMonthHeader ledger={item} /> : <PaymentRow payment={item} />
+          'month' in item ? <PaymentMonthHeader ledger={item} /> : <PaymentRow entry={item} />
         }
         onEndReached={() =>
           monthCount < ledgers.length && setMonthCount(monthCount + MONTHS_PER_PAGE)

@@ -19,10 +19,10 @@ import {
 import { findRecord } from '@/domain/records';
 import { refundSchema } from '@/domain/schemas/payment';
 import { PAYMENT_ERROR_FIELDS } from '@/hooks/billing/payment-error-fields';
-import { useEntryDeletion } from '@/hooks/billing/useEntryDeletion';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
 import { useDocumentSnapshot } from '@/hooks/useDocument';
+import { useRecordDeletion } from '@/hooks/useRecordDeletion';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useScreenResponse } from '@/hooks/useScreenResult';
@@ -33,7 +33,7 @@ export function RefundFormScreen({ route }: StackScreenProps<'RefundForm'>) {
   const today = useToday();
   const { formatAmount } = useFormatter();
   const { returnResult } = useScreenResponse('RefundForm');
-  const requestDeletion = useEntryDeletion();
+  const confirmDeletion = useRecordDeletion();
   const id = useRecordId(route.params.refundId);
   const document = useDocumentSnapshot();
   const storedRefund = findRecord(document.refunds, id);
@@ -52,13 +52,14 @@ export function RefundFormScreen({ route }: StackScreenProps<'RefundForm'>) {
       onSaved: () => returnResult(id),
     });
 
-  async function removeRefund() {
-    const message = 'The money counts as received again.';
-    const deleteEntry = () => commit(deleteRefund, { refundId: id });
-    if (!(await requestDeletion({ recordName: 'Refund', message, deleteEntry }))) return;
-    form.discardChanges();
-    navigation.goBack();
-  }
+  const requestDeletion = () =>
+    confirmDeletion({
+      title: 'Delete this refund?',
+      message: 'The money counts as received again.',
+      deleteRecord: () => commit(deleteRefund, { refundId: id }),
+      successMessage: 'Refund deleted',
+      onDeleted: form.discardChanges,
+    });
 
   const menuButton = (
     <MenuButton
@@ -69,7 +70,7 @@ export function RefundFormScreen({ route }: StackScreenProps<'RefundForm'>) {
           icon: 'file-text',
           onPress: () => navigation.push('InvoiceDetail', { invoiceId: invoice.id }),
         },
-        { label: 'Delete refund', icon: 'trash-2', isDestructive: true, onPress: removeRefund },
+        { label: 'Delete refund', icon: 'trash-2', isDestructive: true, onPress: requestDeletion },
       ]}
     />
   );

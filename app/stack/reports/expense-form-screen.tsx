@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { EXPENSE_CATEGORY_OPTIONS } from '@/components/expenses/expense-categories';
 import { DisposalFields } from '@/components/expenses/DisposalFields';
+import { EXPENSE_CATEGORY_OPTIONS } from '@/components/expenses/expense-categories';
 import { TruckField } from '@/components/fleet/TruckField';
 import { Button } from '@/components/ui/Button';
 import { ChipField } from '@/components/ui/fields/ChipField';
@@ -13,7 +13,6 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { MenuButton } from '@/components/ui/Menu';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { useToday } from '@/context/ClockProvider';
-import { useServices } from '@/context/services-context';
 import {
   expenseInputSchema,
   getNewExpenseInput,
@@ -23,8 +22,8 @@ import { deleteExpense, saveExpense } from '@/domain/expenses/expense-rules';
 import { findRecord } from '@/domain/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
-import { useDocumentGetter } from '@/hooks/useDocument';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useDocumentSnapshot } from '@/hooks/useDocument';
+import { useRecordDeletion } from '@/hooks/useRecordDeletion';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRecordId } from '@/hooks/useRecordId';
 
@@ -32,21 +31,16 @@ export function ExpenseFormScreen({ route }: StackScreenProps<'ExpenseForm'>) {
   const { expenseId, jobId } = route.params;
   const navigation = useAppNavigation();
   const commit = useCommit();
-  const getDocument = useDocumentGetter();
-  const { dialogs } = useServices();
-  const { runAction } = useFeedback();
+  const confirmDeletion = useRecordDeletion();
+  const document = useDocumentSnapshot();
   const today = useToday();
   const id = useRecordId(expenseId);
-  const [{ expense, defaultValues }] = useState(() => {
-    const document = getDocument();
-    const record = findRecord(document.expenses, expenseId);
-    return {
-      expense: record,
-      defaultValues: record
-        ? toExpenseInput(document, record)
-        : getNewExpenseInput(document, { id, today, jobId }),
-    };
-  });
+  const expense = findRecord(document.expenses, expenseId);
+  const [defaultValues] = useState(() =>
+    expense
+      ? toExpenseInput(document, expense)
+      : getNewExpenseInput(document, { id, today, jobId }),
+  );
   const form = useRecordForm({ schema: expenseInputSchema, defaultValues });
   const { control } = form;
   if (expenseId && !expense) return <MissingRecordScreen recordName="Expense" />;
@@ -57,27 +51,20 @@ export function ExpenseFormScreen({ route }: StackScreenProps<'ExpenseForm'>) {
       onSaved: () => navigation.goBack(),
     });
 
-  async function confirmDeletion() {
-    const isConfirmed = await dialogs.confirm({
+  const requestDeletion = () =>
+    confirmDeletion({
       title: 'Delete this expense?',
       message: 'It will no longer count in your reports.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const isDeleted = await runAction(() => commit(deleteExpense, id), {
+      deleteRecord: () => commit(deleteExpense, id),
       successMessage: 'Expense deleted',
+      onDeleted: form.discardChanges,
     });
-    if (!isDeleted) return;
-    form.discardChanges();
-    navigation.goBack();
-  }
 
   const menuButton = (
     <MenuButton
       title="Expense"
       items={[
-        { label: 'Delete expense', icon: 'trash-2', isDestructive: true, onPress: confirmDeletion },
+        { label: 'Delete expense', icon: 'trash-2', isDestructive: true, onPress: requestDeletion },
       ]}
     />
   );
