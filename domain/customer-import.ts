@@ -52,16 +52,23 @@ export const importCustomers: Rule<(ImportedCustomer & { id: string })[]> = (
   { now },
 ) => {
   const { customers } = document;
-  const defaults = {
-    archived: false,
-    createdAt: now.toISOString(),
-    taxExempt: false,
-    paymentTermsDays: null,
-  };
+  const createdAt = now.toISOString();
   const newCustomers = candidates
     .filter((candidate) => !findRecord(customers, candidate.id))
     .filter((candidate) => !isExistingCustomer(customers, candidate))
-    .map((candidate) => ({ ...candidate, ...defaults }));
+    // A literal is several times faster than a spread, and the rule cannot yield.
+    .map(({ id, name, phone, email, address, notes }) => ({
+      id,
+      name,
+      phone,
+      email,
+      address,
+      notes,
+      archived: false,
+      createdAt,
+      taxExempt: false,
+      paymentTermsDays: null,
+    }));
   if (newCustomers.length === 0) return document;
   return { ...document, customers: customers.concat(newCustomers) };
 };

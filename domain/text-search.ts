@@ -29,11 +29,10 @@ export function getDigits(text: string): string {
 
 /** Returns a predicate that accepts a normalized text containing every word of query. */
 export function createTextMatcher(query: string): (normalizedText: string) => boolean {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
-  return (normalizedText) => {
-    for (const word of words) if (!normalizedText.includes(word)) return false;
-    return true;
-  };
+  const [firstWord = '', ...otherWords] = normalizeText(query).split(/\s+/).filter(Boolean);
+  // Most queries have one word, and a loop for each text would double their time.
+  if (otherWords.length === 0) return (text) => text.includes(firstWord);
+  return (text) => text.includes(firstWord) && otherWords.every((word) => text.includes(word));
 }
 
 /** Runs search once for the indexes that it caches. A digit is matched against all of them. */
