@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppErrorBoundary } from '@/components/backup/AppErrorBoundary';
+import { AppErrorBoundary } from '@/components/recovery/AppErrorBoundary';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useOverlayStore } from '@/context/OverlayProvider';

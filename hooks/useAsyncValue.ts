@@ -1,20 +1,22 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-/** Calls load on mount and when reloadKey changes. Undefined before it resolves or if it rejects. */
+/** Calls loadValue on mount and when reloadKey changes. Undefined before it resolves or if it rejects. */
 export function useAsyncValue<Value>(
-  load: () => Promise<Value>,
+  loadValue: () => Promise<Value>,
   reloadKey?: unknown,
 ): Value | undefined {
   const [value, setValue] = useState<Value>();
-  const loadValue = useEffectEvent(load);
+  const runLoad = useEffectEvent(loadValue);
 
   useEffect(() => {
     let isCurrent = true;
-    loadValue().then(
+    runLoad().then(
       (loadedValue) => isCurrent && setValue(loadedValue),
       () => isCurrent && setValue(undefined),
     );
-    return () => void (isCurrent = false);
+    return () => {
+      isCurrent = false;
+    };
   }, [reloadKey]);
 
   return value;

@@ -6,11 +6,11 @@ import type { BusinessDocument } from '@/domain/schemas/document';
 import { getLoadedDocument } from '@/store/app-store';
 
 /**
- * Reads part of the document and re-renders when its identity changes. select must return a
+ * Reads part of the document and re-renders when its identity changes. selectValue must return a
  * primitive or an existing object, never a new one. A screen that is not focused skips commits
  * and updates when it regains focus.
  */
-export function useDocumentValue<Value>(select: (document: BusinessDocument) => Value): Value {
+export function useDocumentValue<Value>(selectValue: (document: BusinessDocument) => Value): Value {
   const store = useAppStore();
   const navigation = use(NavigationContext);
 
@@ -25,7 +25,7 @@ export function useDocumentValue<Value>(select: (document: BusinessDocument) => 
     };
   }
 
-  return useSyncExternalStore(subscribe, () => select(getLoadedDocument(store.getState())));
+  return useSyncExternalStore(subscribe, () => selectValue(getLoadedDocument(store.getState())));
 }
 
 /** Reads the whole document. Rows and forms use useDocumentValue, which re-renders less. */

@@ -7,7 +7,7 @@ type Action = () => Promise<unknown>;
 
 export interface SuccessOptions {
   successMessage?: string;
-  undo?: Action;
+  onUndo?: Action;
 }
 
 /** Reports the outcome of an action with a toast and a haptic. */
@@ -25,21 +25,21 @@ export function useFeedback() {
     showErrorMessage(describeError(error, formatter));
   }
 
-  function showSuccess(message: string, undo?: Action) {
-    const action = undo && { label: 'Undo', onPress: () => void undo().catch(showError) };
+  function showSuccess(message: string, onUndo?: Action) {
+    const action = onUndo && { label: 'Undo', onPress: () => void onUndo().catch(showError) };
     haptics.playFeedback('success');
     store.getState().showToast({ message, tone: 'success', action });
   }
 
   /** Resolves to false, after showing the error, when action rejects. */
-  async function runAction(action: Action, { successMessage, undo }: SuccessOptions = {}) {
+  async function runAction(action: Action, { successMessage, onUndo }: SuccessOptions = {}) {
     try {
       await action();
     } catch (error) {
       showError(error);
       return false;
     }
-    if (successMessage) showSuccess(successMessage, undo);
+    if (successMessage) showSuccess(successMessage, onUndo);
     return true;
   }
 

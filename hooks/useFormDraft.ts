@@ -66,7 +66,9 @@ export function useFormDraft<Values extends FieldValues>(
     const unsubscribers = [
       subscribe({ formState: { values: true, isDirty: true }, callback: handleChange }),
       lifecycle.subscribe((state) => state === 'background' && syncDraft()),
-      navigation.addListener('beforeRemove', () => void (isLeaving = true)),
+      navigation.addListener('beforeRemove', () => {
+        isLeaving = true;
+      }),
     ];
     return () => {
       clearTimeout(timer);

@@ -65,15 +65,15 @@ export function useRecordForm<Values extends FieldValues>(options: RecordFormOpt
     setError(fieldName, { type: code, message }, { shouldFocus: true });
   }
 
-  /** Validates and calls save. When either fails, the error is shown and the input is kept. */
+  /** Validates and calls saveInput. When either fails, the error is shown and the input is kept. */
   function submit<Result>(
-    save: (values: Values) => Result | Promise<Result>,
+    saveInput: (values: Values) => Result | Promise<Result>,
     { successMessage, onSaved }: SubmitOptions<Result> = {},
   ): Promise<unknown> {
     async function saveValues(values: Values) {
       // The schema trims text and strips keys, so values would leave the form dirty as a baseline.
       const submittedValues = getValues();
-      const result = await save(values);
+      const result = await saveInput(values);
       // Text typed while the save was pending stays in the form as an unsaved change.
       reset(submittedValues, { keepValues: true });
       if (successMessage) showSuccess(successMessage);

@@ -2,8 +2,8 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-import { BackgroundMaintenance } from '@/components/backup/BackgroundMaintenance';
-import { DraftPrompt } from '@/components/backup/DraftPrompt';
+import { BackgroundMaintenance } from '@/components/recovery/BackgroundMaintenance';
+import { DraftPrompt } from '@/components/recovery/DraftPrompt';
 import { ReminderSync } from '@/components/reminders/ReminderSync';
 import { useTheme } from '@/context/ThemeProvider';
 import type { AppState } from '@/store/app-store';
@@ -14,6 +14,7 @@ import { backupScreens } from '../stack/backup/screens';
 import { billingScreens } from '../stack/billing/screens';
 import { customerScreens } from '../stack/customers/screens';
 import { documentScreens } from '../stack/documents/screens';
+import { expenseScreens } from '../stack/expenses/screens';
 import { fleetScreens } from '../stack/fleet/screens';
 import { itemScreens } from '../stack/items/screens';
 import { jobScreens } from '../stack/jobs/screens';
@@ -39,6 +40,7 @@ const SCREENS_BY_STATUS: Record<LoadedStatus, ScreenTable> = {
     ...billingScreens,
     ...customerScreens,
     ...documentScreens,
+    ...expenseScreens,
     ...fleetScreens,
     ...itemScreens,
     ...jobScreens,

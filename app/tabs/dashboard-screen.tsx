@@ -6,7 +6,7 @@ import { DashboardTiles } from '@/components/dashboard/DashboardTiles';
 import { FirstCustomerCard } from '@/components/dashboard/FirstCustomerCard';
 import { RevenueCard } from '@/components/dashboard/RevenueCard';
 import { ShortcutGrid } from '@/components/dashboard/ShortcutGrid';
-import { UpNextCard } from '@/components/dashboard/UpNextCard';
+import { UpcomingJobsCard } from '@/components/dashboard/UpcomingJobsCard';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
@@ -53,7 +53,7 @@ export function DashboardScreen() {
               onPress={() => navigation.navigate('QuoteEditor', {})}
             />
           </Columns>
-          <UpNextCard />
+          <UpcomingJobsCard />
           <RevenueCard revenueByMonth={dashboard.revenueByMonth} />
         </>
       )}

@@ -31,7 +31,7 @@ export function InvoicesScreen({ route }: TabScreenProps<'Invoices'>) {
   const selectFilter = (nextFilter: InvoiceFilter) => navigation.setParams({ filter: nextFilter });
   const addInvoice = () => navigation.navigate('UninvoicedJobs');
 
-  function search(text: string) {
+  function searchRecords(text: string) {
     const { invoices, customers } = getDocument();
     return searchInvoices(filterInvoices(invoices, filter, today), customers, text);
   }
@@ -51,7 +51,7 @@ export function InvoicesScreen({ route }: TabScreenProps<'Invoices'>) {
             label="Customer, number or PO"
             value={query}
             onChange={setQuery}
-            search={search}
+            searchRecords={searchRecords}
             autoFocus
           />
         )}

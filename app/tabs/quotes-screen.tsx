@@ -29,7 +29,7 @@ export function QuotesScreen() {
   const [query, setQuery] = useState('');
   const showsSummary = query === '' && (filter === 'all' || filter === 'sent');
 
-  const search = (text: string) =>
+  const searchRecords = (text: string) =>
     listQuotes({ quotes, customers }, { filter, query: text, today });
   const addQuote = () => navigation.navigate('QuoteEditor', {});
 
@@ -72,15 +72,15 @@ export function QuotesScreen() {
             label="Search by name or number"
             value={query}
             onChange={setQuery}
-            search={search}
+            searchRecords={searchRecords}
           />
           <QuoteFilterChips value={filter} onChange={setFilter} />
         </View>
       )}
       <RecordList
-        // A new key resets the scroll offset.
+        // Remounting resets the scroll position.
         key={filter}
-        data={search(query)}
+        data={searchRecords(query)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <QuoteRow quote={item} />}
         ListHeaderComponent={showsSummary ? <SentQuotesSummary quotes={quotes} /> : null}

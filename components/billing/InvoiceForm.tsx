@@ -51,7 +51,7 @@ export function InvoiceForm({ invoice }: { invoice: Invoice }) {
     });
   }
 
-  const save = () =>
+  const submitForm = () =>
     form.submit((input) => commit(editInvoice, input), {
       successMessage: 'Invoice saved',
       onSaved: () => navigation.goBack(),
@@ -60,7 +60,7 @@ export function InvoiceForm({ invoice }: { invoice: Invoice }) {
   const footer = (
     <>
       <PricingFooterTotals control={control} />
-      <Button label="Save invoice" onPress={save} />
+      <Button label="Save invoice" onPress={submitForm} />
     </>
   );
   return (

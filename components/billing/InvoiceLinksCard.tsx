@@ -9,7 +9,7 @@ import type { Invoice } from '@/domain/schemas/invoice';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecord } from '@/hooks/useRecord';
 
-/** The customer and the job of an invoice. */
+/** Links to the invoice's customer and job. */
 export function InvoiceLinksCard({ invoice }: { invoice: Invoice }) {
   const navigation = useAppNavigation();
   const { formatShortDate } = useFormatter();

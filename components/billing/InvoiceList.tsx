@@ -71,7 +71,7 @@ export function InvoiceList({ filter, query, onAdd, onShowAll, onClearQuery }: I
 
   return (
     <RecordList
-      // A new key returns the list to its top.
+      // Remounting resets the scroll position.
       key={filter}
       data={shownInvoices}
       keyExtractor={({ id }) => id}

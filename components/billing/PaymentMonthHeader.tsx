@@ -3,7 +3,6 @@ import type { MonthLedger } from '@/domain/billing/payment-lists';
 import { getMonthRange } from '@/domain/dates';
 import { calculateRevenue } from '@/domain/revenue';
 
-/** The month's name and its revenue. */
 export function PaymentMonthHeader({ ledger }: { ledger: MonthLedger }) {
   const revenue = calculateRevenue(ledger, getMonthRange(`${ledger.month}-01`));
   return <MonthTotalHeader month={ledger.month} amount={revenue} color="success" />;

@@ -11,7 +11,7 @@ import type { HaulItem } from '@/domain/schemas/haul-item';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecord } from '@/hooks/useRecord';
 
-import { getItemBadge, ITEM_FATE_STYLES } from './item-badges';
+import { getItemBadge, ITEM_FATE_STYLES } from './item-badge';
 
 const THUMBNAIL_STYLE = { width: 40, height: 40, borderRadius: 10 };
 

@@ -8,7 +8,7 @@ import { useFormatter } from '@/context/FormatterProvider';
 import { ITEM_FATE_LABELS } from '@/domain/items/item-text';
 import type { HaulItem } from '@/domain/schemas/haul-item';
 
-import { getItemBadge, ITEM_FATE_STYLES } from './item-badges';
+import { getItemBadge, ITEM_FATE_STYLES } from './item-badge';
 
 export function ItemSummaryCard({ item }: { item: HaulItem }) {
   const { formatAmount, formatDate } = useFormatter();

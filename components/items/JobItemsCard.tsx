@@ -11,7 +11,7 @@ import type { Job } from '@/domain/schemas/job';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentValue } from '@/hooks/useDocument';
 
-import { getItemBadge } from './item-badges';
+import { getItemBadge } from './item-badge';
 
 export function JobItemsCard({ job }: { job: Job }) {
   const navigation = useAppNavigation();

@@ -14,8 +14,8 @@ import type { Quote } from '@/domain/schemas/quote';
 import { useQuoteEditor } from '@/hooks/quotes/useQuoteEditor';
 
 import { QUOTE_STATUS_BADGES } from './quote-status-badges';
-import { QuoteButtons } from './QuoteButtons';
-import { QuoteMenu } from './QuoteMenu';
+import { QuoteFooter } from './QuoteFooter';
+import { QuoteMenuButton } from './QuoteMenuButton';
 import { SignatureCard } from './SignatureCard';
 
 interface QuoteFormProps {
@@ -37,11 +37,11 @@ export function QuoteForm({ quoteId, quote, customerId }: QuoteFormProps) {
     <FormScreen
       form={form}
       title={quote ? `Quote ${quote.number}` : 'New quote'}
-      headerActions={<QuoteMenu quote={quote} status={status} editor={editor} />}
+      headerActions={<QuoteMenuButton quote={quote} status={status} editor={editor} />}
       footer={
         <>
           <PricingFooterTotals control={control} />
-          <QuoteButtons editor={editor} status={status} />
+          <QuoteFooter editor={editor} status={status} />
         </>
       }
     >

@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { mergeClasses } from '@/components/ui/class-names';
 import { FieldError } from '@/components/ui/fields/FieldFrame';
 import { type FieldProps, useField } from '@/components/ui/fields/useField';
 import { Text } from '@/components/ui/Text';
@@ -40,7 +41,10 @@ export function SignatureField<Values extends FieldValues>({
         />
       </View>
       <View
-        className={`h-40 overflow-hidden rounded-2xl border ${error ? 'border-danger' : 'border-border'}`}
+        className={mergeClasses(
+          'h-40 overflow-hidden rounded-2xl border',
+          error ? 'border-danger' : 'border-border',
+        )}
         style={{ backgroundColor: COLORS.light.background }}
       >
         <SignaturePad ref={padRef} onChange={onChange} />

@@ -11,7 +11,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { FigureRow } from './FigureRow';
 import type { ReportCardProps } from './report-card-props';
 
-const PERMANENT_PARTS = ['payments', 'expenses'];
+const ALWAYS_SHOWN_PARTS = ['payments', 'expenses'];
 
 export function ProfitCard({ report, period }: ReportCardProps) {
   const navigation = useAppNavigation();
@@ -23,7 +23,7 @@ export function ProfitCard({ report, period }: ReportCardProps) {
       : `Profit in ${formatPeriod(period, formatter)}`;
   const valueText = formatter.formatAmount(value);
   const parts = report.profitParts.filter(
-    ({ key, entries }) => entries.length > 0 || PERMANENT_PARTS.includes(key),
+    ({ key, entries }) => entries.length > 0 || ALWAYS_SHOWN_PARTS.includes(key),
   );
 
   return (

@@ -43,16 +43,16 @@ export function ProfitTrendCard({ report, period }: ReportCardProps) {
     value,
     ...getLabels(trend.interval, range, formatter),
   }));
-  const best = points.reduce((left, right) => (right.value > left.value ? right : left));
+  const maxPoint = points.reduce((left, right) => (right.value > left.value ? right : left));
   const isDense = points.length > MAX_LABELED_BAR_COUNT;
-  const describePoint = ({ label, value }: typeof best) =>
+  const describePoint = ({ label, value }: typeof maxPoint) =>
     `${label} ${formatter.formatAmount(value)}`;
   const bars = points.map(({ key, value, label, shortLabel }) => ({
     key,
     value,
     label: isDense ? shortLabel : label,
     valueLabel: isDense ? undefined : formatCompactAmount(value, formatter),
-    isHighlighted: key === best.key,
+    isHighlighted: key === maxPoint.key,
   }));
 
   return (
@@ -61,7 +61,9 @@ export function ProfitTrendCard({ report, period }: ReportCardProps) {
         bars={bars}
         accessibilityLabel={`${title}: ${points.map(describePoint).join(', ')}`}
       />
-      {isDense && <Text variant="detail">{`Best ${trend.interval}: ${describePoint(best)}`}</Text>}
+      {isDense && (
+        <Text variant="detail">{`Best ${trend.interval}: ${describePoint(maxPoint)}`}</Text>
+      )}
     </SectionCard>
   );
 }

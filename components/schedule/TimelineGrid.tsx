@@ -14,7 +14,7 @@ interface TimelineGridProps {
   geometry: TimelineGeometry;
 }
 
-/** A separate component, so that the passing of a minute re-renders nothing else. */
+/** A separate component, so that a minute tick re-renders nothing else. */
 function CurrentTimeLine({ timeline: { date, range }, geometry }: TimelineGridProps) {
   const currentMinute = useCurrentMinute();
   const { formatTime } = useFormatter();

@@ -9,7 +9,7 @@ import type { ScheduleDay } from '@/domain/schedule/schedule-jobs';
 import { WeekStripDay } from './WeekStripDay';
 
 const SWIPE_DISTANCE = 24;
-/** A narrower window has no room for arrows beside seven touch targets. */
+/** A narrower window has no space for arrows beside seven touch targets. */
 const ARROWS_MIN_WINDOW_WIDTH = 375;
 
 interface WeekStripProps {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-/** One fact of a record, such as its time or address. */
+/** One field of a record, such as its time or address. */
 export function IconLine({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View className="flex-row gap-3">

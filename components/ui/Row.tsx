@@ -7,7 +7,7 @@ import type { ColorName } from '@/theme';
 import { Badge, type BadgeProps } from './Badge';
 import { Card } from './Card';
 import { Icon } from './Icon';
-import { hasRoomBesideTitle } from './row-layout';
+import { hasSpaceBesideTitle } from './row-layout';
 import { Text } from './Text';
 
 interface RowProps {
@@ -47,7 +47,7 @@ function RowContent({
   const { width } = useWindowDimensions();
   const isStacked =
     isLargeText ||
-    !hasRoomBesideTitle(width, { hasLeading: Boolean(leading), value, badgeLabel: badge?.label });
+    !hasSpaceBesideTitle(width, { hasLeading: Boolean(leading), value, badgeLabel: badge?.label });
   const lineLimit = isLargeText ? 4 : 2;
   const detailProps =
     isDetailSingleLine && !isLargeText

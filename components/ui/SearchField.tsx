@@ -12,11 +12,17 @@ interface SearchFieldProps {
   value: string;
   onChange: (value: string) => void;
   /** Runs on focus, so that its indexes are built while the keyboard opens, not on a keystroke. */
-  search: (query: string) => unknown;
+  searchRecords: (query: string) => unknown;
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange, search, autoFocus }: SearchFieldProps) {
+export function SearchField({
+  label,
+  value,
+  onChange,
+  searchRecords,
+  autoFocus,
+}: SearchFieldProps) {
   return (
     <View className="min-h-12 flex-row items-center gap-2.5 rounded-2xl border border-border bg-input pl-4 pr-1">
       <Icon name="search" color="muted" size={18} />
@@ -26,7 +32,7 @@ export function SearchField({ label, value, onChange, search, autoFocus }: Searc
         placeholder={label}
         value={value}
         onChangeText={onChange}
-        onFocus={() => buildSearchIndexes(search)}
+        onFocus={() => buildSearchIndexes(searchRecords)}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

@@ -41,7 +41,12 @@ export function SearchList<Item extends Identified>({
   return (
     <>
       <View className="gap-3 px-5 pt-4">
-        <SearchField label={searchLabel} value={query} onChange={setQuery} search={searchRecords} />
+        <SearchField
+          label={searchLabel}
+          value={query}
+          onChange={setQuery}
+          searchRecords={searchRecords}
+        />
         {renderControls?.(query.trim())}
       </View>
       <RecordList

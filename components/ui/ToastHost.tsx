@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { type ToastRequest, useOverlayStore } from '@/context/OverlayProvider';
 
+import { mergeClasses } from './class-names';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -34,7 +35,10 @@ function Toast({ toast, onHide }: { toast: ToastRequest; onHide: () => void }) {
   return (
     <View
       role="alert"
-      className={`flex-row items-center gap-2.5 rounded-2xl px-4 py-3 ${tone === 'error' ? 'bg-danger' : 'bg-foreground'}`}
+      className={mergeClasses(
+        'flex-row items-center gap-2.5 rounded-2xl px-4 py-3',
+        tone === 'error' ? 'bg-danger' : 'bg-foreground',
+      )}
     >
       <Icon
         name={tone === 'error' ? 'alert-circle' : 'check-circle'}

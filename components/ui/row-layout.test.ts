@@ -1,13 +1,13 @@
-import { hasRoomBesideTitle } from './row-layout';
+import { hasSpaceBesideTitle } from './row-layout';
 
 test('an ordinary amount fits beside the title at 320 pt', () => {
-  expect(hasRoomBesideTitle(320, { hasLeading: true, value: '$440.00' })).toBe(true);
+  expect(hasSpaceBesideTitle(320, { hasLeading: true, value: '$440.00' })).toBe(true);
 });
 
 test('the largest amount does not fit beside the title at 320 pt', () => {
-  expect(hasRoomBesideTitle(320, { hasLeading: false, value: '$9,999,999.99' })).toBe(false);
+  expect(hasSpaceBesideTitle(320, { hasLeading: false, value: '$9,999,999.99' })).toBe(false);
 });
 
 test('the largest amount fits beside an avatar and the title at 390 pt', () => {
-  expect(hasRoomBesideTitle(390, { hasLeading: true, value: '$9,999,999.99' })).toBe(true);
+  expect(hasSpaceBesideTitle(390, { hasLeading: true, value: '$9,999,999.99' })).toBe(true);
 });

@@ -13,7 +13,7 @@ interface RowParts {
 }
 
 /** Estimates widths from text lengths, because measuring would lay out each list row twice. */
-export function hasRoomBesideTitle(
+export function hasSpaceBesideTitle(
   windowWidth: number,
   { hasLeading, value = '', badgeLabel = '' }: RowParts,
 ): boolean {

@@ -2,18 +2,22 @@ import { useStore } from 'zustand';
 
 import { hideSystemNotice, type SystemDialogRequest, systemOverlayStore } from './system-overlays';
 
+function openModal(element: HTMLDialogElement | null) {
+  if (element && !element.open) element.showModal();
+}
+
 function SystemDialog({
   title,
   content,
   actions,
-  close,
-}: SystemDialogRequest & { close: (actionIndex: number | null) => void }) {
+  closeDialog,
+}: SystemDialogRequest & { closeDialog: (actionIndex: number | null) => void }) {
   return (
     <dialog
-      ref={(element) => void (element && !element.open && element.showModal())}
+      ref={openModal}
       role="alertdialog"
       aria-label={title}
-      onCancel={() => close(null)}
+      onCancel={() => closeDialog(null)}
       className="w-80 rounded-3xl border border-border bg-background p-5 inter-regular text-foreground outline-none backdrop:bg-black/50"
     >
       <h2 className="break-words text-lg inter-bold leading-6">{title}</h2>
@@ -22,7 +26,7 @@ function SystemDialog({
         {actions.map(({ label, isDestructive, onPress }, index) => (
           <button
             key={label}
-            onClick={onPress ?? (() => close(index))}
+            onClick={onPress ?? (() => closeDialog(index))}
             className={`min-h-11 flex-auto rounded-full bg-track px-4 inter-semibold ${isDestructive ? 'text-danger' : 'text-foreground'}`}
           >
             {label}

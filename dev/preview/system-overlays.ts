@@ -24,7 +24,10 @@ const NOTICE_DURATION_MS = 6000;
 
 /** What the phone's operating system would draw over the app. */
 export const systemOverlayStore = createStore<{
-  dialogs: (SystemDialogRequest & { key: string; close: (actionIndex: number | null) => void })[];
+  dialogs: (SystemDialogRequest & {
+    key: string;
+    closeDialog: (actionIndex: number | null) => void;
+  })[];
   notice: SystemNotice | null;
 }>(() => ({ dialogs: [], notice: null }));
 
@@ -32,14 +35,14 @@ export const systemOverlayStore = createStore<{
 export function showSystemDialog(request: SystemDialogRequest) {
   return new Promise<number | null>((resolve) => {
     const key = crypto.randomUUID();
-    function close(actionIndex: number | null) {
+    function closeDialog(actionIndex: number | null) {
       systemOverlayStore.setState(({ dialogs }) => ({
         dialogs: dialogs.filter((dialog) => dialog.key !== key),
       }));
       resolve(actionIndex);
     }
     systemOverlayStore.setState(({ dialogs }) => ({
-      dialogs: [...dialogs, { ...request, key, close }],
+      dialogs: [...dialogs, { ...request, key, closeDialog }],
     }));
   });
 }

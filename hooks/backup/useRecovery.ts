@@ -27,10 +27,10 @@ export function useRecovery() {
   async function confirmAndRestore(
     title: string,
     message: string,
-    restore: (onProgress: ProgressListener) => Promise<void>,
+    restoreData: (onProgress: ProgressListener) => Promise<void>,
   ) {
     if (!(await dialogs.confirm({ title, message, confirmLabel: 'Restore' }))) return;
-    await runAction(() => runWithProgress('Restoring your data…', restore), {
+    await runAction(() => runWithProgress('Restoring your data…', restoreData), {
       successMessage: 'Your data is restored',
     });
   }

@@ -37,8 +37,8 @@ export function useInvoiceActions(invoice: Invoice) {
     successMessage: string,
     undoRule?: InvoiceTransition,
   ) {
-    const undo = undoRule && (() => commit(undoRule, { invoiceId }));
-    return runAction(() => commit(rule, { invoiceId }), { successMessage, undo });
+    const onUndo = undoRule && (() => commit(undoRule, { invoiceId }));
+    return runAction(() => commit(rule, { invoiceId }), { successMessage, onUndo });
   }
 
   async function requestVoid() {

@@ -9,6 +9,9 @@ import { useCommit } from '../useCommit';
 import { useDocumentGetter } from '../useDocument';
 import { useFeedback } from '../useFeedback';
 
+/** The screen that opens once a job is invoiced. */
+export type InvoicingStep = 'invoice' | 'payment';
+
 /**
  * Returns a function that invoices a completed job and opens the invoice, with the payment form
  * above it when nextStep is `payment`. A missing price or an excess deposit is asked for first.
@@ -22,7 +25,7 @@ export function useInvoiceJob() {
 
   async function invoiceJob(
     jobId: string,
-    nextStep: 'invoice' | 'payment',
+    nextStep: InvoicingStep,
     excessSettlement?: ExcessSettlement,
   ) {
     const job = getRecord(getDocument().jobs, jobId);
@@ -37,7 +40,7 @@ export function useInvoiceJob() {
     const invoice = findTargetInvoice(document, { invoiceId: null, jobId });
     if (!invoice) return;
     const params = { invoiceId: invoice.id };
-    // Only the ExcessDeposit screen passes excessSettlement, and the invoice takes its place.
+    // Only the ExcessDeposit screen passes excessSettlement, and the invoice replaces it.
     if (excessSettlement) navigation.replace('InvoiceDetail', params);
     else navigation.navigate('InvoiceDetail', params);
     if (nextStep === 'payment' && isInvoiceOpen(invoice))

@@ -23,7 +23,7 @@ export function useCustomerActions({ id: customerId, name, archived }: Customer)
   function toggleArchived() {
     return runAction(() => commit(setCustomerArchived, { customerId, archived: !archived }), {
       successMessage: archived ? 'Customer restored' : 'Customer archived',
-      undo: () => commit(setCustomerArchived, { customerId, archived }),
+      onUndo: () => commit(setCustomerArchived, { customerId, archived }),
     });
   }
 

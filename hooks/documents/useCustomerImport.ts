@@ -23,7 +23,7 @@ export interface MappedFile {
 
 type ImportState =
   | { step: 'start'; error?: unknown }
-  | { step: 'working'; label: string; fraction: number }
+  | { step: 'progress'; label: string; fraction: number }
   | { step: 'mapping'; file: MappedFile }
   | { step: 'preview'; file: MappedFile; preview: ImportPreview }
   | { step: 'done'; customerIds: string[] };
@@ -35,8 +35,8 @@ export function useCustomerImport() {
   const { runAction } = useFeedback();
   const [state, setState] = useState<ImportState>({ step: 'start' });
 
-  function startWork(label: string) {
-    const showProgress = (fraction: number) => setState({ step: 'working', label, fraction });
+  function startProgress(label: string) {
+    const showProgress = (fraction: number) => setState({ step: 'progress', label, fraction });
     showProgress(0);
     return showProgress;
   }
@@ -51,7 +51,7 @@ export function useCustomerImport() {
     const preview = await createImportPreview(file.table, file.columnMapping, {
       existingCustomers: getDocument().customers,
       createId,
-      onProgress: startWork('Checking for duplicates'),
+      onProgress: startProgress('Checking for duplicates'),
     });
     setState({ step: 'preview', file, preview });
   }
@@ -60,14 +60,14 @@ export function useCustomerImport() {
     const [pickedFile] = await filePicker.pickFiles({ multiple: false });
     if (!pickedFile) return;
     assertCsvSize(pickedFile.byteCount);
-    const onProgress = startWork('Reading your file');
+    const onProgress = startProgress('Reading your file');
     const table = await readCsvTable(await pickedFile.readBytes(), onProgress);
     const columnMapping = detectColumnMapping(table.headers);
     await previewFile({ name: pickedFile.name, table, columnMapping });
   }
 
   async function importPreview({ newCustomers }: ImportPreview) {
-    const onProgress = startWork('Saving your customers');
+    const onProgress = startProgress('Saving your customers');
     // The progress bar renders before the rule occupies the thread.
     await yieldToUi();
     await commit(importCustomers, newCustomers, onProgress).catch((error: unknown) => {

@@ -39,15 +39,15 @@ export function useSharePdf() {
       const quote = getRecord(quotes, quoteId);
       const nextDocument = await commit(markQuoteSent, quoteId);
       if (getRecord(nextDocument.quotes, quoteId).status === quote.status) return;
-      const undo = () => commit(setQuoteStatus, { quoteId, status: quote.status });
-      showSuccess(`${quote.number} marked as sent`, undo);
+      const onUndo = () => commit(setQuoteStatus, { quoteId, status: quote.status });
+      showSuccess(`${quote.number} marked as sent`, onUndo);
     } else if (source.kind === 'invoice') {
       const { invoiceId } = source;
       const invoice = getRecord(invoices, invoiceId);
       const nextDocument = await commit(markInvoiceSent, { invoiceId });
       if (getRecord(nextDocument.invoices, invoiceId).sentAt === invoice.sentAt) return;
-      const undo = () => commit(markInvoiceUnsent, { invoiceId });
-      showSuccess(`${invoice.number} marked as sent`, undo);
+      const onUndo = () => commit(markInvoiceUnsent, { invoiceId });
+      showSuccess(`${invoice.number} marked as sent`, onUndo);
     }
   }
 

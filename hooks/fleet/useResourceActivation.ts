@@ -25,7 +25,7 @@ export function useResourceActivation(collection: ResourceCollection, { id, name
   function setActive(active: boolean) {
     return runAction(() => commit(setResourceActive, { collection, id, active }), {
       successMessage: `${name} ${active ? 'reactivated' : 'deactivated'}`,
-      undo: () => commit(setResourceActive, { collection, id, active: !active }),
+      onUndo: () => commit(setResourceActive, { collection, id, active: !active }),
     });
   }
 

@@ -12,7 +12,7 @@ export function useItemActions(item: HaulItem) {
   const confirmDeletion = useRecordDeletion();
   const { runAction } = useFeedback();
   const itemId = item.id;
-  const undo = () => commit(restoreItem, item);
+  const onUndo = () => commit(restoreItem, item);
 
   const requestDeletion = () =>
     confirmDeletion({
@@ -20,7 +20,7 @@ export function useItemActions(item: HaulItem) {
       message: 'It leaves the job, and any sale or disposal fee leaves your reports.',
       deleteRecord: () => commit(deleteItem, { itemId }),
       successMessage: 'Item deleted',
-      undo,
+      onUndo,
     });
 
   return {
@@ -29,7 +29,7 @@ export function useItemActions(item: HaulItem) {
     markUnsold: () =>
       runAction(() => commit(markItemUnsold, { itemId }), {
         successMessage: 'Marked as unsold',
-        undo,
+        onUndo,
       }),
     requestDeletion,
   };

@@ -21,8 +21,8 @@ export function useJobStatusActions(job: Job) {
   const jobId = job.id;
 
   function advanceStatus(rule: Rule<{ jobId: string }>, successMessage: string) {
-    const undo = () => commit(reopenJobs, [job]);
-    return runAction(() => commit(rule, { jobId }), { successMessage, undo });
+    const onUndo = () => commit(reopenJobs, [job]);
+    return runAction(() => commit(rule, { jobId }), { successMessage, onUndo });
   }
 
   function revertStatus(jobs: Job[], status: JobStatus, successMessage: string) {

@@ -24,7 +24,7 @@ export function useQuoteActions(quoteId: string) {
     const previousStatus = getQuote().status;
     return runAction(() => commit(setQuoteStatus, { quoteId, status }), {
       successMessage: `Marked as ${status}`,
-      undo: () => commit(setQuoteStatus, { quoteId, status: previousStatus }),
+      onUndo: () => commit(setQuoteStatus, { quoteId, status: previousStatus }),
     });
   }
 

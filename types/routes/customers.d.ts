@@ -8,7 +8,6 @@ interface StackRoutes {
   CustomerPicker: Record<never, never>;
 }
 
-/** The value that a screen returns to the screen that requested it. */
 interface ScreenResults {
   CustomerForm: string;
   CustomerPicker: string;

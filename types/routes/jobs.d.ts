@@ -1,4 +1,6 @@
+import type { FeeKind } from '@/domain/jobs/job-fees';
 import type { JobPrefill } from '@/domain/jobs/new-job-input';
+import type { InvoicingStep } from '@/hooks/billing/useInvoiceJob';
 
 declare global {
   interface StackRoutes {
@@ -6,8 +8,8 @@ declare global {
     /** jobId is the job to edit. The other parameters prefill a new job. */
     JobForm: { jobId?: string } & JobPrefill;
     /** nextStep runs after the price is saved. */
-    JobPrice: { jobId: string; nextStep?: 'invoice' | 'payment' };
-    JobFee: { jobId: string; kind: 'trip' | 'cancellation' };
+    JobPrice: { jobId: string; nextStep?: InvoicingStep };
+    JobFee: { jobId: string; kind: FeeKind };
     JobPhotos: { jobId: string; initialIndex: number };
   }
 }

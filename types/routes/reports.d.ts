@@ -7,8 +7,5 @@ declare global {
     Receivables: undefined;
     /** The entries of the figure that has figureKey in section. */
     ReportEntries: { period: Period; section: ReportSection; figureKey: string };
-    Expenses: undefined;
-    /** jobId prefills a new disposal expense with that job's date and truck. */
-    ExpenseForm: { expenseId?: string; jobId?: string };
   }
 }

@@ -1,7 +1,8 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
-// Each feature adds its routes and results to these interfaces in its own file.
+// Each feature extends TabRoutes and StackRoutes in its own file, and also ScreenResults, the value
+// that a screen returns to the caller of useScreenRequest.
 declare global {
   interface TabRoutes {
     Dashboard: undefined;

@@ -4,6 +4,5 @@ interface StackRoutes {
   ProfileSettings: undefined;
   BillingSettings: undefined;
   NumberingSettings: undefined;
-  ReminderSettings: undefined;
   About: undefined;
 }

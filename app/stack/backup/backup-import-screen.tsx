@@ -1,12 +1,12 @@
 import { useStore } from 'zustand';
 
 import { BackupPreview } from '@/components/backup/BackupPreview';
-import { StatusHeader } from '@/components/backup/StatusHeader';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { StatusHeader } from '@/components/ui/StatusHeader';
 import { useAppStore } from '@/context/StoreProvider';
 import { useBackupImport } from '@/hooks/backup/useBackupImport';
 

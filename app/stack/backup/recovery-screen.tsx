@@ -1,4 +1,3 @@
-import { StatusHeader } from '@/components/backup/StatusHeader';
 import { Button } from '@/components/ui/Button';
 import { DividedRows } from '@/components/ui/Divider';
 import { IconCircle } from '@/components/ui/IconCircle';
@@ -6,6 +5,7 @@ import { ProgressCard } from '@/components/ui/ProgressCard';
 import { Row } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionCard } from '@/components/ui/SectionCard';
+import { StatusHeader } from '@/components/ui/StatusHeader';
 import { useFormatter } from '@/context/FormatterProvider';
 import { hasErrorCode } from '@/domain/errors/domain-error';
 import { useRecovery } from '@/hooks/backup/useRecovery';

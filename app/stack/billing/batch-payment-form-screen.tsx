@@ -37,7 +37,7 @@ export function BatchPaymentFormScreen({ route }: StackScreenProps<'BatchPayment
     else navigation.replace('PaymentDetail', params);
   }
 
-  const save = () =>
+  const submitForm = () =>
     form.submit((input) => commit(recordBatchPayment, input), {
       successMessage: 'Payment saved',
       onSaved: showPayment,
@@ -59,7 +59,7 @@ export function BatchPaymentFormScreen({ route }: StackScreenProps<'BatchPayment
   const footer = (
     <>
       <AllocationStatus control={form.control} />
-      <Button label="Save payment" onPress={save} />
+      <Button label="Save payment" onPress={submitForm} />
     </>
   );
   return (
@@ -69,7 +69,7 @@ export function BatchPaymentFormScreen({ route }: StackScreenProps<'BatchPayment
         title={customerName}
         detail={`${formatAmount(limit)} on ${formatCount(payableInvoices.length, 'invoice')}`}
       />
-      <PaymentFields form={form} limit={limit} onSave={save} />
+      <PaymentFields form={form} limit={limit} onSave={submitForm} />
       {payableInvoices.length > 1 && (
         <AllocationFields control={form.control} payableInvoices={payableInvoices} />
       )}

@@ -4,5 +4,6 @@ import { useRecord } from '@/hooks/useRecord';
 
 export function InvoiceFormScreen({ route }: StackScreenProps<'InvoiceForm'>) {
   const invoice = useRecord('invoices', route.params.invoiceId);
-  return invoice ? <InvoiceForm invoice={invoice} /> : <MissingRecordScreen recordName="Invoice" />;
+  if (!invoice) return <MissingRecordScreen recordName="Invoice" />;
+  return <InvoiceForm invoice={invoice} />;
 }

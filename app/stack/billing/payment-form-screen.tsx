@@ -37,7 +37,7 @@ export function PaymentFormScreen({ route }: StackScreenProps<'PaymentForm'>) {
   });
   const recordName = target.jobId ? 'deposit' : 'payment';
 
-  const save = () =>
+  const submitForm = () =>
     form.submit((input) => commit(recordPayment, input), {
       successMessage: target.jobId ? 'Deposit saved' : 'Payment saved',
       onSaved: () => navigation.goBack(),
@@ -47,7 +47,7 @@ export function PaymentFormScreen({ route }: StackScreenProps<'PaymentForm'>) {
     <FormScreen
       form={form}
       title={`${storedPayment ? 'Edit' : 'Record'} ${recordName}`}
-      footer={<Button label={`Save ${recordName}`} onPress={save} />}
+      footer={<Button label={`Save ${recordName}`} onPress={submitForm} />}
     >
       <PaymentTargetCard
         target={target}
@@ -56,7 +56,7 @@ export function PaymentFormScreen({ route }: StackScreenProps<'PaymentForm'>) {
       <PaymentFields
         form={form}
         limit={calculatePaymentLimit(document, { id, ...target })}
-        onSave={save}
+        onSave={submitForm}
       />
       {!storedPayment && <PaymentQrCode />}
     </FormScreen>

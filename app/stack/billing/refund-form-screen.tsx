@@ -46,7 +46,7 @@ export function RefundFormScreen({ route }: StackScreenProps<'RefundForm'>) {
   });
   const { control } = form;
 
-  const save = () =>
+  const submitForm = () =>
     form.submit((input) => commit(saveRefund, input), {
       successMessage: 'Refund saved',
       onSaved: () => returnResult(id),
@@ -79,7 +79,7 @@ export function RefundFormScreen({ route }: StackScreenProps<'RefundForm'>) {
       form={form}
       title={storedRefund ? 'Edit refund' : 'Record refund'}
       headerActions={storedRefund && menuButton}
-      footer={<Button label="Save refund" onPress={save} />}
+      footer={<Button label="Save refund" onPress={submitForm} />}
     >
       <PaymentTargetCard
         target={target}

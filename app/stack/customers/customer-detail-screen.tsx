@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { CustomerHistoryRow } from '@/components/customers/CustomerHistoryRow';
 import { CustomerSummary } from '@/components/customers/CustomerSummary';
-import { HistoryRow } from '@/components/customers/HistoryRow';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
@@ -92,7 +92,7 @@ function CustomerDetail({ customer }: { customer: Customer }) {
         data={listCustomerHistory(document, customerId, historyKind)}
         keyExtractor={({ record }) => record.id}
         getItemType={({ kind }) => kind}
-        renderItem={({ item }) => <HistoryRow entry={item} />}
+        renderItem={({ item }) => <CustomerHistoryRow entry={item} />}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <Text color="muted" className="py-8 text-center">
@@ -106,9 +106,6 @@ function CustomerDetail({ customer }: { customer: Customer }) {
 
 export function CustomerDetailScreen({ route }: StackScreenProps<'CustomerDetail'>) {
   const customer = useRecord('customers', route.params.customerId);
-  return customer ? (
-    <CustomerDetail customer={customer} />
-  ) : (
-    <MissingRecordScreen recordName="Customer" />
-  );
+  if (!customer) return <MissingRecordScreen recordName="Customer" />;
+  return <CustomerDetail customer={customer} />;
 }

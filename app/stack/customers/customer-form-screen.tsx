@@ -46,14 +46,14 @@ export function CustomerFormScreen({ route }: StackScreenProps<'CustomerForm'>) 
     await offerAddressChange({ customerId: id, previousAddress, address: input.address });
   }
 
-  const save = () =>
+  const submitForm = () =>
     form.submit(saveInput, { successMessage: 'Customer saved', onSaved: closeForm });
 
   return (
     <FormScreen
       form={form}
       title={customer ? 'Edit customer' : 'New customer'}
-      footer={<Button label="Save customer" onPress={save} />}
+      footer={<Button label="Save customer" onPress={submitForm} />}
     >
       <TextField
         control={control}

@@ -12,7 +12,7 @@ export function CustomerImportScreen() {
   switch (state.step) {
     case 'start':
       return <ImportStartStep error={state.error} onPickFile={pickFile} />;
-    case 'working':
+    case 'progress':
       return <ImportProgressStep label={state.label} fraction={state.fraction} />;
     case 'mapping':
       return (

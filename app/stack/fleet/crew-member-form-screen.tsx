@@ -24,7 +24,7 @@ export function CrewMemberFormScreen({ route }: StackScreenProps<'CrewMemberForm
   });
   const { control } = form;
 
-  const save = () =>
+  const submitForm = () =>
     form.submit((input) => commit(saveCrewMember, input), {
       successMessage: 'Crew member saved',
       onSaved: () => returnResult(id),
@@ -34,7 +34,7 @@ export function CrewMemberFormScreen({ route }: StackScreenProps<'CrewMemberForm
     <FormScreen
       form={form}
       title={crewMember ? 'Edit crew member' : 'New crew member'}
-      footer={<Button label="Save crew member" onPress={save} />}
+      footer={<Button label="Save crew member" onPress={submitForm} />}
     >
       <TextField
         control={control}

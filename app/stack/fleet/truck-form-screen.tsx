@@ -24,7 +24,7 @@ export function TruckFormScreen({ route }: StackScreenProps<'TruckForm'>) {
   });
   const { control } = form;
 
-  const save = () =>
+  const submitForm = () =>
     form.submit((input) => commit(saveTruck, input), {
       successMessage: 'Truck saved',
       onSaved: () => returnResult(id),
@@ -34,7 +34,7 @@ export function TruckFormScreen({ route }: StackScreenProps<'TruckForm'>) {
     <FormScreen
       form={form}
       title={truck ? 'Edit truck' : 'New truck'}
-      footer={<Button label="Save truck" onPress={save} />}
+      footer={<Button label="Save truck" onPress={submitForm} />}
     >
       <TextField
         control={control}

@@ -64,5 +64,6 @@ function ItemDetail({ item }: { item: HaulItem }) {
 
 export function ItemDetailScreen({ route }: StackScreenProps<'ItemDetail'>) {
   const item = useRecord('haulItems', route.params.itemId);
-  return item ? <ItemDetail item={item} /> : <MissingRecordScreen recordName="Item" />;
+  if (!item) return <MissingRecordScreen recordName="Item" />;
+  return <ItemDetail item={item} />;
 }

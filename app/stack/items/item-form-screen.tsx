@@ -1,4 +1,4 @@
-import { ITEM_FATE_STYLES } from '@/components/items/item-badges';
+import { ITEM_FATE_STYLES } from '@/components/items/item-badge';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { ChipField } from '@/components/ui/fields/ChipField';
@@ -35,7 +35,7 @@ export function ItemFormScreen({ route }: StackScreenProps<'ItemForm'>) {
   });
   const { control } = form;
 
-  const save = (onSaved: () => void) =>
+  const submitForm = (onSaved: () => void) =>
     form.submit((input) => commit(saveItem, input), { successMessage: 'Item saved', onSaved });
 
   const footer = (
@@ -45,10 +45,10 @@ export function ItemFormScreen({ route }: StackScreenProps<'ItemForm'>) {
           label="Add another"
           accessibilityLabel="Save and add another"
           variant="secondary"
-          onPress={() => save(() => navigation.replace('ItemForm', { jobId }))}
+          onPress={() => submitForm(() => navigation.replace('ItemForm', { jobId }))}
         />
       )}
-      <Button label="Save item" onPress={() => save(() => navigation.goBack())} />
+      <Button label="Save item" onPress={() => submitForm(() => navigation.goBack())} />
     </Columns>
   );
 

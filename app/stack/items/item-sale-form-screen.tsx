@@ -29,14 +29,18 @@ export function ItemSaleFormScreen({ route }: StackScreenProps<'ItemSaleForm'>) 
   });
   if (!item) return <MissingRecordScreen recordName="Item" />;
 
-  const save = () =>
+  const submitForm = () =>
     form.submit((sale) => commit(markItemSold, sale), {
       successMessage: 'Sale saved',
       onSaved: () => navigation.goBack(),
     });
 
   return (
-    <FormScreen form={form} title="Item sale" footer={<Button label="Save sale" onPress={save} />}>
+    <FormScreen
+      form={form}
+      title="Item sale"
+      footer={<Button label="Save sale" onPress={submitForm} />}
+    >
       <Text variant="section" numberOfLines={3}>
         {formatItemTitle(item)}
       </Text>

@@ -35,7 +35,7 @@ export function JobPhotosScreen({ route }: StackScreenProps<'JobPhotos'>) {
   async function deletePhoto(photo: JobPhoto) {
     const isDeleted = await runAction(
       () => commit(removeJobPhoto, { jobId, imageUri: photo.imageUri }),
-      { successMessage: 'Photo deleted', undo: () => savePhoto(photo) },
+      { successMessage: 'Photo deleted', onUndo: () => savePhoto(photo) },
     );
     if (isDeleted) navigation.goBack();
   }

@@ -1,4 +1,4 @@
-import { DeleteEntryButton } from '@/components/pricing/DeleteEntryButton';
+import { DeletePriceEntryButton } from '@/components/pricing/DeletePriceEntryButton';
 import { SavePriceListButton } from '@/components/pricing/SavePriceListButton';
 import { UnitField } from '@/components/pricing/UnitField';
 import { MoneyField } from '@/components/ui/fields/MoneyField';
@@ -34,7 +34,7 @@ export function ExtraFormScreen({ route }: StackScreenProps<'ExtraForm'>) {
       title={route.params.extraId ? 'Edit extra' : 'New extra'}
       headerActions={
         extra && (
-          <DeleteEntryButton
+          <DeletePriceEntryButton
             entryId={id}
             description={extra.name}
             onDeleted={form.discardChanges}

@@ -1,7 +1,7 @@
 import { type Control, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
-import { DeleteEntryButton } from '@/components/pricing/DeleteEntryButton';
+import { DeletePriceEntryButton } from '@/components/pricing/DeletePriceEntryButton';
 import { SavePriceListButton } from '@/components/pricing/SavePriceListButton';
 import { Columns } from '@/components/ui/Columns';
 import { MoneyField } from '@/components/ui/fields/MoneyField';
@@ -56,7 +56,7 @@ export function LoadStepFormScreen({ route }: StackScreenProps<'LoadStepForm'>) 
       title={route.params.stepId ? 'Edit load size' : 'New load size'}
       headerActions={
         step && (
-          <DeleteEntryButton
+          <DeletePriceEntryButton
             entryId={id}
             description={getLoadDescription(step)}
             onDeleted={form.discardChanges}

@@ -1,4 +1,4 @@
-import { ConvertedQuote } from '@/components/quotes/ConvertedQuote';
+import { ConvertedQuoteDetail } from '@/components/quotes/ConvertedQuoteDetail';
 import { QuoteForm } from '@/components/quotes/QuoteForm';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { useRecord } from '@/hooks/useRecord';
@@ -9,6 +9,6 @@ export function QuoteEditorScreen({ route: { params } }: StackScreenProps<'Quote
   const quote = useRecord('quotes', quoteId);
 
   if (params.quoteId && !quote) return <MissingRecordScreen recordName="Quote" />;
-  if (quote?.status === 'converted') return <ConvertedQuote quote={quote} />;
+  if (quote?.status === 'converted') return <ConvertedQuoteDetail quote={quote} />;
   return <QuoteForm quoteId={quoteId} quote={quote} customerId={params.customerId} />;
 }

@@ -62,5 +62,6 @@ function SignatureForm({ quote }: { quote: Quote }) {
 
 export function QuoteSignatureScreen({ route }: StackScreenProps<'QuoteSignature'>) {
   const quote = useRecord('quotes', route.params.quoteId);
-  return quote ? <SignatureForm quote={quote} /> : <MissingRecordScreen recordName="Quote" />;
+  if (!quote) return <MissingRecordScreen recordName="Quote" />;
+  return <SignatureForm quote={quote} />;
 }

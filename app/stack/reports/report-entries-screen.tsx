@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { EntryRow } from '@/components/reports/EntryRow';
+import { ReportEntryRow } from '@/components/reports/ReportEntryRow';
 import {
   formatSectionValue,
   getFigureLabel,
@@ -46,7 +46,9 @@ export function ReportEntriesScreen({ route }: StackScreenProps<'ReportEntries'>
       <RecordList
         data={entries}
         keyExtractor={({ type, recordId }) => `${type} ${recordId}`}
-        renderItem={({ item }) => <EntryRow document={document} section={section} entry={item} />}
+        renderItem={({ item }) => (
+          <ReportEntryRow document={document} section={section} entry={item} />
+        )}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState

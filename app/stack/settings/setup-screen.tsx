@@ -20,11 +20,11 @@ export function SetupScreen() {
     defaultValues: createDefaultProfile(region.currency),
   });
 
-  const save = () =>
+  const submitForm = () =>
     form.submit((profile) => store.getState().createDocument(createEmptyDocument(profile)));
 
   return (
-    <FormScreen form={form} footer={<Button label="Save" onPress={save} />}>
+    <FormScreen form={form} footer={<Button label="Save" onPress={submitForm} />}>
       <View className="items-start gap-1 pt-4">
         <Text variant="title" role="heading" style={{ fontSize: 28, lineHeight: 34 }}>
           Set up your business

@@ -42,7 +42,7 @@ export function ImportMappingStep({ file, onChange, onDone, onPickFile }: Import
     field: columnMapping[columnIndex] ?? null,
   }));
 
-  function showFieldMenu({ columnIndex, title, field: selectedField }: (typeof columns)[number]) {
+  function showFieldMenu(columnIndex: number, title: string, selectedField: CustomerField | null) {
     const items = FIELD_CHOICES.map((field) => ({
       label: getFieldLabel(field),
       isSelected: field === selectedField,
@@ -73,7 +73,7 @@ export function ImportMappingStep({ file, onChange, onDone, onPickFile }: Import
             badge={{ label: getFieldLabel(item.field), tone: item.field ? 'success' : 'neutral' }}
             trailing={<Icon name="chevron-down" color="muted" />}
             accessibilityLabel={`${item.title}, ${getFieldLabel(item.field)}`}
-            onPress={() => showFieldMenu(item)}
+            onPress={() => showFieldMenu(item.columnIndex, item.title, item.field)}
           />
         )}
         ListHeaderComponent={

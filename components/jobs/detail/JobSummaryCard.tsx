@@ -13,7 +13,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocument } from '@/hooks/useDocument';
 import { getJobMessages } from '@/lib/links/message-templates';
 
-import { JobFacts } from './JobFacts';
+import { JobDetailLines } from './JobDetailLines';
 
 export function JobSummaryCard({ job }: { job: Job }) {
   const navigation = useAppNavigation();
@@ -36,7 +36,7 @@ export function JobSummaryCard({ job }: { job: Job }) {
       </Pressable>
       <ContactButtons phone={customer.phone} address={job.address} messages={messages} />
       <Divider />
-      <JobFacts job={job} />
+      <JobDetailLines job={job} />
     </Card>
   );
 }

@@ -21,7 +21,7 @@ export function useJobCancellation(job: Job) {
   const { dialogs } = useServices();
   const showMenu = useMenu();
 
-  function askAboutDeposit(deposit: number) {
+  function showDepositOptions(deposit: number) {
     const items: MenuItem[] = [
       {
         icon: 'corner-up-left',
@@ -40,7 +40,7 @@ export function useJobCancellation(job: Job) {
     showMenu(title, items);
   }
 
-  function askAboutSeries(laterVisitCount: number) {
+  function showScopeOptions(laterVisitCount: number) {
     const items = getSeriesScopeItems(laterVisitCount, cancelJob).map((item) => ({
       ...item,
       isDestructive: true,
@@ -51,9 +51,9 @@ export function useJobCancellation(job: Job) {
   async function requestCancellation() {
     const document = getDocument();
     const deposit = calculateNetDeposit(document, job.id);
-    if (deposit > 0) return askAboutDeposit(deposit);
+    if (deposit > 0) return showDepositOptions(deposit);
     const laterVisitCount = getLaterVisits(document.jobs, job, 'scheduled').length;
-    if (laterVisitCount > 0) return askAboutSeries(laterVisitCount);
+    if (laterVisitCount > 0) return showScopeOptions(laterVisitCount);
 
     const isConfirmed = await dialogs.confirm({
       title: 'Cancel this job?',

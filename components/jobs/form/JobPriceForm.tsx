@@ -5,7 +5,7 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { saveJobPricing } from '@/domain/jobs/job-pricing';
 import { pricingSchema } from '@/domain/schemas/fields';
 import type { Job } from '@/domain/schemas/job';
-import { useInvoiceJob } from '@/hooks/billing/useInvoiceJob';
+import { type InvoicingStep, useInvoiceJob } from '@/hooks/billing/useInvoiceJob';
 import { PRICING_ERROR_FIELDS } from '@/hooks/pricing/pricing-error-fields';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommit } from '@/hooks/useCommit';
@@ -20,7 +20,7 @@ const invoiceablePricingSchema = pricingSchema.extend({
 
 interface JobPriceFormProps {
   job: Job;
-  nextStep: StackRoutes['JobPrice']['nextStep'];
+  nextStep: InvoicingStep | undefined;
 }
 
 export function JobPriceForm({ job, nextStep }: JobPriceFormProps) {

@@ -18,7 +18,7 @@ export function JobPhotosCard({ job }: { job: Job }) {
   const pickPhoto = usePhotoPicker();
 
   async function addPhoto(stage: JobPhoto['stage']) {
-    // The limit is checked before the camera opens, so that no photo is taken and then refused.
+    // The limit is checked before the camera opens, so that no photo is taken and then rejected.
     assertPhotoCapacity(job);
     await pickPhoto({
       title: `Add ${stage} photo`,
@@ -29,7 +29,7 @@ export function JobPhotosCard({ job }: { job: Job }) {
     });
   }
 
-  const strips = PHOTO_STAGES.map((stage) => (
+  const photoStrips = PHOTO_STAGES.map((stage) => (
     <PhotoStrip
       key={stage}
       job={job}
@@ -41,13 +41,13 @@ export function JobPhotosCard({ job }: { job: Job }) {
   if (job.photos.length === 0) {
     return (
       <SectionCard title="Photos">
-        <Columns>{strips}</Columns>
+        <Columns>{photoStrips}</Columns>
       </SectionCard>
     );
   }
   return (
     <SectionCard title="Photos" detail={`${job.photos.length} of ${MAX_PHOTOS_PER_JOB}`}>
-      {strips}
+      {photoStrips}
       <Divider />
       <SwitchRow
         label="Print on invoice"

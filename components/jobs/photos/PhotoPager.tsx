@@ -13,7 +13,7 @@ interface PhotoPagerProps {
   onIndexChange: (index: number) => void;
 }
 
-/** One photo a page. The buttons serve gloved hands and screen readers, which cannot swipe. */
+/** One photo per page. The buttons are the alternative to the swipe gesture. */
 export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps) {
   const { width } = useWindowDimensions();
   const [height, setHeight] = useState(0);

@@ -24,7 +24,6 @@ export interface InputBoxProps extends InputProps {
   hasNextInput?: boolean;
 }
 
-/** A bordered text input. */
 export function InputBox({
   isInvalid,
   icon,

@@ -14,7 +14,7 @@ export interface FieldProps<Values extends FieldValues> {
 
 /**
  * Binds a component to one form value. When it is the first invalid field, the view given
- * containerRef scrolls into sight and the input given inputRef receives focus.
+ * containerRef scrolls into view and the input given inputRef receives focus.
  */
 export function useField<Value, Values extends FieldValues>(
   control: Control<Values>,

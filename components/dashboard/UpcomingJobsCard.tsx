@@ -7,7 +7,7 @@ import { getNextJobs } from '@/domain/dashboard';
 import { useOpenTab } from '@/hooks/useAppNavigation';
 import { useDocumentValue } from '@/hooks/useDocument';
 
-export function UpNextCard() {
+export function UpcomingJobsCard() {
   const openTab = useOpenTab();
   const today = useToday();
   const jobs = useDocumentValue((document) => document.jobs);

@@ -5,14 +5,14 @@ import { useContactActions } from '@/hooks/contact/useContactActions';
 import type { QuoteEditor } from '@/hooks/quotes/useQuoteEditor';
 import { useRecord } from '@/hooks/useRecord';
 
-interface QuoteMenuProps {
+interface QuoteMenuButtonProps {
   /** Undefined until a new quote is saved. */
   quote: Quote | undefined;
   status: QuoteStatus;
   editor: QuoteEditor;
 }
 
-export function QuoteMenu({ quote, status, editor }: QuoteMenuProps) {
+export function QuoteMenuButton({ quote, status, editor }: QuoteMenuButtonProps) {
   const { startCall } = useContactActions();
   const phone = useRecord('customers', quote?.customerId)?.phone;
   const isExpired = status === 'expired';

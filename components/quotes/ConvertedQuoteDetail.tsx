@@ -14,7 +14,7 @@ import { QUOTE_STATUS_BADGES } from './quote-status-badges';
 import { SignatureCard } from './SignatureCard';
 
 /** The read-only screen of a quote that has become a job. */
-export function ConvertedQuote({ quote }: { quote: Quote }) {
+export function ConvertedQuoteDetail({ quote }: { quote: Quote }) {
   const navigation = useAppNavigation();
   const actions = useQuoteActions(quote.id);
   const { jobId, signature, notes } = quote;

@@ -4,7 +4,7 @@ import { JobRow } from '@/components/jobs/JobRow';
 import { QuoteRow } from '@/components/quotes/QuoteRow';
 import type { HistoryEntry } from '@/domain/customers/customer-history';
 
-export function HistoryRow({ entry }: { entry: HistoryEntry }) {
+export function CustomerHistoryRow({ entry }: { entry: HistoryEntry }) {
   switch (entry.kind) {
     case 'jobs':
       return <JobRow job={entry.record} variant="history" />;

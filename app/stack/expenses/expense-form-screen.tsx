@@ -45,7 +45,7 @@ export function ExpenseFormScreen({ route }: StackScreenProps<'ExpenseForm'>) {
   const { control } = form;
   if (expenseId && !expense) return <MissingRecordScreen recordName="Expense" />;
 
-  const save = () =>
+  const submitForm = () =>
     form.submit((input) => commit(saveExpense, input), {
       successMessage: 'Expense saved',
       onSaved: () => navigation.goBack(),
@@ -74,7 +74,7 @@ export function ExpenseFormScreen({ route }: StackScreenProps<'ExpenseForm'>) {
       form={form}
       title={expense ? 'Edit expense' : 'New expense'}
       headerActions={expense && menuButton}
-      footer={<Button label="Save expense" onPress={save} />}
+      footer={<Button label="Save expense" onPress={submitForm} />}
     >
       <MoneyField
         control={control}

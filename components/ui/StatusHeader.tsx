@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import type { IconName } from '@/components/ui/Icon';
-import { IconCircle } from '@/components/ui/IconCircle';
-import { Text } from '@/components/ui/Text';
-import type { Tone } from '@/components/ui/tones';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
+import type { Tone } from './tones';
 
 interface StatusHeaderProps {
   icon: IconName;

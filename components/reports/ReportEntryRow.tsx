@@ -12,14 +12,18 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { describeEntry } from './describe-entry';
 import { formatSectionValue } from './section-formats';
 
-interface EntryRowProps {
+interface ReportEntryRowProps {
   /** The version that entry was calculated from, in which its record is certain to exist. */
   document: BusinessDocument;
   section: ReportSection;
   entry: ReportEntry;
 }
 
-export const EntryRow = memo(function EntryRow({ document, section, entry }: EntryRowProps) {
+export const ReportEntryRow = memo(function ReportEntryRow({
+  document,
+  section,
+  entry,
+}: ReportEntryRowProps) {
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const today = useToday();

@@ -1,13 +1,12 @@
 import { useStore } from 'zustand';
 
+import { BackupExportButtons } from '@/components/backup/BackupExportButtons';
+import { BackupFilesCard } from '@/components/backup/BackupFilesCard';
 import { Button } from '@/components/ui/Button';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { StatusHeader } from '@/components/ui/StatusHeader';
 import { useAppStore } from '@/context/StoreProvider';
 import { useBackupExport } from '@/hooks/backup/useBackupExport';
-
-import { BackupExportButtons } from './BackupExportButtons';
-import { BackupFilesCard } from './BackupFilesCard';
-import { StatusHeader } from './StatusHeader';
 
 function EmergencyExport() {
   const backupExport = useBackupExport();

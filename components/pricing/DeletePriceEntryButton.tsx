@@ -3,7 +3,7 @@ import { deletePriceEntry } from '@/domain/pricing/price-list-rules';
 import { useCommit } from '@/hooks/useCommit';
 import { useRecordDeletion } from '@/hooks/useRecordDeletion';
 
-interface DeleteEntryButtonProps {
+interface DeletePriceEntryButtonProps {
   entryId: string;
   description: string;
   /** Runs before the screen closes. */
@@ -11,7 +11,11 @@ interface DeleteEntryButtonProps {
 }
 
 /** The header button that deletes a load step or an extra from the price list. */
-export function DeleteEntryButton({ entryId, description, onDeleted }: DeleteEntryButtonProps) {
+export function DeletePriceEntryButton({
+  entryId,
+  description,
+  onDeleted,
+}: DeletePriceEntryButtonProps) {
   const commit = useCommit();
   const confirmDeletion = useRecordDeletion();
 

@@ -11,22 +11,22 @@ function getButtons(
   status: QuoteStatus,
   isDirty: boolean,
 ): [secondary: ButtonProps, primary: ButtonProps] {
-  const send = { label: 'Send', icon: 'send', onPress: editor.sendPdf } as const;
-  const duplicate = { label: 'Duplicate', onPress: editor.openDuplicate };
+  const sendButton = { label: 'Send', icon: 'send', onPress: editor.sendPdf } as const;
+  const duplicateButton = { label: 'Duplicate', onPress: editor.openDuplicate };
 
-  if (status === 'draft') return [{ label: 'Save draft', onPress: editor.saveChanges }, send];
-  if (isDirty) return [{ label: 'Save', onPress: editor.saveChanges }, send];
-  if (status === 'declined') return [duplicate, send];
+  if (status === 'draft') return [{ label: 'Save draft', onPress: editor.saveChanges }, sendButton];
+  if (isDirty) return [{ label: 'Save', onPress: editor.saveChanges }, sendButton];
+  if (status === 'declined') return [duplicateButton, sendButton];
   if (status === 'expired') {
     const accessibilityLabel = `Extend ${DEFAULT_QUOTE_VALIDITY_DAYS} days`;
     const onPress = editor.extendValidity;
-    return [duplicate, { label: 'Extend', accessibilityLabel, icon: 'calendar', onPress }];
+    return [duplicateButton, { label: 'Extend', accessibilityLabel, icon: 'calendar', onPress }];
   }
-  return [send, { label: 'Convert to job', onPress: editor.openJobForm, className: 'px-2' }];
+  return [sendButton, { label: 'Convert to job', onPress: editor.openJobForm, className: 'px-2' }];
 }
 
 /** The next steps for a quote in this status. */
-export function QuoteButtons({ editor, status }: { editor: QuoteEditor; status: QuoteStatus }) {
+export function QuoteFooter({ editor, status }: { editor: QuoteEditor; status: QuoteStatus }) {
   const { isDirty } = useFormState({ control: editor.form.control });
   const [secondary, primary] = getButtons(editor, status, isDirty);
 

@@ -1,8 +1,8 @@
 import type { BadgeProps } from '@/components/ui/Badge';
+import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/components/ui/tones';
 import { ITEM_FATE_LABELS } from '@/domain/items/item-text';
 import type { HaulItem, ItemFate } from '@/domain/schemas/haul-item';
-import type { IconName } from '@/components/ui/Icon';
 
 export const ITEM_FATE_STYLES: Record<ItemFate, { tone: Tone; icon: IconName }> = {
   resale: { tone: 'success', icon: 'tag' },

@@ -10,8 +10,8 @@ import { useDocument } from '@/hooks/useDocument';
 
 import { REPEAT_LABELS } from '../form/job-options';
 
-/** When, who, and the notes that the crew needs. */
-export function JobFacts({ job }: { job: Job }) {
+/** The job's time, assignment, series, PO number and notes. */
+export function JobDetailLines({ job }: { job: Job }) {
   const { customers, crewMembers, jobs, trucks } = useDocument();
   const formatter = useFormatter();
   const dateText = formatter.formatRelativeDate(job.start, useToday());

@@ -19,7 +19,7 @@ function findCustomerName(
   return findRecord(customers, String(customerId))?.name;
 }
 
-/** Offers, at launch, the drafts that useFormDraft left. Closing the sheet keeps them. */
+/** Offers, at launch, the drafts that useFormDraft stored. Closing the sheet keeps them. */
 export function DraftPrompt() {
   const { keyValueStore } = useServices();
   const navigation = useAppNavigation();

@@ -1,0 +1,3 @@
+interface StackRoutes {
+  ReminderSettings: undefined;
+}
