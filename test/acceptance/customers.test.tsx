@@ -8,7 +8,7 @@ import {
   createPayment,
   createQuote,
 } from '@/test/helpers/factories';
-import { renderApp } from '@/test/helpers/render-app';
+import { renderApp, renderWithCustomer } from '@/test/helpers/render-app';
 import { openTab, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
 
 const ELODIE = createCustomer({ id: 'customer-2', name: 'Élodie Núñez', phone: '(555) 010-0142' });
@@ -17,7 +17,7 @@ const PARTLY_PAID = {
   payments: [createPayment()],
 };
 
-async function openCustomers(records = {}) {
+async function renderCustomers(records = {}) {
   const app = await renderApp({
     document: createDocument({ customers: [createCustomer(), ELODIE], ...records }),
   });
@@ -27,13 +27,13 @@ async function openCustomers(records = {}) {
 
 describe('list', () => {
   test('shows the balance that each customer owes', async () => {
-    await openCustomers(PARTLY_PAID);
+    await renderCustomers(PARTLY_PAID);
 
     expect(screen.getByRole('button', { name: 'Dana Whitfield' })).toHaveTextContent(/\$230\.00/);
   });
 
   test('filters by unformatted phone number', async () => {
-    await openCustomers();
+    await renderCustomers();
 
     await typeText('Search by name or phone', '5550100142');
 
@@ -41,7 +41,7 @@ describe('list', () => {
   });
 
   test('names a search that has no match', async () => {
-    await openCustomers();
+    await renderCustomers();
 
     await typeText('Search by name or phone', 'zz');
 
@@ -49,7 +49,7 @@ describe('list', () => {
   });
 
   test('shows an edited name after going back', async () => {
-    await openCustomers();
+    await renderCustomers();
     await tap('Dana Whitfield');
 
     await tapMenuItem('Edit');
@@ -62,23 +62,23 @@ describe('list', () => {
 });
 
 describe('form', () => {
-  async function fillNewCustomer() {
-    const app = await openCustomers();
+  async function renderNewCustomer() {
+    const app = await renderCustomers();
     await tap('New customer');
     await typeText('Name', 'Ray Okafor');
     return app;
   }
 
-  test('warns of a phone number that is already on file', async () => {
-    await fillNewCustomer();
+  test('warns of a duplicate phone number', async () => {
+    await renderNewCustomer();
 
     await typeText('Phone', '555.010.0142');
 
     expect(screen.getByText('Élodie Núñez has this number too')).toBeOnTheScreen();
   });
 
-  test('saves a customer whose phone number is already on file', async () => {
-    const { readSavedDocument } = await fillNewCustomer();
+  test('saves a customer with a duplicate phone number', async () => {
+    const { readSavedDocument } = await renderNewCustomer();
 
     await typeText('Phone', '555.010.0142');
     await tap('Save customer');
@@ -87,7 +87,7 @@ describe('form', () => {
   });
 
   test('names the length limit of a name', async () => {
-    await fillNewCustomer();
+    await renderNewCustomer();
 
     await typeText('Name', 'x'.repeat(201));
     await tap('Save customer');
@@ -96,7 +96,7 @@ describe('form', () => {
   });
 
   test('keeps the typed input when the save fails', async () => {
-    const { services } = await fillNewCustomer();
+    const { services } = await renderNewCustomer();
     services.keyValueStore.faults.isWriteFailing = true;
 
     await tap('Save customer');
@@ -106,7 +106,7 @@ describe('form', () => {
   });
 
   test('stays open when the user declines to discard changes', async () => {
-    const { services } = await fillNewCustomer();
+    const { services } = await renderNewCustomer();
     services.dialogs.queueAnswer(false);
 
     await tap('Back');
@@ -115,7 +115,7 @@ describe('form', () => {
   });
 
   test('does not ask about discarding after a save', async () => {
-    const { services } = await fillNewCustomer();
+    const { services } = await renderNewCustomer();
 
     await tap('Save customer');
 
@@ -124,7 +124,7 @@ describe('form', () => {
   });
 
   test('adds a customer from inside the picker without losing the job form', async () => {
-    await renderApp({ document: createDocument({ customers: [createCustomer()] }) });
+    await renderWithCustomer();
     await tap('New job');
     await typeText('PO number', 'PO-7');
 
@@ -140,7 +140,7 @@ describe('form', () => {
 
 describe('detail', () => {
   test('lists each job with its date, status and total', async () => {
-    await openCustomers({ jobs: [createJob()] });
+    await renderCustomers({ jobs: [createJob()] });
 
     await tap('Dana Whitfield');
 
@@ -148,7 +148,7 @@ describe('detail', () => {
   });
 
   test('lists each payment with its method, date and amount', async () => {
-    await openCustomers(PARTLY_PAID);
+    await renderCustomers(PARTLY_PAID);
     await tap('Dana Whitfield');
 
     await tap('Payments');
@@ -157,7 +157,7 @@ describe('detail', () => {
   });
 
   test('says how many quotes are deleted with the customer', async () => {
-    const { services } = await openCustomers({
+    const { services } = await renderCustomers({
       quotes: [createQuote(), createQuote({ id: 'quote-2', number: 'Q-0002' })],
     });
     await tap('Dana Whitfield');
@@ -170,7 +170,7 @@ describe('detail', () => {
   });
 
   test('returns to the list without the deleted customer', async () => {
-    await openCustomers();
+    await renderCustomers();
     await tap('Dana Whitfield');
 
     await tapMenuItem('Delete');
@@ -179,7 +179,7 @@ describe('detail', () => {
   });
 
   test('restores an archived customer', async () => {
-    const { readSavedDocument } = await openCustomers({
+    const { readSavedDocument } = await renderCustomers({
       customers: [createCustomer({ archived: true })],
     });
     await tap('Archived');
@@ -192,8 +192,8 @@ describe('detail', () => {
 });
 
 describe('editing', () => {
-  async function editDana(label, text, { isConfirmed = true, jobs = [] } = {}) {
-    const app = await openCustomers({ jobs });
+  async function saveCustomerEdit(label, text, { isConfirmed = true, jobs = [] } = {}) {
+    const app = await renderCustomers({ jobs });
     app.services.dialogs.queueAnswer(isConfirmed);
     await tap('Dana Whitfield');
     await tapMenuItem('Edit');
@@ -203,7 +203,7 @@ describe('editing', () => {
   }
 
   test('saving text that is trimmed does not ask to discard changes', async () => {
-    const { services } = await editDana('Name', 'Dana Whit ');
+    const { services } = await saveCustomerEdit('Name', 'Dana Whit ');
 
     expect(services.dialogs.confirmations).toEqual([]);
   });
@@ -214,7 +214,10 @@ describe('editing', () => {
   ])('answering %s to a new address leaves the booked job at %s', async (isConfirmed, expected) => {
     const jobs = [createJob(), createJob({ id: 'job-2', status: 'completed' })];
 
-    const { readSavedDocument } = await editDana('Address', '9 Elm St', { isConfirmed, jobs });
+    const { readSavedDocument } = await saveCustomerEdit('Address', '9 Elm St', {
+      isConfirmed,
+      jobs,
+    });
 
     expect((await readSavedDocument()).jobs.map(({ address }) => address)).toEqual([
       expected,

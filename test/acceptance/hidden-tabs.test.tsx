@@ -1,6 +1,6 @@
 import { listQuotes } from '@/domain/quotes/quote-list';
-import { createCustomer, createDocument, createQuote } from '@/test/helpers/factories';
-import { renderApp } from '@/test/helpers/render-app';
+import { createQuote } from '@/test/helpers/factories';
+import { renderWithCustomer } from '@/test/helpers/render-app';
 import { tap, typeText } from '@/test/helpers/screen-actions';
 
 // The Quotes tab calls listQuotes when it renders with changed quotes or customers.
@@ -10,9 +10,7 @@ jest.mock('@/domain/quotes/quote-list', () => {
 });
 
 async function addCustomerWhileQuotesIsHidden() {
-  await renderApp({
-    document: createDocument({ customers: [createCustomer()], quotes: [createQuote()] }),
-  });
+  await renderWithCustomer({ quotes: [createQuote()] });
   await tap('Quotes');
   await tap('Customers');
   await tap('New customer');

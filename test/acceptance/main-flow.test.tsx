@@ -1,23 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { submitPayment } from '@/test/helpers/billing-screens';
+import { addLine } from '@/test/helpers/quote-screens';
 import { renderApp } from '@/test/helpers/render-app';
 import { tap, typeText } from '@/test/helpers/screen-actions';
 
-async function addLine(description, quantity, unitPrice) {
-  await tap('Add line');
-  await typeText('Description', description);
-  await typeText('Quantity', quantity);
-  await typeText('Unit price', unitPrice);
-  await tap('Save line');
-}
-
-async function enterPayment(amount) {
-  await tap('Record payment');
-  await typeText('Amount', amount);
-  await tap('Save payment');
-}
-
-test('a new business quotes, invoices and is part paid for a job, which survives a restart', async () => {
+test('the flow from setup to a partial payment persists across a restart', async () => {
   const { services, restartApp } = await renderApp({ document: null });
   await typeText('Business name', 'Haul Co');
   await tap('Add your logo');
@@ -46,8 +34,8 @@ test('a new business quotes, invoices and is part paid for a job, which survives
   expect(screen.getByRole('heading', { name: 'INV-0001' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Total $330.00')).toBeOnTheScreen();
 
-  await enterPayment('100.00');
-  await enterPayment('300.00');
+  await submitPayment('100.00');
+  await submitPayment('300.00');
   expect(screen.getByText('That’s more than the $230.00 still owed.')).toBeOnTheScreen();
 
   await restartApp();

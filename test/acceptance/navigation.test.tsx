@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { doubleTap } from '@/test/helpers/double-tap';
 import { createCustomer, createDocument, createJob } from '@/test/helpers/factories';
 import { renderJobDetail } from '@/test/helpers/job-screens';
-import { openSavedQuote } from '@/test/helpers/quote-actions';
+import { renderSavedQuote } from '@/test/helpers/quote-screens';
 import { renderApp } from '@/test/helpers/render-app';
-import { flushUpdates, openTab, tap, typeText } from '@/test/helpers/screen-actions';
+import { doubleTap, flushUpdates, openTab, tap, typeText } from '@/test/helpers/screen-actions';
 
 const document = createDocument({ customers: [createCustomer()], jobs: [createJob()] });
 
@@ -55,7 +54,7 @@ test('the second tap on Start job does not complete the job', async () => {
 });
 
 test('a menu item tapped twice runs once', async () => {
-  const { readSavedDocument } = await openSavedQuote();
+  const { readSavedDocument } = await renderSavedQuote();
   await tap('More actions');
 
   await doubleTap('Duplicate');

@@ -6,13 +6,13 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { renderApp } from '@/test/helpers/render-app';
 import { tap, typeText } from '@/test/helpers/screen-actions';
 
-async function openCustomerForm() {
+async function renderCustomerForm() {
   await renderApp();
   await tap('Add your first customer');
 }
 
 test('the return key of an input that another follows moves the focus', async () => {
-  await openCustomerForm();
+  await renderCustomerForm();
 
   fireEvent(screen.getByLabelText('Name'), 'submitEditing');
 
@@ -20,7 +20,7 @@ test('the return key of an input that another follows moves the focus', async ()
 });
 
 test('a number pad has a Done key', async () => {
-  await openCustomerForm();
+  await renderCustomerForm();
 
   expect(screen.getByLabelText('Payment terms')).toHaveProp('enterKeyHint', 'done');
 });
@@ -28,7 +28,7 @@ test('a number pad has a Done key', async () => {
 test('focusing a number selects it, without selectTextOnFocus on Android', async () => {
   const setSelection = jest.fn();
   Object.assign(TextInput.prototype, { setSelection });
-  await openCustomerForm();
+  await renderCustomerForm();
   await typeText('Payment terms', '30');
   const input = screen.getByLabelText('Payment terms');
 
@@ -40,13 +40,13 @@ test('focusing a number selects it, without selectTextOnFocus on Android', async
 });
 
 test('a switch is named by the prop that a phone reads', async () => {
-  await openCustomerForm();
+  await renderCustomerForm();
 
   expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Tax exempt');
 });
 
 test('a field error is announced', async () => {
-  await openCustomerForm();
+  await renderCustomerForm();
 
   await tap('Save customer');
 
@@ -59,7 +59,7 @@ test.each([
   [0.2, true],
   [0.3, false],
 ])('a footer of %d of the window’s height has sticky %s', async (fraction, isSticky) => {
-  await openCustomerForm();
+  await renderCustomerForm();
   const footer = screen.UNSAFE_root.findAll(({ props }) => props.offset && props.onLayout)[0];
 
   const layout = { height: Dimensions.get('window').height * fraction };

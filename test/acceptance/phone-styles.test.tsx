@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createCustomer, createDocument, createProfile } from '@/test/helpers/factories';
+import { createDocument, createProfile } from '@/test/helpers/factories';
 import { enablePhoneStyles } from '@/test/helpers/phone-styles';
-import { renderApp } from '@/test/helpers/render-app';
+import { renderApp, renderWithCustomer } from '@/test/helpers/render-app';
 import { tap } from '@/test/helpers/screen-actions';
 
 enablePhoneStyles();
@@ -29,7 +29,7 @@ test('a mounted card follows a change of appearance', async () => {
 });
 
 test('a button dims while it is pressed', async () => {
-  await renderApp({ document: createDocument({ customers: [createCustomer()] }) });
+  await renderWithCustomer();
 
   fireEvent(screen.getByRole('button', { name: 'New job' }), 'pressIn');
 

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  createCustomer,
   createDocument,
   createInvoice,
   createProfile,
   createQuote,
 } from '@/test/helpers/factories';
-import { renderApp } from '@/test/helpers/render-app';
+import { renderApp, renderWithCustomer } from '@/test/helpers/render-app';
 import { chooseOption, tap, typeText } from '@/test/helpers/screen-actions';
 
 async function openSetting(name) {
@@ -70,9 +69,7 @@ describe('Settings', () => {
   });
 
   test('explains why the currency is locked once an invoice exists', async () => {
-    await renderApp({
-      document: createDocument({ customers: [createCustomer()], invoices: [createInvoice()] }),
-    });
+    await renderWithCustomer({ invoices: [createInvoice()] });
 
     await openSetting('Haul Co');
 
@@ -80,9 +77,7 @@ describe('Settings', () => {
   });
 
   test('rejects a currency with other decimals while a price is stored', async () => {
-    await renderApp({
-      document: createDocument({ customers: [createCustomer()], quotes: [createQuote()] }),
-    });
+    await renderWithCustomer({ quotes: [createQuote()] });
     await openSetting('Haul Co');
 
     await chooseOption('Currency', 'JPY');

@@ -1,5 +1,5 @@
 import { renderApp } from './render-app';
-import { openTab, tap } from './screen-actions';
+import { openTab, tap, typeText } from './screen-actions';
 
 export async function renderInvoiceList(document, options = {}) {
   const app = await renderApp({ document, ...options });
@@ -21,4 +21,11 @@ export async function renderCustomerDetail(document) {
   await openTab('Customers');
   await tap(new RegExp(document.customers[0].name));
   return app;
+}
+
+/** Records a payment from the detail screen of an invoice. */
+export async function submitPayment(amountText) {
+  await tap('Record payment');
+  await typeText('Amount', amountText);
+  await tap('Save payment');
 }

@@ -1,5 +1,5 @@
-import { createCustomer, createDocument, createJob } from './factories';
-import { renderApp } from './render-app';
+import { createJob } from './factories';
+import { renderWithCustomer } from './render-app';
 import { openTab, tap } from './screen-actions';
 
 /** Opens the job of Mar 23 from its customer, whose history lists jobs of every status. */
@@ -11,12 +11,7 @@ export async function openJobDetail() {
 
 /** Launches the app with one customer and one job, and opens that job. */
 export async function renderJobDetail(jobOverrides = {}, documentOverrides = {}) {
-  const document = createDocument({
-    customers: [createCustomer()],
-    jobs: [createJob(jobOverrides)],
-    ...documentOverrides,
-  });
-  const app = await renderApp({ document });
+  const app = await renderWithCustomer({ jobs: [createJob(jobOverrides)], ...documentOverrides });
   await openJobDetail();
   return { ...app, readSavedJobs: async () => (await app.readSavedDocument()).jobs };
 }

@@ -5,7 +5,7 @@ import { App } from '@/app/App';
 import { createFakeServices } from '@/dev/fakes/fake-services';
 import { createDocumentStorage } from '@/lib/storage/document-storage';
 
-import { createDocument, NOW } from './factories';
+import { createCustomer, createDocument, NOW } from './factories';
 import { flushUpdates, TAB_TRANSITION_MS, tap } from './screen-actions';
 
 async function launchApp(services) {
@@ -52,4 +52,9 @@ export async function renderApp({
       if (Platform.OS === 'ios') await tap('Done');
     },
   };
+}
+
+/** Launches the app with one customer, Dana Whitfield. overrides apply to the document. */
+export function renderWithCustomer(overrides = {}) {
+  return renderApp({ document: createDocument({ customers: [createCustomer()], ...overrides }) });
 }

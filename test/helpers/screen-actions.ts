@@ -22,6 +22,14 @@ export async function tap(name) {
   await flushUpdates();
 }
 
+/** Presses a button twice before any promise of the first press settles. */
+export async function doubleTap(name) {
+  const button = await screen.findByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushUpdates();
+}
+
 /** Returns the number of calls to tap that performFlow made. */
 export async function countTaps(performFlow) {
   const initialTapCount = tapCount;

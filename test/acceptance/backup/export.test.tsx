@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openBackupScreen, shareBackup } from '@/test/helpers/backup-actions';
+import { openBackupScreen, shareBackup } from '@/test/helpers/backup-screens';
 import { createCustomer, createDocument, createJob } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
 import { tap } from '@/test/helpers/screen-actions';
@@ -8,7 +8,7 @@ import { tap } from '@/test/helpers/screen-actions';
 const MEGABYTE = 1024 * 1024;
 
 /** Two months with one photo each, which the directory lists at 17 MB. */
-async function openWithLargePhotos() {
+async function renderWithLargePhotos() {
   const months = ['2027-01', '2027-02'];
   const jobs = months.map((month) =>
     createJob({
@@ -73,7 +73,7 @@ test('cancelling the directory picker exports nothing', async () => {
 });
 
 test('saves the records and every month of photos to a directory in one action', async () => {
-  const { services } = await openWithLargePhotos();
+  const { services } = await renderWithLargePhotos();
 
   await tap('Save 3 files to a folder');
   await screen.findByText('3 backup files saved');
@@ -86,7 +86,7 @@ test('saves the records and every month of photos to a directory in one action',
 });
 
 test('a month that was exported is no longer preselected', async () => {
-  await openWithLargePhotos();
+  await renderWithLargePhotos();
 
   await tap('Share January 2027');
   await screen.findByText('Backup exported');
@@ -97,7 +97,7 @@ test('a month that was exported is no longer preselected', async () => {
   expect(screen.getByRole('checkbox', { name: /^February 2027.*Not exported yet$/ })).toBeChecked();
 });
 
-test('refuses to share a file that import would refuse for its size', async () => {
+test('does not share a file above the size limit of an import', async () => {
   const { services } = await renderApp();
   await openBackupScreen();
   const entry = { name: 'Clearload-backup-2027-03-23-0941.json', byteCount: 161 * MEGABYTE };

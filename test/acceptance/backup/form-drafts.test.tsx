@@ -1,15 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { loadDrafts } from '@/lib/storage/form-drafts';
-import { createCustomer, createDocument } from '@/test/helpers/factories';
-import { renderApp } from '@/test/helpers/render-app';
+import { renderWithCustomer } from '@/test/helpers/render-app';
 import { tap, typeText } from '@/test/helpers/screen-actions';
 
 const PROMPT_TITLE = 'You have unsaved work';
 
 /** Fills part of a new quote or job and moves the app to the background. */
-async function startForm(openLabel) {
-  const app = await renderApp({ document: createDocument({ customers: [createCustomer()] }) });
+async function renderUnsavedForm(openLabel) {
+  const app = await renderWithCustomer();
   await tap(openLabel);
   await tap('1/2 truck load');
   await typeText('Discount', '12.50');
@@ -24,7 +23,7 @@ test.each([
 ])(
   'an unsaved %s is offered after the process is killed',
   async (kind, saveLabel, collectionName) => {
-    const { restartApp, readSavedDocument } = await startForm(`New ${kind}`);
+    const { restartApp, readSavedDocument } = await renderUnsavedForm(`New ${kind}`);
     await restartApp();
 
     await tap(`Continue the ${kind}`);
@@ -38,7 +37,7 @@ test.each([
 );
 
 test('typing is stored without a move to the background', async () => {
-  const { services } = await startForm('New job');
+  const { services } = await renderUnsavedForm('New job');
 
   await typeText('Notes for the crew', 'Gate code 12');
 
@@ -54,7 +53,7 @@ test.each([
   ['saving a job', 'New job', 'Save job'],
   ['discarding the form', 'New job', 'Back'],
 ])('%s removes the draft', async (_action, openLabel, closeLabel) => {
-  const { restartApp } = await startForm(openLabel);
+  const { restartApp } = await renderUnsavedForm(openLabel);
 
   await tap(closeLabel);
   await restartApp();
@@ -63,7 +62,7 @@ test.each([
 });
 
 test('a continued draft asks before it is discarded', async () => {
-  const { services, restartApp } = await startForm('New job');
+  const { services, restartApp } = await renderUnsavedForm('New job');
   await restartApp();
   await tap('Continue the job');
 
@@ -76,7 +75,7 @@ test.each([
   ['Close', 1],
   ['Discard', 0],
 ])('%s on the prompt leaves %i prompts at the next launch', async (label, expectedCount) => {
-  const { restartApp } = await startForm('New quote');
+  const { restartApp } = await renderUnsavedForm('New quote');
   await restartApp();
 
   await tap(label);

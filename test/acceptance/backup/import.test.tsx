@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { readImages } from '@/test/helpers/backup';
-import { chooseBackupFiles, openBackupScreen } from '@/test/helpers/backup-actions';
 import { createBackupFile, createMutatedFile, FIXTURE_TEXT } from '@/test/helpers/backup-fixture';
+import { chooseBackupFiles, openBackupScreen } from '@/test/helpers/backup-screens';
 import { createCustomer, createDocument, createJob, createProfile } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
 import { tap } from '@/test/helpers/screen-actions';
@@ -12,7 +12,7 @@ const currentDocument = createDocument({
   customers: [createCustomer({ id: 'current' })],
 });
 
-async function chooseFilesOver(document, ...files) {
+async function renderImportPreview(document, ...files) {
   const app = await renderApp({ document });
   await openBackupScreen();
   await tap('Import a backup');
@@ -21,14 +21,14 @@ async function chooseFilesOver(document, ...files) {
 }
 
 async function importFixture(document = currentDocument) {
-  const app = await chooseFilesOver(document, createBackupFile());
+  const app = await renderImportPreview(document, createBackupFile());
   await tap('Replace all data');
   await screen.findByRole('heading', { name: 'Haul Co' });
   return app;
 }
 
 test('shows the counts of the backup beside the current ones', async () => {
-  await chooseFilesOver(currentDocument, createBackupFile());
+  await renderImportPreview(currentDocument, createBackupFile());
 
   expect(
     await screen.findByLabelText('Customers: 2 in the backup, 1 on this phone'),
@@ -36,7 +36,7 @@ test('shows the counts of the backup beside the current ones', async () => {
 });
 
 test('declining the confirmation changes nothing', async () => {
-  const { services, readSavedDocument } = await chooseFilesOver(
+  const { services, readSavedDocument } = await renderImportPreview(
     currentDocument,
     createBackupFile(),
   );
@@ -57,8 +57,8 @@ test.each([
     'Invoice 1 in the file has amounts that don’t add up.',
     createMutatedFile(({ document }) => document.invoices[0].total++),
   ],
-])('refuses a file with the cause: %s', async (cause, file) => {
-  const { readSavedDocument } = await chooseFilesOver(currentDocument, file);
+])('rejects a file with the cause: %s', async (cause, file) => {
+  const { readSavedDocument } = await renderImportPreview(currentDocument, file);
 
   expect(await screen.findByText('Backup file not recognised')).toBeOnTheScreen();
   expect(screen.getByText(cause)).toBeOnTheScreen();
@@ -66,7 +66,7 @@ test.each([
 });
 
 test('a failed save shows "Could not save" and keeps the current data', async () => {
-  const { services, readSavedDocument } = await chooseFilesOver(
+  const { services, readSavedDocument } = await renderImportPreview(
     currentDocument,
     createBackupFile(),
   );
@@ -111,7 +111,7 @@ test('an import can be undone after a restart', async () => {
 });
 
 test('names the months whose photos are missing', async () => {
-  await chooseFilesOver(
+  await renderImportPreview(
     currentDocument,
     createMutatedFile((backup) => (backup.images = [])),
   );
@@ -121,7 +121,7 @@ test('names the months whose photos are missing', async () => {
 
 test('a photo file imported later adds the missing photos', async () => {
   const photoFile = createMutatedFile((backup) => (backup.document = null));
-  const { services } = await chooseFilesOver(JSON.parse(FIXTURE_TEXT).document, photoFile);
+  const { services } = await renderImportPreview(JSON.parse(FIXTURE_TEXT).document, photoFile);
 
   await tap('Import photos');
 

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createDocumentStorage } from '@/lib/storage/document-storage';
-import { chooseBackupFiles, shareBackup } from '@/test/helpers/backup-actions';
 import { createBackupFile } from '@/test/helpers/backup-fixture';
+import { chooseBackupFiles, shareBackup } from '@/test/helpers/backup-screens';
 import { createCustomer, createDocument, createProfile } from '@/test/helpers/factories';
-import { renderApp } from '@/test/helpers/render-app';
+import { renderApp, renderWithCustomer } from '@/test/helpers/render-app';
 import { flushUpdates, tap, typeText } from '@/test/helpers/screen-actions';
 
 const RECOVERY_TITLE = 'Your data couldn’t be opened';
@@ -74,7 +74,7 @@ describe('an unreadable store', () => {
 
     expect(await readSavedDocument()).toMatchObject({
       profile: { nextInvoiceNo: 8 },
-      invoices: [{}, {}, {}],
+      invoices: [{ number: 'INV-0001' }, { number: 'INV-0002' }, { number: 'INV-0003' }],
     });
   });
 
@@ -113,10 +113,10 @@ test.each([
     'moving to the background',
     ({ services }) => act(async () => services.lifecycle.setState('background')),
   ],
-])('an emptied store offers the snapshot written after %s', async (_trigger, becomeIdle) => {
+])('an emptied store offers the snapshot written after %s', async (_trigger, triggerIdleTasks) => {
   const document = createDocument({ customers: [createCustomer()] });
   const app = await renderApp({ document });
-  await becomeIdle(app);
+  await triggerIdleTasks(app);
   await flushUpdates();
   app.services.keyValueStore.values.clear();
   await app.restartApp();
@@ -143,7 +143,7 @@ test('a failed save shows "Could not save" and keeps the input and the previous 
 describe('a render error', () => {
   async function renderWithRenderError() {
     jest.spyOn(console, 'error').mockImplementation(() => {});
-    const app = await renderApp({ document: createDocument({ customers: [createCustomer()] }) });
+    const app = await renderWithCustomer();
     jest.spyOn(app.services, 'createId').mockImplementation(() => {
       throw new Error('injected render error');
     });

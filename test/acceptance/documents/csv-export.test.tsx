@@ -9,7 +9,7 @@ import {
 import { renderApp } from '@/test/helpers/render-app';
 import { tap } from '@/test/helpers/screen-actions';
 
-async function openExport() {
+async function renderCsvExport() {
   const document = createDocument({
     customers: [createCustomer({ name: 'Élodie Núñez' })],
     invoices: [createInvoice({ issueDate: '2026-12-20', status: 'partial' })],
@@ -25,7 +25,7 @@ async function openExport() {
 }
 
 test('shares the payments of this year', async () => {
-  const { services } = await openExport();
+  const { services } = await renderCsvExport();
 
   await tap('Export payments, 1 row');
 
@@ -41,13 +41,13 @@ test('shares the payments of this year', async () => {
 });
 
 test('does not offer a list that has no rows in the period', async () => {
-  await openExport();
+  await renderCsvExport();
 
   expect(screen.queryByRole('button', { name: /^Export invoices/ })).toBeNull();
 });
 
 test('saves every list of the selected period to a directory', async () => {
-  const { services } = await openExport();
+  const { services } = await renderCsvExport();
 
   await tap('Previous year');
   await tap('Save all to a folder');
@@ -61,7 +61,7 @@ test('saves every list of the selected period to a directory', async () => {
 });
 
 test('shares nothing when the file cannot be written', async () => {
-  const { services } = await openExport();
+  const { services } = await renderCsvExport();
   services.files.faults.isWriteFailing = true;
 
   await tap('Export payments, 1 row');

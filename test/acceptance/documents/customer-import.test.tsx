@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { readCustomerCsv } from '@/test/helpers/customer-csv';
-import { createCustomer, createDocument } from '@/test/helpers/factories';
-import { renderApp } from '@/test/helpers/render-app';
+import { renderApp, renderWithCustomer } from '@/test/helpers/render-app';
 import { flushUpdates, openTab, tap } from '@/test/helpers/screen-actions';
 
 const JOBBER_FILE = { name: 'jobber.csv', content: readCustomerCsv('jobber.csv') };
@@ -39,10 +38,7 @@ test('finds nothing new in a file that was imported before', async () => {
 });
 
 test('lists duplicates of existing customers and of earlier rows', async () => {
-  await chooseFile(
-    await renderApp({ document: createDocument({ customers: [createCustomer()] }) }),
-    JOBBER_FILE,
-  );
+  await chooseFile(await renderWithCustomer(), JOBBER_FILE);
 
   await tap('2 duplicates');
 
@@ -88,7 +84,7 @@ test('asks for the name column when no header names one', async () => {
 });
 
 test('undoes an import', async () => {
-  const app = await renderApp({ document: createDocument({ customers: [createCustomer()] }) });
+  const app = await renderWithCustomer();
   await chooseFile(app, JOBBER_FILE);
   await tap('Import 1 customer');
 
@@ -116,7 +112,7 @@ test.each([
     { content: new Error('unexpected read'), byteCount: 21 * 1024 * 1024 },
     /over 20 MB/,
   ],
-])('says what to do with %s', async (_description, file, expectedMessage) => {
+])('rejects %s', async (_description, file, expectedMessage) => {
   await chooseFile(await renderApp(), { name: 'customers', ...file });
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();

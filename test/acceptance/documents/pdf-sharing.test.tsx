@@ -6,10 +6,10 @@ import {
   createInvoice,
   createQuote,
 } from '@/test/helpers/factories';
-import { renderApp } from '@/test/helpers/render-app';
+import { renderApp, renderWithCustomer } from '@/test/helpers/render-app';
 import { openTab, tap, tapMenuItem } from '@/test/helpers/screen-actions';
 
-async function openInvoicePreview(invoiceFields = {}, options = {}) {
+async function renderInvoicePreview(invoiceFields = {}, options = {}) {
   const document = createDocument({
     customers: [createCustomer()],
     invoices: [createInvoice(invoiceFields)],
@@ -24,7 +24,7 @@ async function openInvoicePreview(invoiceFields = {}, options = {}) {
 }
 
 test('sends the same HTML that the preview shows', async () => {
-  const { services } = await openInvoicePreview();
+  const { services } = await renderInvoicePreview();
 
   await tap('Send');
 
@@ -34,7 +34,7 @@ test('sends the same HTML that the preview shows', async () => {
 });
 
 test('prints on the paper size of the region', async () => {
-  const { services } = await openInvoicePreview({}, { region: { paperSize: 'a4' } });
+  const { services } = await renderInvoicePreview({}, { region: { paperSize: 'a4' } });
 
   await tap('Send');
 
@@ -44,7 +44,7 @@ test('prints on the paper size of the region', async () => {
 });
 
 test('marks an invoice as sent from the preview, and undoes it', async () => {
-  const { readSentAt } = await openInvoicePreview();
+  const { readSentAt } = await renderInvoicePreview();
 
   await tap('Send');
   expect(await screen.findByText('INV-0001 marked as sent')).toBeOnTheScreen();
@@ -58,7 +58,7 @@ test.each([
   ['already sent', { sentAt: '2027-03-16T12:00:00.000Z' }],
   ['void', { status: 'void' }],
 ])('offers no Undo for an invoice that is %s', async (_description, invoiceFields) => {
-  const { services } = await openInvoicePreview(invoiceFields);
+  const { services } = await renderInvoicePreview(invoiceFields);
 
   await tap('Send');
 
@@ -69,7 +69,7 @@ test.each([
 test.each(['pdfPrinter', 'shareSheet'])(
   'leaves the invoice unsent when %s fails',
   async (serviceName) => {
-    const { services, readSentAt } = await openInvoicePreview();
+    const { services, readSentAt } = await renderInvoicePreview();
     services[serviceName].isFailing = true;
 
     await tap('Send');
@@ -80,8 +80,7 @@ test.each(['pdfPrinter', 'shareSheet'])(
 );
 
 test('marks a draft quote as sent from the preview, and undoes it', async () => {
-  const document = createDocument({ customers: [createCustomer()], quotes: [createQuote()] });
-  const { readSavedDocument } = await renderApp({ document });
+  const { readSavedDocument } = await renderWithCustomer({ quotes: [createQuote()] });
   await openTab('Quotes');
   await tap(/Q-0001/);
   await tapMenuItem('Preview PDF');

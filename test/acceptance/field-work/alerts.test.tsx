@@ -2,20 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import {
   createCustomer,
-  createDocument,
   createInvoice,
   createJob,
   createQuote,
   createTruck,
 } from '@/test/helpers/factories';
-import { renderApp } from '@/test/helpers/render-app';
+import { renderWithCustomer } from '@/test/helpers/render-app';
 import { tap } from '@/test/helpers/screen-actions';
 
 const SENT_AT = '2027-03-01T12:00:00.000Z';
-
-function renderDashboard(collections) {
-  return renderApp({ document: createDocument({ customers: [createCustomer()], ...collections }) });
-}
 
 test.each([
   {
@@ -67,7 +62,7 @@ test.each([
     collections: { customers: [createCustomer({ createdAt: SENT_AT })] },
   },
 ])('"$title" opens the screen "$heading"', async ({ title, detail, heading, collections }) => {
-  await renderDashboard(collections);
+  await renderWithCustomer(collections);
   expect(screen.getByText(detail)).toBeOnTheScreen();
 
   await tap(title);
@@ -76,7 +71,7 @@ test.each([
 });
 
 test('an alert with several records opens their list', async () => {
-  await renderDashboard({
+  await renderWithCustomer({
     invoices: [
       createInvoice({ dueDate: '2027-03-20', sentAt: SENT_AT }),
       createInvoice({
@@ -98,7 +93,7 @@ test('an alert with several records opens their list', async () => {
 });
 
 test('several jobs to invoice can each be invoiced from their list', async () => {
-  await renderDashboard({
+  await renderWithCustomer({
     jobs: ['job-1', 'job-2'].map((id) => createJob({ id, status: 'completed' })),
   });
 
@@ -108,7 +103,7 @@ test('several jobs to invoice can each be invoiced from their list', async () =>
 });
 
 test('a job in the list without a truck opens its form', async () => {
-  await renderDashboard({
+  await renderWithCustomer({
     trucks: [createTruck()],
     jobs: [createJob(), createJob({ id: 'job-2', start: '2027-03-24T09:00' })],
   });
@@ -119,8 +114,8 @@ test('a job in the list without a truck opens its form', async () => {
   expect(screen.getByRole('heading', { name: 'Edit job' })).toBeOnTheScreen();
 });
 
-test('the bell counts the alerts and opens those that the Dashboard omits', async () => {
-  await renderDashboard({
+test('the alerts button counts the alerts and opens those that the Dashboard omits', async () => {
+  await renderWithCustomer({
     invoices: [createInvoice({ dueDate: '2027-03-20' })],
     jobs: [createJob({ status: 'completed' })],
     trucks: [createTruck({ registrationDueDate: '2027-03-21' })],
@@ -133,7 +128,7 @@ test('the bell counts the alerts and opens those that the Dashboard omits', asyn
 });
 
 test('an alert disappears once its cause is resolved', async () => {
-  const { pickDateTime } = await renderDashboard({
+  const { pickDateTime } = await renderWithCustomer({
     trucks: [createTruck({ insuranceDueDate: '2027-04-02' })],
   });
   await tap('Needs attention, 1');
@@ -146,7 +141,7 @@ test('an alert disappears once its cause is resolved', async () => {
 });
 
 test('an alert appears at midnight without a restart', async () => {
-  const { setNow } = await renderDashboard({ jobs: [createJob()] });
+  const { setNow } = await renderWithCustomer({ jobs: [createJob()] });
   expect(screen.queryByText('Needs attention')).toBeNull();
 
   await setNow(new Date(2027, 2, 24, 0, 0));

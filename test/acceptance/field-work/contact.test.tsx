@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { createCustomer, createDocument, createInvoice, createJob } from '@/test/helpers/factories';
+import { createCustomer, createInvoice, createJob } from '@/test/helpers/factories';
 import { renderJobDetail } from '@/test/helpers/job-screens';
-import { renderApp } from '@/test/helpers/render-app';
+import { renderWithCustomer } from '@/test/helpers/render-app';
 import { countTaps, tap } from '@/test/helpers/screen-actions';
 
 const readTextBody = ({ links }) => links.composedTexts[0].body;
 
 test('the on-my-way text for the next job is 3 taps from the Dashboard', async () => {
-  const document = createDocument({ customers: [createCustomer()], jobs: [createJob()] });
-  const { services } = await renderApp({ document });
+  const { services } = await renderWithCustomer({ jobs: [createJob()] });
 
   const tapCount = await countTaps(async () => {
     await tap(/Dana Whitfield/);
@@ -67,7 +66,7 @@ test('Directions passes the whole pickup address to the maps app', async () => {
   ]);
 });
 
-test('a missing app gets a message', async () => {
+test('a missing app shows an error', async () => {
   const { services } = await renderJobDetail();
   services.links.unhandledPrefixes.push('tel:');
 
@@ -76,7 +75,7 @@ test('a missing app gets a message', async () => {
   expect(screen.getByText('There’s no phone app on this device.')).toBeOnTheScreen();
 });
 
-test('a device that cannot send texts gets a message', async () => {
+test('a device that cannot send texts shows an error', async () => {
   const { services } = await renderJobDetail();
   services.links.canSendTexts = false;
 
@@ -86,7 +85,7 @@ test('a device that cannot send texts gets a message', async () => {
   expect(screen.getByText('There’s no messages app on this device.')).toBeOnTheScreen();
 });
 
-test('a missing phone number gets a message', async () => {
+test('a missing phone number shows an error', async () => {
   await renderJobDetail({}, { customers: [createCustomer({ phone: '' })] });
 
   await tap('Text');
@@ -94,7 +93,7 @@ test('a missing phone number gets a message', async () => {
   expect(screen.getByText('There’s no phone number yet. Add one first.')).toBeOnTheScreen();
 });
 
-test('a missing address gets a message', async () => {
+test('a missing address shows an error', async () => {
   await renderJobDetail({ address: '' });
 
   await tap('Directions');

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createLineItem, createPayment } from '@/test/helpers/factories';
+import { createDeposit } from '@/test/helpers/billing-factories';
+import { createLineItem } from '@/test/helpers/factories';
 import { renderJobDetail } from '@/test/helpers/job-screens';
 import { countTaps, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
 
-describe('close-out', () => {
+describe('completing a job', () => {
   test('a job in progress reaches the payment form in 2 taps', async () => {
     await renderJobDetail({ status: 'in_progress' });
 
@@ -120,7 +121,7 @@ describe('a trip fee', () => {
 });
 
 describe('cancelling a job with a deposit', () => {
-  const payments = [createPayment({ invoiceId: null, jobId: 'job-1', amount: 11000 })];
+  const payments = [createDeposit({ amount: 11000 })];
 
   test('refunds the deposit and then cancels', async () => {
     const { readSavedDocument } = await renderJobDetail({}, { payments });

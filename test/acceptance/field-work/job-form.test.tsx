@@ -2,30 +2,27 @@ import { screen } from '@testing-library/react-native';
 
 import * as jobInput from '@/domain/jobs/job-input';
 import * as jobLocks from '@/domain/jobs/job-locks';
+import { createDeposit } from '@/test/helpers/billing-factories';
 import {
   createCrewMember,
   createCustomer,
-  createDocument,
   createJob,
   createLineItem,
-  createPayment,
   createProfile,
   createTruck,
 } from '@/test/helpers/factories';
 import { renderJobDetail } from '@/test/helpers/job-screens';
-import { renderApp } from '@/test/helpers/render-app';
+import { renderWithCustomer } from '@/test/helpers/render-app';
 import { chooseOption, countTaps, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
 
-async function openNewJob(overrides = {}) {
-  const app = await renderApp({
-    document: createDocument({ customers: [createCustomer()], ...overrides }),
-  });
+async function renderNewJob(overrides = {}) {
+  const app = await renderWithCustomer(overrides);
   await tap('New job');
   return { ...app, readLastJob: async () => (await app.readSavedDocument()).jobs.at(-1) };
 }
 
 test('saves every field of a new job', async () => {
-  const { pickDateTime, readLastJob } = await openNewJob({
+  const { pickDateTime, readLastJob } = await renderNewJob({
     trucks: [createTruck(), createTruck({ id: 'truck-2', name: 'Truck 2' })],
     crewMembers: [createCrewMember(), createCrewMember({ id: 'crew-2', name: 'Teo' })],
   });
@@ -58,9 +55,8 @@ test('saves every field of a new job', async () => {
   });
 });
 
-test('books a first-time caller in 4 taps', async () => {
-  const document = createDocument({ customers: [createCustomer()] });
-  const { readSavedDocument } = await renderApp({ document });
+test('books a job for a new customer in 4 taps', async () => {
+  const { readSavedDocument } = await renderWithCustomer();
 
   const tapCount = await countTaps(async () => {
     await tap('New job');
@@ -78,7 +74,7 @@ test('books a first-time caller in 4 taps', async () => {
 });
 
 test('requires a customer', async () => {
-  await openNewJob();
+  await renderNewJob();
 
   await tap('Save job');
 
@@ -86,7 +82,7 @@ test('requires a customer', async () => {
 });
 
 test('offers the earlier addresses of the customer', async () => {
-  const { readLastJob } = await openNewJob({
+  const { readLastJob } = await renderNewJob({
     jobs: [createJob({ address: '14 Canal St', status: 'completed' })],
   });
 
@@ -98,7 +94,7 @@ test('offers the earlier addresses of the customer', async () => {
 });
 
 test('removes the tax when an exempt customer is chosen', async () => {
-  const { readLastJob } = await openNewJob({
+  const { readLastJob } = await renderNewJob({
     profile: createProfile({ taxRatePct: 10 }),
     customers: [createCustomer({ taxExempt: true })],
   });
@@ -110,7 +106,7 @@ test('removes the tax when an exempt customer is chosen', async () => {
 });
 
 test('warns of a double-booked crew member until the time changes', async () => {
-  const { pickDateTime } = await openNewJob({
+  const { pickDateTime } = await renderNewJob({
     crewMembers: [createCrewMember()],
     jobs: [createJob({ crewIds: ['crew-1'] })],
   });
@@ -123,7 +119,7 @@ test('warns of a double-booked crew member until the time changes', async () => 
 });
 
 test('keeps the input when the save fails', async () => {
-  const { services } = await openNewJob();
+  const { services } = await renderNewJob();
   await tap('Dana Whitfield');
   await typeText('Notes for the crew', 'Side gate');
   services.keyValueStore.faults.isWriteFailing = true;
@@ -182,8 +178,8 @@ describe('choosing a truck', () => {
     jobs: [createJob({ start: '2027-03-23T15:00', truckId: 'truck-2', crewIds: ['crew-2'] })],
   };
 
-  test('selects the crew that is on it that day', async () => {
-    await openNewJob(fleet);
+  test('selects the crew assigned to it on that date', async () => {
+    await renderNewJob(fleet);
 
     await tap('Truck 2');
 
@@ -191,7 +187,7 @@ describe('choosing a truck', () => {
   });
 
   test('keeps a crew that was already chosen', async () => {
-    await openNewJob(fleet);
+    await renderNewJob(fleet);
     await tap('Marcus');
 
     await tap('Truck 2');
@@ -201,7 +197,7 @@ describe('choosing a truck', () => {
 });
 
 test('saving keeps a change that a screen above made to the job', async () => {
-  const payments = [createPayment({ invoiceId: null, jobId: 'job-1', amount: 5000 })];
+  const payments = [createDeposit({ amount: 5000 })];
   const { readSavedJobs } = await renderJobDetail({}, { payments });
   await tapMenuItem('Edit or reschedule');
   await typeText('Notes for the crew', 'Side gate');

@@ -30,7 +30,7 @@ test.each([
   expectStatus(expectedLabel);
 });
 
-test('Start and complete closes a scheduled job', async () => {
+test('Start and complete completes a scheduled job', async () => {
   await renderJobDetail();
 
   await tapMenuItem(/^Start and complete/);
@@ -46,14 +46,25 @@ test('a completed job can be reopened before it is invoiced', async () => {
   expectStatus('In progress');
 });
 
-test('an invoiced job offers neither reopening nor a price change', async () => {
-  const invoices = [createInvoice({ jobId: 'job-1' })];
-  await renderJobDetail({ status: 'completed', invoiceId: 'invoice-1' }, { invoices });
-  expect(screen.queryByRole('button', { name: 'Edit price' })).toBeNull();
+describe('an invoiced job', () => {
+  function renderInvoicedJob() {
+    const invoices = [createInvoice({ jobId: 'job-1' })];
+    return renderJobDetail({ status: 'completed', invoiceId: 'invoice-1' }, { invoices });
+  }
 
-  await tap('More actions');
+  test('offers no price change', async () => {
+    await renderInvoicedJob();
 
-  expect(screen.queryByRole('button', { name: 'Reopen job' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Edit price' })).toBeNull();
+  });
+
+  test('cannot be reopened', async () => {
+    await renderInvoicedJob();
+
+    await tap('More actions');
+
+    expect(screen.queryByRole('button', { name: 'Reopen job' })).toBeNull();
+  });
 });
 
 test('declining the confirmation keeps the job', async () => {

@@ -1,19 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createCustomer,
-  createDocument,
-  createLineItem,
-  createTruck,
-} from '@/test/helpers/factories';
-import { addLine, openNewQuote, openSavedQuote } from '@/test/helpers/quote-actions';
-import { renderApp } from '@/test/helpers/render-app';
+import { createLineItem, createTruck } from '@/test/helpers/factories';
+import { addLine, renderNewQuote, renderSavedQuote } from '@/test/helpers/quote-screens';
+import { renderWithCustomer } from '@/test/helpers/render-app';
 import { chooseOption, countTaps, tap, typeText } from '@/test/helpers/screen-actions';
 
 test('a half-load quote for a recent customer reaches the share sheet in 4 taps', async () => {
-  const { services } = await renderApp({
-    document: createDocument({ customers: [createCustomer()] }),
-  });
+  const { services } = await renderWithCustomer();
 
   const tapCount = await countTaps(async () => {
     await tap('New quote');
@@ -28,7 +21,7 @@ test('a half-load quote for a recent customer reaches the share sheet in 4 taps'
 });
 
 test('a step shows its cubic yards from the capacity of the first truck', async () => {
-  await openNewQuote({ trucks: [createTruck({ capacityYd3: 18 })] });
+  await renderNewQuote({ trucks: [createTruck({ capacityYd3: 18 })] });
 
   await tap('1/4 truck load');
 
@@ -37,7 +30,7 @@ test('a step shows its cubic yards from the capacity of the first truck', async 
 });
 
 test('another step replaces the load', async () => {
-  await openNewQuote();
+  await renderNewQuote();
 
   await tap('1/4 truck load');
   await tap('3/4 truck load');
@@ -46,7 +39,7 @@ test('another step replaces the load', async () => {
 });
 
 test('several loads add up in volume and price', async () => {
-  await openNewQuote();
+  await renderNewQuote();
 
   await tap('Full truck load');
   await tap('Add load');
@@ -57,7 +50,7 @@ test('several loads add up in volume and price', async () => {
 });
 
 test('a load and extras are saved as ordinary lines', async () => {
-  const { readSavedDocument } = await openNewQuote();
+  const { readSavedDocument } = await renderNewQuote();
 
   await tap('Add Mattress');
   await tap('Mattress × 1, add another');
@@ -71,7 +64,7 @@ test('a load and extras are saved as ordinary lines', async () => {
 });
 
 test('a line is edited with a decimal comma and another unit', async () => {
-  await openSavedQuote();
+  await renderSavedQuote();
 
   await tap(/Junk removal/);
   await typeText('Quantity', '1,5');
@@ -84,7 +77,7 @@ test('a line is edited with a decimal comma and another unit', async () => {
 });
 
 test('a line is removed from its form', async () => {
-  await openSavedQuote();
+  await renderSavedQuote();
 
   await tap(/Junk removal/);
   await tap('Remove line');
@@ -97,7 +90,7 @@ test.each([
   ['a blank price', '1', '', 'Please fill this in.'],
   ['an amount above the limit', '9999', '9999', 'The total can’t be more than $9,999,999.99.'],
 ])('a line with %s stays in its form with the reason', async (_case, quantity, price, message) => {
-  await openNewQuote();
+  await renderNewQuote();
 
   await addLine('Piano', quantity, price);
 
@@ -105,8 +98,8 @@ test.each([
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('Piano');
 });
 
-test('the 201st line is refused with the limit', async () => {
-  await openSavedQuote({ lines: Array(200).fill(createLineItem({ unitPrice: 100 })) });
+test('the 201st line is rejected with the limit', async () => {
+  await renderSavedQuote({ lines: Array(200).fill(createLineItem({ unitPrice: 100 })) });
 
   await tap('Add Mattress');
 

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { createLineItem, createProfile } from '@/test/helpers/factories';
-import { openNewQuote, openSavedQuote } from '@/test/helpers/quote-actions';
+import { renderNewQuote, renderSavedQuote } from '@/test/helpers/quote-screens';
 import { chooseOption, tap, typeText } from '@/test/helpers/screen-actions';
 
-async function openPriceListFromNewQuote() {
-  const app = await openNewQuote();
+async function renderPriceListOverNewQuote() {
+  const app = await renderNewQuote();
   await tap('Review');
   return app;
 }
 
 test('first use offers typical US prices to accept', async () => {
-  const { readSavedDocument } = await openPriceListFromNewQuote();
+  const { readSavedDocument } = await renderPriceListOverNewQuote();
 
   await tap('Use these prices');
 
@@ -21,7 +21,9 @@ test('first use offers typical US prices to accept', async () => {
 });
 
 test('a step without a price asks for it, then uses and stores it', async () => {
-  const { readSavedDocument } = await openNewQuote({ profile: createProfile({ currency: 'EUR' }) });
+  const { readSavedDocument } = await renderNewQuote({
+    profile: createProfile({ currency: 'EUR' }),
+  });
 
   await tap('1/2 truck load');
   await typeText('Price', '280');
@@ -31,8 +33,8 @@ test('a step without a price asks for it, then uses and stores it', async () => 
   expect((await readSavedDocument()).priceList.loadSteps[3].price).toBe(28000);
 });
 
-test('an extra without a price adds nothing when the question is closed', async () => {
-  await openNewQuote({ profile: createProfile({ currency: 'EUR' }) });
+test('an extra without a price adds nothing when its form is closed', async () => {
+  await renderNewQuote({ profile: createProfile({ currency: 'EUR' }) });
 
   await tap('Add Fridge');
   await tap('Back');
@@ -41,7 +43,7 @@ test('an extra without a price adds nothing when the question is closed', async 
 });
 
 test('a price change does not alter an existing quote', async () => {
-  await openSavedQuote({
+  await renderSavedQuote({
     lines: [createLineItem({ description: '1/2 truck load', unitPrice: 35000 })],
   });
 
@@ -56,7 +58,7 @@ test('a price change does not alter an existing quote', async () => {
 });
 
 test('an added step appears in the load picker', async () => {
-  await openPriceListFromNewQuote();
+  await renderPriceListOverNewQuote();
 
   await tap('Add load size');
   await typeText('Name', '3/8');
@@ -71,7 +73,7 @@ test('an added step appears in the load picker', async () => {
 });
 
 test('an added extra is one tap in the editor', async () => {
-  await openPriceListFromNewQuote();
+  await renderPriceListOverNewQuote();
 
   await tap('Add extra');
   await typeText('Name', 'Yard waste');
@@ -84,8 +86,8 @@ test('an added extra is one tap in the editor', async () => {
   expect(screen.getByText('1 bag × $8.00')).toBeOnTheScreen();
 });
 
-test('a repeated name is refused under its field', async () => {
-  await openPriceListFromNewQuote();
+test('a repeated name is rejected under its field', async () => {
+  await renderPriceListOverNewQuote();
 
   await tap('Add extra');
   await typeText('Name', 'Fridge');
@@ -94,8 +96,8 @@ test('a repeated name is refused under its field', async () => {
   expect(screen.getByText('“Fridge” is already in your price book.')).toBeOnTheScreen();
 });
 
-test('a deleted extra leaves the price book', async () => {
-  await openPriceListFromNewQuote();
+test('a deleted extra is removed from the price list', async () => {
+  await renderPriceListOverNewQuote();
 
   await tap(/Tire/);
   await tap('Delete');
@@ -105,7 +107,7 @@ test('a deleted extra leaves the price book', async () => {
 });
 
 test('the full-load volume sets the cubic yards of each step', async () => {
-  await openPriceListFromNewQuote();
+  await renderPriceListOverNewQuote();
 
   await tap(/How much one truck holds/);
   await typeText('Cubic yards', '20');

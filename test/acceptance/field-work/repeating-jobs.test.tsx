@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createCustomer,
-  createDocument,
-  createJob,
-  createPayment,
-  createTruck,
-} from '@/test/helpers/factories';
+import { createDeposit } from '@/test/helpers/billing-factories';
+import { createJob, createTruck } from '@/test/helpers/factories';
 import { renderJobDetail } from '@/test/helpers/job-screens';
-import { renderApp } from '@/test/helpers/render-app';
+import { renderWithCustomer } from '@/test/helpers/render-app';
 import { chooseOption, tap, tapMenuItem } from '@/test/helpers/screen-actions';
 
 const jobs = ['03-16', '03-23', '03-30', '04-06'].map((monthDay, index) =>
@@ -23,8 +18,7 @@ const jobs = ['03-16', '03-23', '03-30', '04-06'].map((monthDay, index) =>
 const getStatuses = (savedJobs) => savedJobs.map(({ status }) => status);
 
 test('a monthly job on the 31st is booked on the last day of a shorter month', async () => {
-  const document = createDocument({ customers: [createCustomer()] });
-  const { pickDateTime, readSavedDocument } = await renderApp({ document });
+  const { pickDateTime, readSavedDocument } = await renderWithCustomer();
 
   await tap('New job');
   await tap('Dana Whitfield');
@@ -41,12 +35,10 @@ test('a monthly job on the 31st is booked on the last day of a shorter month', a
 });
 
 test('the form warns of a double booking on a later visit', async () => {
-  const document = createDocument({
-    customers: [createCustomer()],
+  await renderWithCustomer({
     trucks: [createTruck()],
     jobs: [createJob({ start: '2027-04-06T10:30', truckId: 'truck-1' })],
   });
-  await renderApp({ document });
 
   await tap('New job');
   await chooseOption('Repeat', 'weekly');
@@ -108,7 +100,7 @@ test('Undo restores every cancelled visit', async () => {
 
   await tap('Undo');
 
-  expect(getStatuses(await readSavedJobs())).not.toContain('cancelled');
+  expect(getStatuses(await readSavedJobs())).toEqual(Array(4).fill('scheduled'));
 });
 
 test('a cancelled visit can be put back with the later ones', async () => {
@@ -127,12 +119,12 @@ test('a cancelled visit can be put back with the later ones', async () => {
 });
 
 test('a deposit on a later visit stops the cancellation and names that visit', async () => {
-  const payments = [createPayment({ invoiceId: null, jobId: 'visit-4', amount: 5000 })];
+  const payments = [createDeposit({ jobId: 'visit-4', amount: 5000 })];
   const { readSavedJobs } = await renderJobDetail({}, { jobs, payments });
 
   await tapMenuItem('Cancel job');
   await tap(/^This and later/);
 
   expect(screen.getByText(/^The job on Apr 6, 2027 holds a \$50\.00 deposit/)).toBeOnTheScreen();
-  expect(getStatuses(await readSavedJobs())).not.toContain('cancelled');
+  expect(getStatuses(await readSavedJobs())).toEqual(Array(4).fill('scheduled'));
 });

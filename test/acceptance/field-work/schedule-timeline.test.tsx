@@ -117,7 +117,7 @@ test('starting a job re-renders its block and no other', async () => {
   expect(jest.mocked(formatJobTime).mock.calls.map(([job]) => job.id)).not.toContain('job-2');
 });
 
-test('the list, one tap away, also shows cancelled jobs', async () => {
+test('the list view also shows cancelled jobs', async () => {
   await renderSchedule({ jobs: [createJob({ status: 'cancelled' })] });
   expect(screen.getByText('Nothing booked. Tap a time to add a job.')).toBeOnTheScreen();
 

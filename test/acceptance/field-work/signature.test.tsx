@@ -1,25 +1,25 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openSavedQuote } from '@/test/helpers/quote-actions';
+import { renderSavedQuote } from '@/test/helpers/quote-screens';
 import { tap, typeText } from '@/test/helpers/screen-actions';
 
 const signature = { name: 'Dana W.', date: '2027-03-22', imageUri: 'signature.png', terms: '' };
 
-async function openSignatureScreen() {
-  const app = await openSavedQuote({ status: 'sent' }, { quoteTerms: 'No hazardous waste.' });
+async function renderSignatureScreen() {
+  const app = await renderSavedQuote({ status: 'sent' }, { quoteTerms: 'No hazardous waste.' });
   await tap(/Get a signature/);
   return app;
 }
 
 test('the customer reads the total and the terms before signing', async () => {
-  await openSignatureScreen();
+  await renderSignatureScreen();
 
   expect(screen.getByLabelText('Total $330.00')).toBeOnTheScreen();
   expect(screen.getByText('No hazardous waste.')).toBeOnTheScreen();
 });
 
 test('signing accepts the quote', async () => {
-  await openSignatureScreen();
+  await renderSignatureScreen();
 
   await tap('Draw signature');
   await tap('Accept quote');
@@ -29,7 +29,7 @@ test('signing accepts the quote', async () => {
 });
 
 test('the name, date, signature and terms print on the PDF', async () => {
-  const { services } = await openSignatureScreen();
+  const { services } = await renderSignatureScreen();
   await typeText('Signed by', 'Sam Whitfield');
   await tap('Draw signature');
   await tap('Accept quote');
@@ -43,7 +43,7 @@ test('the name, date, signature and terms print on the PDF', async () => {
 });
 
 test('a cleared signature cannot accept the quote', async () => {
-  const { readSavedDocument } = await openSignatureScreen();
+  const { readSavedDocument } = await renderSignatureScreen();
 
   await tap('Draw signature');
   await tap('Clear signature');
@@ -53,8 +53,8 @@ test('a cleared signature cannot accept the quote', async () => {
   expect((await readSavedDocument()).quotes[0].status).toBe('sent');
 });
 
-test('a failed image write keeps the drawing for another try', async () => {
-  const { services, readSavedDocument } = await openSignatureScreen();
+test('a failed image write keeps the drawing for a retry', async () => {
+  const { services, readSavedDocument } = await renderSignatureScreen();
   await tap('Draw signature');
   services.files.faults.isWriteFailing = true;
   await tap('Accept quote');
@@ -67,7 +67,7 @@ test('a failed image write keeps the drawing for another try', async () => {
 });
 
 test('changing the price removes the signature after a warning', async () => {
-  const { services, readSavedDocument } = await openSavedQuote({ status: 'accepted', signature });
+  const { services, readSavedDocument } = await renderSavedQuote({ status: 'accepted', signature });
 
   await tap('Add Mattress');
   await tap('Save');
@@ -77,7 +77,7 @@ test('changing the price removes the signature after a warning', async () => {
 });
 
 test('cancelling the warning keeps the signed quote', async () => {
-  const { services, readSavedDocument } = await openSavedQuote({ status: 'accepted', signature });
+  const { services, readSavedDocument } = await renderSavedQuote({ status: 'accepted', signature });
   services.dialogs.queueAnswer(false);
 
   await typeText('Discount', '30');

@@ -59,7 +59,7 @@ test('uses the truck of the filter', async () => {
   expect(screen.getByRole('heading', { name: 'Run sheet: Truck 2' })).toBeOnTheScreen();
 });
 
-test('explains that an empty day has no run sheet', async () => {
+test('explains that an empty day has no truck schedule', async () => {
   await renderSchedule({ jobs: [] });
 
   await tap('Share run sheet');

@@ -67,7 +67,7 @@ describe('voiding an invoice', () => {
     expect(services.reminders.getPending()).toEqual([]);
   });
 
-  test('is refused after a payment', async () => {
+  test('is rejected after a payment', async () => {
     const { services } = await renderInvoiceDetail(createPartialDocument());
 
     await tapMenuItem('Void');

@@ -6,7 +6,6 @@ import {
   createUninvoicedDocument,
 } from '@/test/helpers/billing-factories';
 import { renderInvoiceList } from '@/test/helpers/billing-screens';
-import { doubleTap } from '@/test/helpers/double-tap';
 import {
   createDocument,
   createLineItem,
@@ -14,7 +13,7 @@ import {
   createRefund,
 } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
-import { openTab, tap, typeText } from '@/test/helpers/screen-actions';
+import { doubleTap, openTab, tap, typeText } from '@/test/helpers/screen-actions';
 import { setTimeZone } from '@/test/helpers/time-zone';
 
 const completedJob = { status: 'completed' };

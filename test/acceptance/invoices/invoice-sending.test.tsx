@@ -36,7 +36,7 @@ test('Send in the preview marks the invoice as sent', async () => {
   expect(screen.getByText('Sent Mar 23, 2027')).toBeOnTheScreen();
 });
 
-test('an invoice handed over in person can be marked as sent', async () => {
+test('an invoice can be marked as sent without sharing it', async () => {
   await renderInvoiceDetail(createInvoicedDocument());
 
   await tapMenuItem('Mark as sent');

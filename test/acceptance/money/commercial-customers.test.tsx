@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createMultiInvoiceDocument } from '@/test/helpers/billing-factories';
 import { renderCustomerDetail } from '@/test/helpers/billing-screens';
-import { doubleTap } from '@/test/helpers/double-tap';
 import { createCustomer, createDocument, createProfile } from '@/test/helpers/factories';
-import { tap, tapMenuItem, toggleSwitch, typeText } from '@/test/helpers/screen-actions';
+import { doubleTap, tap, tapMenuItem, toggleSwitch, typeText } from '@/test/helpers/screen-actions';
 
 test('tax exemption, payment terms and the PO number reach the invoice', async () => {
   const profile = createProfile({ taxRatePct: 10 });

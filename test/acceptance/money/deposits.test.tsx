@@ -14,12 +14,18 @@ async function submitDeposit(amountText) {
   await tap('Save deposit');
 }
 
-test('a deposit is held on its job and is revenue on its date', async () => {
+test('a deposit is held on its job', async () => {
   await renderJobDetail();
 
   await submitDeposit('100');
 
   expect(screen.getByLabelText('Deposit held $100.00')).toBeOnTheScreen();
+});
+
+test('a deposit is revenue on its date', async () => {
+  await renderJobDetail();
+
+  await submitDeposit('100');
   await tap('Back');
   await tap('Back');
   await openTab('Dashboard');

@@ -44,7 +44,7 @@ const DOCUMENT = createDocument({
   ],
 });
 
-async function openNewDisposalExpense(document = DOCUMENT) {
+async function renderNewDisposalExpense(document = DOCUMENT) {
   const app = await renderApp({ document });
   await tap('Expenses');
   await tap('New expense');
@@ -53,7 +53,7 @@ async function openNewDisposalExpense(document = DOCUMENT) {
   return app;
 }
 
-async function openJobOfDana() {
+async function renderJobOfDana() {
   await renderApp({ document: DOCUMENT });
   await openTab('Customers');
   await tap(/Dana/);
@@ -66,7 +66,7 @@ async function readSavedShares({ readSavedDocument }) {
 }
 
 test('splits the cost evenly over the truck’s jobs of the day', async () => {
-  const app = await openNewDisposalExpense();
+  const app = await renderNewDisposalExpense();
 
   expect(screen.getByLabelText('Dana $50.01')).toBeOnTheScreen();
   await tap('Save expense');
@@ -78,7 +78,7 @@ test('splits the cost evenly over the truck’s jobs of the day', async () => {
 });
 
 test('stores the facility and the weight', async () => {
-  const { readSavedDocument } = await openNewDisposalExpense();
+  const { readSavedDocument } = await renderNewDisposalExpense();
 
   await typeText('Facility', 'Eastside landfill');
   await typeText('Weight', '1,25');
@@ -93,7 +93,7 @@ test('stores the facility and the weight', async () => {
 });
 
 test('replaces a suggested job with one from the day before', async () => {
-  const app = await openNewDisposalExpense();
+  const app = await renderNewDisposalExpense();
 
   await tap(/^Ray, Today/);
   await tap('Show earlier jobs');
@@ -107,7 +107,7 @@ test('replaces a suggested job with one from the day before', async () => {
 });
 
 test('stores an adjusted split that sums to the amount', async () => {
-  const app = await openNewDisposalExpense();
+  const app = await renderNewDisposalExpense();
 
   await toggleSwitch('Split evenly');
   await typeText('Share for Dana', '70');
@@ -121,7 +121,7 @@ test('stores an adjusted split that sums to the amount', async () => {
 });
 
 test('rejects an adjusted split that differs from the amount', async () => {
-  const { readSavedDocument } = await openNewDisposalExpense();
+  const { readSavedDocument } = await renderNewDisposalExpense();
 
   await toggleSwitch('Split evenly');
   await typeText('Share for Dana', '40');
@@ -135,7 +135,7 @@ test('rejects an adjusted split that differs from the amount', async () => {
 });
 
 test('returns to an even split when the jobs change', async () => {
-  const app = await openNewDisposalExpense();
+  const app = await renderNewDisposalExpense();
   await toggleSwitch('Split evenly');
   await typeText('Share for Dana', 'abc');
 
@@ -146,7 +146,7 @@ test('returns to an even split when the jobs change', async () => {
 });
 
 test('splits an edited amount again over the saved jobs', async () => {
-  const app = await openNewDisposalExpense();
+  const app = await renderNewDisposalExpense();
   await tap('Save expense');
 
   await tap(/Dump run/);
@@ -161,7 +161,7 @@ test('splits an edited amount again over the saved jobs', async () => {
 });
 
 test('returns a saved adjusted split to an even one', async () => {
-  const app = await openNewDisposalExpense();
+  const app = await renderNewDisposalExpense();
   await toggleSwitch('Split evenly');
   await typeText('Share for Dana', '100.01');
   await typeText('Share for Ray', '');
@@ -178,8 +178,8 @@ test('returns a saved adjusted split to an even one', async () => {
   ]);
 });
 
-test('asks about item fees only when the selected jobs have some', async () => {
-  await openNewDisposalExpense();
+test('shows the item fee switch only when the selected jobs have some', async () => {
+  await renderNewDisposalExpense();
   expect(screen.getByText(/items have \$20.00 in disposal fees/)).toBeOnTheScreen();
 
   await tap(/^Dana, Today/);
@@ -189,7 +189,7 @@ test('asks about item fees only when the selected jobs have some', async () => {
 
 test('does not render the job list again while the amount is typed', async () => {
   const listCandidateJobs = jest.spyOn(disposalJobs, 'listCandidateJobs');
-  await openNewDisposalExpense();
+  await renderNewDisposalExpense();
   expect(listCandidateJobs).toHaveBeenCalled();
   listCandidateJobs.mockClear();
 
@@ -200,14 +200,14 @@ test('does not render the job list again while the amount is typed', async () =>
 
 describe('job profit', () => {
   test('is the price before tax, plus resale, less disposal fees', async () => {
-    await openJobOfDana();
+    await renderJobOfDana();
 
     // 330 + 80 − 20
     expect(screen.getByLabelText('Job profit $390.00')).toBeOnTheScreen();
   });
 
-  test('replaces included item fees with the share of the ticket', async () => {
-    await openJobOfDana();
+  test('replaces included item fees with the share of the expense', async () => {
+    await renderJobOfDana();
 
     await tap('Add dump run');
     await typeText('Amount', '100');
@@ -217,8 +217,8 @@ describe('job profit', () => {
     expect(await screen.findByLabelText('Job profit $360.00')).toBeOnTheScreen();
   });
 
-  test('subtracts both when the ticket does not include the item fees', async () => {
-    await openJobOfDana();
+  test('subtracts both when the expense does not include the item fees', async () => {
+    await renderJobOfDana();
 
     await tap('Add dump run');
     await typeText('Amount', '100');
@@ -230,11 +230,11 @@ describe('job profit', () => {
   });
 });
 
-test('a no-show starts unchecked on a dump run', async () => {
+test('a job with only a trip fee is not preselected', async () => {
   const lines = [createLineItem({ description: 'Trip fee' })];
   const jobs = DOCUMENT.jobs.map((job) => (job.id === 'job-Ray' ? { ...job, lines } : job));
 
-  await openNewDisposalExpense({ ...DOCUMENT, jobs });
+  await renderNewDisposalExpense({ ...DOCUMENT, jobs });
 
   expect(screen.getByRole('checkbox', { name: /^Ray/ })).not.toBeChecked();
 });

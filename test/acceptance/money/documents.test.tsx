@@ -1,21 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
+import { createDeposit } from '@/test/helpers/billing-factories';
 import {
-  createCustomer,
-  createDocument,
   createInvoice,
   createJob,
   createPayment,
   createProfile,
   createRefund,
 } from '@/test/helpers/factories';
-import { renderApp } from '@/test/helpers/render-app';
+import { renderWithCustomer } from '@/test/helpers/render-app';
 import { getHtmlText } from '@/test/helpers/render-pdf-html';
 import { openTab, tap, tapMenuItem } from '@/test/helpers/screen-actions';
-
-function renderBusiness(records) {
-  return renderApp({ document: createDocument({ customers: [createCustomer()], ...records }) });
-}
 
 async function openInvoice() {
   await openTab('Invoices');
@@ -25,7 +20,7 @@ async function openInvoice() {
 
 describe('receipt', () => {
   test('covers every invoice of a batch payment, with its tip', async () => {
-    const { services } = await renderBusiness({
+    const { services } = await renderWithCustomer({
       invoices: [
         createInvoice({ status: 'paid' }),
         createInvoice({ id: 'invoice-2', number: 'INV-0002', status: 'partial' }),
@@ -50,14 +45,11 @@ describe('receipt', () => {
 });
 
 describe('statement', () => {
-  async function openStatement() {
-    const app = await renderBusiness({
+  async function renderStatement() {
+    const app = await renderWithCustomer({
       jobs: [createJob()],
       invoices: [createInvoice({ issueDate: '2027-02-10', status: 'partial' })],
-      payments: [
-        createPayment(),
-        createPayment({ id: 'deposit-1', invoiceId: null, jobId: 'job-1', amount: 7500 }),
-      ],
+      payments: [createPayment(), createDeposit({ amount: 7500 })],
       refunds: [createRefund()],
     });
     await openTab('Customers');
@@ -67,7 +59,7 @@ describe('statement', () => {
   }
 
   test('shows this month with the held deposit outside the balance', async () => {
-    await openStatement();
+    await renderStatement();
 
     expect(await screen.findByLabelText('Opening balance $330.00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Closing balance $230.00')).toBeOnTheScreen();
@@ -75,7 +67,7 @@ describe('statement', () => {
   });
 
   test('shows a refund as a credit and money out', async () => {
-    await openStatement();
+    await renderStatement();
 
     expect(await screen.findByRole('button', { name: /^Credit/ })).toHaveTextContent(
       /−\$50\.00.*Balance \$180\.00/,
@@ -86,7 +78,7 @@ describe('statement', () => {
   });
 
   test('sends the selected period', async () => {
-    const { services } = await openStatement();
+    const { services } = await renderStatement();
 
     await tap('Previous month');
     await tap('Send');
@@ -99,7 +91,7 @@ describe('statement', () => {
   });
 
   test('says when a period has no activity', async () => {
-    await openStatement();
+    await renderStatement();
 
     await tap('Next month');
 
@@ -114,7 +106,7 @@ describe('payment link', () => {
   });
 
   test('is a QR code on the screen of an open invoice', async () => {
-    await renderBusiness({ profile, invoices: [createInvoice()] });
+    await renderWithCustomer({ profile, invoices: [createInvoice()] });
 
     await openInvoice();
 
@@ -122,7 +114,7 @@ describe('payment link', () => {
   });
 
   test('is a QR code on the PDF, beside the instructions', async () => {
-    const { services } = await renderBusiness({ profile, invoices: [createInvoice()] });
+    const { services } = await renderWithCustomer({ profile, invoices: [createInvoice()] });
     await openInvoice();
 
     await tap('Send');
@@ -133,7 +125,7 @@ describe('payment link', () => {
   });
 
   test('has no card while it is not set', async () => {
-    await renderBusiness({ invoices: [createInvoice()] });
+    await renderWithCustomer({ invoices: [createInvoice()] });
 
     await openInvoice();
 

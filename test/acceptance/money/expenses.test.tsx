@@ -17,7 +17,7 @@ const EXPENSES = [
   createExpense({ id: 'labor', category: 'labor', amount: 50000, date: '2027-02-26' }),
 ];
 
-async function openExpenses(expenses = EXPENSES) {
+async function renderExpenses(expenses = EXPENSES) {
   const app = await renderApp({ document: createDocument({ trucks: TRUCKS, expenses }) });
   await tap('Expenses');
   return app;
@@ -29,7 +29,7 @@ async function selectFilter(label, option) {
 }
 
 test('adds the first expense from the empty list, with a receipt', async () => {
-  const { readSavedDocument, pickDateTime } = await openExpenses([]);
+  const { readSavedDocument, pickDateTime } = await renderExpenses([]);
 
   await tap('Add an expense');
   await typeText('Amount', '87,50');
@@ -57,7 +57,7 @@ test.each([
   ['', 'Please fill this in.'],
   ['0', 'Enter more than zero.'],
 ])('rejects the amount "%s"', async (amountText, expectedMessage) => {
-  await openExpenses();
+  await renderExpenses();
 
   await tap('New expense');
   await typeText('Amount', amountText);
@@ -67,14 +67,14 @@ test.each([
 });
 
 test('totals each month', async () => {
-  await openExpenses();
+  await renderExpenses();
 
   expect(screen.getByLabelText('March 2027 $400.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('February 2027 $500.00')).toBeOnTheScreen();
 });
 
 test('filters by truck', async () => {
-  await openExpenses();
+  await renderExpenses();
 
   await selectFilter('Truck', 'Truck 2');
 
@@ -83,7 +83,7 @@ test('filters by truck', async () => {
 });
 
 test('names a filter without matches and clears it', async () => {
-  await openExpenses();
+  await renderExpenses();
 
   await selectFilter('Category', 'Other');
   expect(screen.getByText('No expenses match “Other”.')).toBeOnTheScreen();
@@ -93,7 +93,7 @@ test('names a filter without matches and clears it', async () => {
 });
 
 test('shows an edited amount in the list', async () => {
-  await openExpenses();
+  await renderExpenses();
 
   await tap(/Fuel/);
   await typeText('Amount', '95');
@@ -103,7 +103,7 @@ test('shows an edited amount in the list', async () => {
 });
 
 test('deletes an expense after a confirmation', async () => {
-  const { services } = await openExpenses();
+  const { services } = await renderExpenses();
 
   await tap(/Fuel/);
   await tapMenuItem('Delete expense');
@@ -113,7 +113,7 @@ test('deletes an expense after a confirmation', async () => {
 });
 
 test('keeps the typed amount when the save fails', async () => {
-  const { services } = await openExpenses();
+  const { services } = await renderExpenses();
   await tap('New expense');
   await typeText('Amount', '42');
   services.keyValueStore.faults.isWriteFailing = true;
@@ -124,8 +124,8 @@ test('keeps the typed amount when the save fails', async () => {
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('42');
 });
 
-test('closes an untouched form without a question', async () => {
-  const { services } = await openExpenses();
+test('closes an untouched form without a confirmation', async () => {
+  const { services } = await renderExpenses();
   await tap('New expense');
 
   await tap('Back');

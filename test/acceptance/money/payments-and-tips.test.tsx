@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createInvoicedDocument } from '@/test/helpers/billing-factories';
 import { renderInvoiceDetail } from '@/test/helpers/billing-screens';
-import { doubleTap } from '@/test/helpers/double-tap';
 import { createPayment } from '@/test/helpers/factories';
-import { openTab, tap, typeText } from '@/test/helpers/screen-actions';
+import { doubleTap, openTab, tap, typeText } from '@/test/helpers/screen-actions';
 
 async function renderPaymentForm() {
   const app = await renderInvoiceDetail(

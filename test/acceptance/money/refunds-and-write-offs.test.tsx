@@ -90,7 +90,7 @@ describe('a write-off', () => {
     expect(screen.getByText('Written off')).toBeOnTheScreen();
   });
 
-  test('leaves outstanding and overdue, and is not revenue', async () => {
+  test('counts as neither outstanding, overdue nor revenue', async () => {
     await renderWrittenOffInvoice();
 
     await tap('Back');

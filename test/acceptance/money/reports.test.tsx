@@ -7,7 +7,7 @@ import { tap, tapMenuItem } from '@/test/helpers/screen-actions';
 
 // worked-month.test.ts shows the arithmetic of the expected values.
 
-async function openReports(document = WORKED_MONTH) {
+async function renderReports(document = WORKED_MONTH) {
   const app = await renderApp({ document, now: MONTH_END });
   await tap('View reports');
   return app;
@@ -20,7 +20,7 @@ function getButtonLabels() {
 }
 
 test('shows every figure of the month', async () => {
-  await openReports();
+  await renderReports();
 
   expect(getButtonLabels().filter((label) => /\d/.test(label))).toEqual([
     'Profit in March 2027 $634.69',
@@ -67,7 +67,7 @@ test('shows every figure of the month', async () => {
 });
 
 test('gives the chart a text equivalent', async () => {
-  await openReports();
+  await renderReports();
 
   expect(
     screen.getByLabelText(
@@ -77,7 +77,7 @@ test('gives the chart a text equivalent', async () => {
 });
 
 test('steps to the previous month', async () => {
-  await openReports();
+  await renderReports();
 
   await tap('Previous month');
 
@@ -89,7 +89,7 @@ test.each([
   ['Quarter', 'Profit in Q1 2027 $582.07'],
   ['Year', 'Profit in 2027 $582.07'],
 ])('shows the %s', async (kindLabel, expectedLabel) => {
-  await openReports();
+  await renderReports();
 
   await tap(kindLabel);
 
@@ -98,7 +98,7 @@ test.each([
 });
 
 test('shows chosen dates', async () => {
-  const { pickDateTime } = await openReports();
+  const { pickDateTime } = await renderReports();
 
   await tap('Custom');
   await pickDateTime('To', new Date(2027, 2, 7, 12));
@@ -107,7 +107,7 @@ test('shows chosen dates', async () => {
 });
 
 test('lists the records of a figure with their part of it', async () => {
-  await openReports();
+  await renderReports();
 
   await tap('Unassigned −$160.00');
 
@@ -127,7 +127,7 @@ test.each([
   ['Jess 3 jobs 3 hr 15 min', /Pinecrest/, 'Job'],
   ['Won 2 quotes', /Q-0002/, 'Quote Q-0002'],
 ])('opens a record from %s', async (figureLabel, rowName, expectedTitle) => {
-  await openReports();
+  await renderReports();
 
   await tap(figureLabel);
   await tap(rowName);
@@ -136,7 +136,7 @@ test.each([
 });
 
 test('updates a figure after one of its records is deleted', async () => {
-  await openReports();
+  await renderReports();
   await tap('Labor $300.00');
   await tap(/Mar 19/);
 
@@ -148,7 +148,7 @@ test('updates a figure after one of its records is deleted', async () => {
 });
 
 test('shows money owed by age', async () => {
-  await openReports();
+  await renderReports();
 
   await tap(/Who owes what/);
 
@@ -163,7 +163,7 @@ test('shows money owed by age', async () => {
 });
 
 test('lists the open invoices of a customer who owes', async () => {
-  await openReports();
+  await renderReports();
   await tap(/Who owes what/);
 
   await tap(/Ray Okafor/);
@@ -176,7 +176,7 @@ test('lists the open invoices of a customer who owes', async () => {
 });
 
 test('opens the export with the selected period', async () => {
-  await openReports();
+  await renderReports();
   await tap('Previous month');
 
   await tap('Export this period');
@@ -186,7 +186,7 @@ test('opens the export with the selected period', async () => {
 });
 
 test('explains a period without records', async () => {
-  await openReports(createDocument({ customers: [createCustomer()] }));
+  await renderReports(createDocument({ customers: [createCustomer()] }));
 
   expect(screen.getByText('No money in or out')).toBeOnTheScreen();
 });

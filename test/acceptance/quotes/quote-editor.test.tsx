@@ -1,12 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createCustomer, createDocument, createProfile } from '@/test/helpers/factories';
-import { openNewQuote, openSavedQuote } from '@/test/helpers/quote-actions';
-import { renderApp } from '@/test/helpers/render-app';
-import { flushUpdates, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
+import { createCustomer, createProfile } from '@/test/helpers/factories';
+import { renderNewQuote, renderSavedQuote } from '@/test/helpers/quote-screens';
+import { renderWithCustomer } from '@/test/helpers/render-app';
+import { doubleTap, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
 
 test('Save draft stores the address, date and notes under the next number', async () => {
-  const { readSavedDocument, pickDateTime } = await openNewQuote();
+  const { readSavedDocument, pickDateTime } = await renderNewQuote();
 
   await typeText('Pickup address', '7 Mill Ct');
   await pickDateTime('Valid until', new Date(2027, 4, 1));
@@ -20,18 +20,15 @@ test('Save draft stores the address, date and notes under the next number', asyn
 });
 
 test('a double tap on Save draft adds one quote', async () => {
-  const { readSavedDocument } = await openNewQuote();
-  const button = screen.getByRole('button', { name: 'Save draft' });
+  const { readSavedDocument } = await renderNewQuote();
 
-  fireEvent.press(button);
-  fireEvent.press(button);
-  await flushUpdates();
+  await doubleTap('Save draft');
 
   expect((await readSavedDocument()).quotes).toHaveLength(1);
 });
 
 test('a quote needs a customer', async () => {
-  await renderApp({ document: createDocument({ customers: [createCustomer()] }) });
+  await renderWithCustomer();
 
   await tap('New quote');
   await tap('Save draft');
@@ -40,7 +37,7 @@ test('a quote needs a customer', async () => {
 });
 
 test('a quote without lines is not sent', async () => {
-  const { services } = await openNewQuote();
+  const { services } = await renderNewQuote();
 
   await tap('Send');
 
@@ -49,7 +46,7 @@ test('a quote without lines is not sent', async () => {
 });
 
 test('the missing-lines error clears when a load is chosen', async () => {
-  await openNewQuote();
+  await renderNewQuote();
   await tap('Send');
 
   await tap('1/2 truck load');
@@ -57,8 +54,8 @@ test('the missing-lines error clears when a load is chosen', async () => {
   expect(screen.queryByText('Choose a load size or add a line first.')).toBeNull();
 });
 
-test('a discount above the subtotal is refused under its field', async () => {
-  await openSavedQuote();
+test('a discount above the subtotal is rejected under its field', async () => {
+  await renderSavedQuote();
 
   await typeText('Discount', '330.01');
   await tap('Save draft');
@@ -67,7 +64,7 @@ test('a discount above the subtotal is refused under its field', async () => {
 });
 
 test('invalid discount and tax text leaves the live totals at the subtotal', async () => {
-  await openSavedQuote();
+  await renderSavedQuote();
 
   await typeText('Discount', 'abc');
   await typeText('Tax rate', '-');
@@ -76,7 +73,7 @@ test('invalid discount and tax text leaves the live totals at the subtotal', asy
 });
 
 test('a tax-exempt customer is quoted without tax', async () => {
-  await openNewQuote({
+  await renderNewQuote({
     profile: createProfile({ taxRatePct: 10 }),
     customers: [createCustomer({ taxExempt: true })],
   });
@@ -87,7 +84,7 @@ test('a tax-exempt customer is quoted without tax', async () => {
 });
 
 test('a failed save shows Could not save and keeps the input', async () => {
-  const { services } = await openNewQuote();
+  const { services } = await renderNewQuote();
   await tap('1/2 truck load');
   services.keyValueStore.faults.isWriteFailing = true;
 
@@ -99,7 +96,7 @@ test('a failed save shows Could not save and keeps the input', async () => {
 });
 
 test('leaving with a changed line asks before discarding', async () => {
-  const { services } = await openSavedQuote();
+  const { services } = await renderSavedQuote();
   await tap('Add Fridge');
 
   await tap('Back');
@@ -108,7 +105,7 @@ test('leaving with a changed line asks before discarding', async () => {
 });
 
 test('Preview PDF saves a new quote and shows it', async () => {
-  const { services } = await openNewQuote();
+  const { services } = await renderNewQuote();
   await tap('1/2 truck load');
 
   await tapMenuItem('Preview PDF');
@@ -117,7 +114,7 @@ test('Preview PDF saves a new quote and shows it', async () => {
 });
 
 test('Call customer dials the phone number of the customer', async () => {
-  const { services } = await openSavedQuote({ status: 'sent' });
+  const { services } = await renderSavedQuote({ status: 'sent' });
 
   await tapMenuItem('Call customer');
 

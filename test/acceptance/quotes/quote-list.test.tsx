@@ -12,7 +12,7 @@ const defaultQuotes = [
   createQuote({ id: 'quote-3', number: 'Q-0003' }),
 ];
 
-async function openQuotes(quotes = defaultQuotes) {
+async function renderQuotes(quotes = defaultQuotes) {
   await renderApp({ document: createDocument({ customers, quotes }) });
   await openTab('Quotes');
 }
@@ -22,21 +22,21 @@ function getListedNumbers() {
 }
 
 test('an empty list has a hint and a create button', async () => {
-  await openQuotes([]);
+  await renderQuotes([]);
 
   expect(screen.getByText('No quotes yet')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Write a quote' })).toBeOnTheScreen();
 });
 
 test('quotes are listed newest first, below those waiting for an answer', async () => {
-  await openQuotes();
+  await renderQuotes();
 
   expect(screen.getByText('1 quote waiting for an answer')).toBeOnTheScreen();
   expect(getListedNumbers()).toEqual(['Q-0003', 'Q-0002', 'Q-0001']);
 });
 
 test('the Expired filter lists a sent quote past its date', async () => {
-  await openQuotes();
+  await renderQuotes();
 
   fireEvent.press(screen.getByRole('radio', { name: 'Expired' }));
 
@@ -44,7 +44,7 @@ test('the Expired filter lists a sent quote past its date', async () => {
 });
 
 test('search finds a customer without accents', async () => {
-  await openQuotes();
+  await renderQuotes();
 
   await typeText(SEARCH_LABEL, 'elodie');
 
@@ -52,7 +52,7 @@ test('search finds a customer without accents', async () => {
 });
 
 test('no match names the search and can be cleared', async () => {
-  await openQuotes();
+  await renderQuotes();
 
   await typeText(SEARCH_LABEL, 'zz');
   expect(screen.getByText('No quotes match “zz”.')).toBeOnTheScreen();
@@ -62,7 +62,7 @@ test('no match names the search and can be cleared', async () => {
 });
 
 test('the list shows a change made in the editor', async () => {
-  await openQuotes();
+  await renderQuotes();
 
   await tap(/Q-0002/);
   await tapMenuItem('Mark as declined');

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { openSavedQuote } from '@/test/helpers/quote-actions';
+import { renderSavedQuote } from '@/test/helpers/quote-screens';
 import { tap, tapMenuItem } from '@/test/helpers/screen-actions';
 
 test('Send marks a draft as sent, and Undo restores the draft', async () => {
-  await openSavedQuote();
+  await renderSavedQuote();
 
   await tap('Send');
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
@@ -14,7 +14,7 @@ test('Send marks a draft as sent, and Undo restores the draft', async () => {
 });
 
 test('Send from the preview marks a draft as sent', async () => {
-  await openSavedQuote();
+  await renderSavedQuote();
 
   await tapMenuItem('Preview PDF');
   await tap('Send');
@@ -27,7 +27,7 @@ test.each([
   ['Mark as accepted', 'Accepted'],
   ['Mark as declined', 'Declined'],
 ])('%s shows %s, and Undo restores Sent', async (action, label) => {
-  await openSavedQuote({ status: 'sent' });
+  await renderSavedQuote({ status: 'sent' });
 
   await tapMenuItem(action);
   expect(screen.getByText(label)).toBeOnTheScreen();
@@ -41,7 +41,7 @@ test.each([
   ['declined', { status: 'declined' }],
   ['expired', { status: 'sent', validUntil: '2027-03-22' }],
 ])('a quote that is %s offers no conversion', async (_status, quote) => {
-  await openSavedQuote(quote);
+  await renderSavedQuote(quote);
 
   await tap('More actions');
 
@@ -49,7 +49,7 @@ test.each([
 });
 
 test('a sent quote expires at midnight without a restart', async () => {
-  const { setNow } = await openSavedQuote({ status: 'sent', validUntil: '2027-03-23' });
+  const { setNow } = await renderSavedQuote({ status: 'sent', validUntil: '2027-03-23' });
 
   await setNow(new Date(2027, 2, 24, 0, 0));
 
@@ -57,7 +57,10 @@ test('a sent quote expires at midnight without a restart', async () => {
 });
 
 test('Extend makes an expired quote valid for 30 days', async () => {
-  const { readSavedDocument } = await openSavedQuote({ status: 'sent', validUntil: '2027-03-01' });
+  const { readSavedDocument } = await renderSavedQuote({
+    status: 'sent',
+    validUntil: '2027-03-01',
+  });
 
   await tap('Extend 30 days');
 
@@ -66,7 +69,7 @@ test('Extend makes an expired quote valid for 30 days', async () => {
 });
 
 test('Duplicate opens a new draft with the same price', async () => {
-  await openSavedQuote({ status: 'declined' });
+  await renderSavedQuote({ status: 'declined' });
 
   await tap('Duplicate');
 
@@ -76,7 +79,7 @@ test('Duplicate opens a new draft with the same price', async () => {
 });
 
 test('the number of a deleted draft is not reused', async () => {
-  const { readSavedDocument } = await openSavedQuote();
+  const { readSavedDocument } = await renderSavedQuote();
 
   await tapMenuItem('Delete draft');
   await tap('Write a quote');
@@ -87,7 +90,7 @@ test('the number of a deleted draft is not reused', async () => {
 });
 
 test('leaving the job form unsaved does not convert the quote', async () => {
-  await openSavedQuote({ status: 'accepted' });
+  await renderSavedQuote({ status: 'accepted' });
 
   await tap('Convert to job');
   await tap('Back');
@@ -96,7 +99,7 @@ test('leaving the job form unsaved does not convert the quote', async () => {
 });
 
 test('a converted quote is read-only and opens its job', async () => {
-  await openSavedQuote({ status: 'sent' });
+  await renderSavedQuote({ status: 'sent' });
   await tap('Convert to job');
   await tap('Save job');
   await tap('Back');

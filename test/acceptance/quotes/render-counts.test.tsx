@@ -1,7 +1,7 @@
 import { useField } from '@/components/ui/fields/useField';
 import { calculateLiveTotals } from '@/domain/pricing/live-totals';
 import { useQuoteEditor } from '@/hooks/quotes/useQuoteEditor';
-import { openSavedQuote } from '@/test/helpers/quote-actions';
+import { renderSavedQuote } from '@/test/helpers/quote-screens';
 import { typeText } from '@/test/helpers/screen-actions';
 
 // Each field calls useField once a render, as the form does useQuoteEditor.
@@ -18,7 +18,7 @@ jest.mock('@/domain/pricing/live-totals', () => ({
 }));
 
 async function recordKeystrokeRenders(label) {
-  await openSavedQuote();
+  await renderSavedQuote();
   await typeText(label, '1');
   for (const spy of [useField, useQuoteEditor, calculateLiveTotals]) spy.mockClear();
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createProfile } from '@/test/helpers/factories';
-import { addLine, openNewQuote } from '@/test/helpers/quote-actions';
+import { addLine, renderNewQuote } from '@/test/helpers/quote-screens';
 import { typeText } from '@/test/helpers/screen-actions';
 
 test('2 × 150.00 and 1 × 50.00 less 50.00 at 10% tax totals 330.00', async () => {
-  await openNewQuote({ profile: createProfile({ taxRatePct: 10 }) });
+  await renderNewQuote({ profile: createProfile({ taxRatePct: 10 }) });
 
   await addLine('Garage clear-out', '2', '150.00');
   await addLine('Old desk', '1', '50.00');

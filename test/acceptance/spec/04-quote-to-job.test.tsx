@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openSavedQuote } from '@/test/helpers/quote-actions';
+import { renderSavedQuote } from '@/test/helpers/quote-screens';
 import { tap } from '@/test/helpers/screen-actions';
 
 test('converting an accepted quote makes a job with the same lines and shows Converted', async () => {
@@ -8,7 +8,7 @@ test('converting an accepted quote makes a job with the same lines and shows Con
     { description: '1/2 truck load', qty: 1, unit: 'load', unitPrice: 35000 },
     { description: 'Mattress', qty: 2, unit: 'each', unitPrice: 4000 },
   ];
-  const { readSavedDocument } = await openSavedQuote({ status: 'accepted', lines });
+  const { readSavedDocument } = await renderSavedQuote({ status: 'accepted', lines });
 
   await tap('Convert to job');
   await tap('Save job');

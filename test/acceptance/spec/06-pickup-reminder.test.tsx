@@ -1,11 +1,10 @@
-import { createCustomer, createDocument } from '@/test/helpers/factories';
-import { renderApp } from '@/test/helpers/render-app';
+import { renderWithCustomer } from '@/test/helpers/render-app';
 import { chooseOption, tap, tapMenuItem } from '@/test/helpers/screen-actions';
 
 const START = new Date(2027, 2, 23, 9, 43);
 
 async function bookJobTwoMinutesAhead() {
-  const app = await renderApp({ document: createDocument({ customers: [createCustomer()] }) });
+  const app = await renderWithCustomer();
   await tap('New job');
   await tap('Dana Whitfield');
   await app.pickDateTime('Start time', START);

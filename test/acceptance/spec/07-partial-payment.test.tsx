@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createInvoicedDocument } from '@/test/helpers/billing-factories';
-import { renderInvoiceDetail } from '@/test/helpers/billing-screens';
-import { openTab, tap, typeText } from '@/test/helpers/screen-actions';
-
-async function submitPayment(amountText) {
-  await tap('Record payment');
-  await typeText('Amount', amountText);
-  await tap('Save payment');
-}
+import { renderInvoiceDetail, submitPayment } from '@/test/helpers/billing-screens';
+import { openTab, tap } from '@/test/helpers/screen-actions';
 
 test('a payment of 100.00 on 330.00 leaves a partial invoice with 230.00 outstanding', async () => {
   await renderInvoiceDetail(createInvoicedDocument());

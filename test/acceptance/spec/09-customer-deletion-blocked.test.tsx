@@ -1,10 +1,9 @@
-import { createCustomer, createDocument, createInvoice } from '@/test/helpers/factories';
-import { renderApp } from '@/test/helpers/render-app';
+import { createInvoice } from '@/test/helpers/factories';
+import { renderWithCustomer } from '@/test/helpers/render-app';
 import { openTab, tap, tapMenuItem } from '@/test/helpers/screen-actions';
 
 test('deleting a customer with an invoice is blocked, and Archive is offered', async () => {
-  const document = createDocument({ customers: [createCustomer()], invoices: [createInvoice()] });
-  const { services, readSavedDocument } = await renderApp({ document });
+  const { services, readSavedDocument } = await renderWithCustomer({ invoices: [createInvoice()] });
   await openTab('Customers');
   await tap('Dana Whitfield');
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { readImages, writeImages } from '@/test/helpers/backup';
-import { chooseBackupFiles, openBackupScreen, shareBackup } from '@/test/helpers/backup-actions';
 import { FIXTURE_TEXT } from '@/test/helpers/backup-fixture';
+import { chooseBackupFiles, openBackupScreen, shareBackup } from '@/test/helpers/backup-screens';
 import { renderApp } from '@/test/helpers/render-app';
 import { tap } from '@/test/helpers/screen-actions';
 

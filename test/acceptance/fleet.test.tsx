@@ -89,7 +89,7 @@ test('deactivating a truck lists its upcoming jobs and can be declined', async (
   expect((await readSavedDocument()).trucks[0].active).toBe(true);
 });
 
-test('deactivates a crew member without upcoming jobs at once', async () => {
+test('deactivates a crew member without upcoming jobs with no confirmation', async () => {
   const { services } = await renderTeam(
     createScheduleDocument({ jobs: [createJob({ crewIds: ['crew-1'], status: 'completed' })] }),
   );

@@ -28,7 +28,7 @@ async function openReminderSettings() {
 const listPendingIds = (services) => services.reminders.getPending().map(({ id }) => id);
 
 describe('permission', () => {
-  test('a refusal shows the Dashboard banner, which opens the system settings', async () => {
+  test('a denial shows the Dashboard banner, which opens the system settings', async () => {
     const { services } = await renderWithReminders({
       permissionStatus: 'undetermined',
       promptAnswer: 'denied',
@@ -100,7 +100,7 @@ describe('a tapped reminder', () => {
     expect(screen.getByRole('button', { name: 'New job' })).toBeOnTheScreen();
   });
 
-  test('explains that its job is gone', async () => {
+  test('reports that its job was deleted', async () => {
     const { services } = await renderWithReminders();
 
     await tapReminder(services, 'pickup:deleted-job');
@@ -142,7 +142,7 @@ describe('Reminder settings', () => {
     ]);
   });
 
-  test('a changed default lead leaves booked jobs alone', async () => {
+  test('a changed default lead does not change existing jobs', async () => {
     const { readSavedDocument } = await renderWithReminders();
     await openReminderSettings();
 
@@ -155,7 +155,7 @@ describe('Reminder settings', () => {
     });
   });
 
-  test('refuses more than 365 days', async () => {
+  test('rejects more than 365 days', async () => {
     await renderWithReminders();
     await openReminderSettings();
 

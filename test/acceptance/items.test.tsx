@@ -1,12 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  createCustomer,
-  createDocument,
-  createHaulItem,
-  createJob,
-} from '@/test/helpers/factories';
-import { renderApp } from '@/test/helpers/render-app';
+import { createHaulItem, createJob } from '@/test/helpers/factories';
+import { renderWithCustomer } from '@/test/helpers/render-app';
 import { openTab, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
 
 const ITEMS = [
@@ -16,12 +11,7 @@ const ITEMS = [
 ];
 
 async function renderItems(haulItems = ITEMS) {
-  const document = createDocument({
-    customers: [createCustomer()],
-    jobs: [createJob()],
-    haulItems,
-  });
-  const app = await renderApp({ document });
+  const app = await renderWithCustomer({ jobs: [createJob()], haulItems });
   await tap('Items');
   return { ...app, readSavedItems: async () => (await app.readSavedDocument()).haulItems };
 }

@@ -1,19 +1,17 @@
 import { createCustomer, createDocument, createProfile, createQuote } from './factories';
-import { renderApp } from './render-app';
+import { renderApp, renderWithCustomer } from './render-app';
 import { openTab, tap, typeText } from './screen-actions';
 
 /** Launches the app and opens a new quote for Dana Whitfield. overrides apply to the document. */
-export async function openNewQuote(overrides = {}) {
-  const app = await renderApp({
-    document: createDocument({ customers: [createCustomer()], ...overrides }),
-  });
+export async function renderNewQuote(overrides = {}) {
+  const app = await renderWithCustomer(overrides);
   await tap('New quote');
   await tap('Dana Whitfield');
   return app;
 }
 
 /** Launches the app with quote Q-0001 and opens it. */
-export async function openSavedQuote(quoteOverrides = {}, profileOverrides = {}) {
+export async function renderSavedQuote(quoteOverrides = {}, profileOverrides = {}) {
   const document = createDocument({
     profile: createProfile({ nextQuoteNo: 2, ...profileOverrides }),
     customers: [createCustomer()],
