@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from './memoize';
-import { getPhoneKey, isPhoneText } from './phone-number';
 import type { Customer } from './schemas/customer';
-import { createTextMatcher, getDigits, getNormalizedName } from './text-search';
+import { getDigits, getPhoneKey, isPhoneText } from './text/phone-number';
+import { createTextMatcher, getNormalizedName } from './text/text-search';
 
 const FULL_NUMBER_DIGIT_COUNT = 11;
 

@@ -1,7 +1,7 @@
-import { calculateOutstandingBalance, getOpenInvoices, isInvoiceOverdue } from './balances';
+import { calculateOutstandingBalance, getOpenInvoices, isInvoiceOverdue } from './billing/balances';
+import { calculateRevenue } from './billing/revenue';
 import { completeDocument, type CoreDocument } from './core-document';
 import { addMonths, getMonthPart, getMonthRange, toDateString } from './dates';
-import { calculateRevenue } from './revenue';
 import { getUpcomingJobs } from './schedule/active-jobs';
 import type { BusinessDocument } from './schemas/document';
 import type { Job } from './schemas/job';

@@ -1,7 +1,7 @@
 import { addDays, getDatePart } from './dates';
 import { memoizeByKey } from './memoize';
 import { formatAmount, type MoneyFormat } from './money';
-import { localizeDecimalMark } from './number-text';
+import { localizeDecimalMark } from './text/number-text';
 
 export interface FormatOptions extends MoneyFormat {
   /** Undefined selects the locale's convention. */

@@ -1,5 +1,5 @@
+import { createGroupLookup } from './aggregation';
 import { getDatePart } from './dates';
-import { createGroupLookup } from './records';
 import type { HaulItem } from './schemas/haul-item';
 import type { Invoice } from './schemas/invoice';
 import type { Job } from './schemas/job';

@@ -1,7 +1,5 @@
 import Big from 'big.js';
-
 import { MAX_AMOUNT } from '@/constants/limits';
-
 import { getCurrencyDecimalCount } from './currencies';
 import { memoizeByKey } from './memoize';
 import {
@@ -9,7 +7,7 @@ import {
   hasMinusSign,
   normalizeNumberText,
   type NumberTextResult,
-} from './number-text';
+} from './text/number-text';
 
 export interface MoneyFormat {
   currency: string;

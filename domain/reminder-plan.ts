@@ -1,13 +1,12 @@
 import { MAX_SCHEDULED_REMINDER_COUNT } from '@/constants/limits';
-
-import { calculateInvoiceBalance, getOpenInvoices } from './balances';
+import { calculateInvoiceBalance, getOpenInvoices } from './billing/balances';
 import { completeDocument, type CoreDocument } from './core-document';
 import { addDays, toDateString } from './dates';
 import { createFormatter, formatCount, type Formatter, joinDetails } from './formatter';
 import { memoizeByIdentity, memoizeByKey } from './memoize';
 import { findRecord } from './records';
-import { createReminderId } from './reminder-id';
-import { getOverdueReminderTime, getPickupReminderTime } from './reminder-times';
+import { createReminderId } from './reminders/reminder-id';
+import { getOverdueReminderTime, getPickupReminderTime } from './reminders/reminder-times';
 import type { BusinessDocument } from './schemas/document';
 import type { Invoice } from './schemas/invoice';
 import type { Job } from './schemas/job';

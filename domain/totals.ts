@@ -1,9 +1,7 @@
 import Big from 'big.js';
-
 import { MAX_AMOUNT, MAX_LINE_COUNT } from '@/constants/limits';
-
+import { sumBy } from './aggregation';
 import { DomainError } from './errors/domain-error';
-import { sumBy } from './records';
 import type { LineItem, Pricing } from './schemas/fields';
 
 export interface Totals {

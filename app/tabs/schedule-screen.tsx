@@ -1,7 +1,6 @@
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-
 import { MonthButton } from '@/components/schedule/MonthButton';
 import { ScheduleContent } from '@/components/schedule/ScheduleContent';
 import { ScheduleFilterChips } from '@/components/schedule/ScheduleFilterChips';
@@ -16,7 +15,8 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/ClockProvider';
 import { useServices } from '@/context/services-context';
 import { formatCount } from '@/domain/formatter';
-import { getScheduleWeek, isJobBooked, NO_SCHEDULE_FILTER } from '@/domain/schedule/schedule-jobs';
+import { isJobBooked } from '@/domain/jobs/job-status';
+import { getScheduleWeek, NO_SCHEDULE_FILTER } from '@/domain/schedule/schedule-jobs';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentValue } from '@/hooks/useDocument';
 

@@ -1,5 +1,4 @@
 import { Pressable, View } from 'react-native';
-
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +9,7 @@ import { formatCount, joinDetails } from '@/domain/formatter';
 import type { BackupExport } from '@/hooks/backup/useBackupExport';
 import { type BackupFilePlan, isExportDue } from '@/lib/backup/backup-plan';
 import { formatMonth } from '@/lib/backup/backup-text';
-import { formatByteCount } from '@/lib/backup/byte-count';
+import { formatByteCount } from '@/lib/byte-count';
 
 export function BackupFileRow({
   file,

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
@@ -7,13 +6,13 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
-import { calculateInvoiceBalance, calculatePaidAmount, sumAmounts } from '@/domain/balances';
+import { sumAmounts } from '@/domain/aggregation';
+import { calculateInvoiceBalance, calculatePaidAmount } from '@/domain/billing/balances';
 import { getInvoiceDisplayStatus } from '@/domain/billing/invoice-status';
 import { joinDetails } from '@/domain/formatter';
 import { getInvoiceRefunds } from '@/domain/indexes';
 import type { Invoice } from '@/domain/schemas/invoice';
 import { useDocumentValue } from '@/hooks/useDocument';
-
 import { getInvoiceBadge } from './invoice-badge';
 import { PaidMark } from './PaidMark';
 

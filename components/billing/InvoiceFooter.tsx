@@ -1,9 +1,8 @@
 import { View } from 'react-native';
-
 import { Button } from '@/components/ui/Button';
-import { sortNewestFirst } from '@/domain/billing/payment-lists';
 import { getInvoicePayments } from '@/domain/indexes';
 import type { Invoice } from '@/domain/schemas/invoice';
+import { sortNewestFirst } from '@/domain/sorting';
 import { useInvoiceActions } from '@/hooks/billing/useInvoiceActions';
 import { useSharePdf } from '@/hooks/documents/useSharePdf';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

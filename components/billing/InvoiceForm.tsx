@@ -8,10 +8,10 @@ import { DateField } from '@/components/ui/fields/DateField';
 import { TextField } from '@/components/ui/fields/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useFormatter } from '@/context/FormatterProvider';
-import { calculatePaidAmount } from '@/domain/balances';
-import { editInvoice, getInvoiceInput, invoiceInputSchema } from '@/domain/billing/edit-invoice';
+import { calculatePaidAmount } from '@/domain/billing/balances';
+import { editInvoice, invoiceInputSchema, toInvoiceInput } from '@/domain/billing/edit-invoice';
 import { hasInvoicePayments } from '@/domain/billing/invoice-locks';
-import { getTaxChanges } from '@/domain/customer-terms';
+import { getTaxChanges } from '@/domain/customers/customer-terms';
 import type { Customer } from '@/domain/schemas/customer';
 import type { Invoice } from '@/domain/schemas/invoice';
 import { PRICING_ERROR_FIELDS } from '@/hooks/pricing/pricing-error-fields';
@@ -35,7 +35,7 @@ export function InvoiceForm({ invoice }: { invoice: Invoice }) {
   const { formatAmount } = useFormatter();
   const hasPayments = hasInvoicePayments(document, invoice);
   const paidAmount = calculatePaidAmount(document, invoice);
-  const defaultValues = getInvoiceInput(document, invoice);
+  const defaultValues = toInvoiceInput(document, invoice);
   const form = useRecordForm({
     schema: invoiceInputSchema,
     defaultValues,

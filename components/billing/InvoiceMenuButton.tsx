@@ -1,5 +1,5 @@
 import { MenuButton } from '@/components/ui/Menu';
-import { isInvoiceOpen } from '@/domain/balances';
+import { isInvoiceOpen } from '@/domain/billing/balances';
 import { isInvoiceEditable } from '@/domain/billing/invoice-locks';
 import { calculateRefundableAmount } from '@/domain/billing/refund-rules';
 import type { Invoice } from '@/domain/schemas/invoice';

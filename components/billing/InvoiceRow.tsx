@@ -1,16 +1,18 @@
 import { memo } from 'react';
-
 import { CardRow } from '@/components/ui/Row';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
-import { calculateInvoiceBalance, isInvoiceOpen, isInvoiceOverdue } from '@/domain/balances';
+import {
+  calculateInvoiceBalance,
+  isInvoiceOpen,
+  isInvoiceOverdue,
+} from '@/domain/billing/balances';
 import { countDaysBetween } from '@/domain/dates';
 import { formatCount, joinDetails } from '@/domain/formatter';
 import type { Invoice } from '@/domain/schemas/invoice';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentValue } from '@/hooks/useDocument';
 import { useCustomerName } from '@/hooks/useRecord';
-
 import { getInvoiceBadge } from './invoice-badge';
 
 interface InvoiceRowProps {

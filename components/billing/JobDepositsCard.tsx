@@ -4,13 +4,12 @@ import { SectionCard } from '@/components/ui/SectionCard';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useFormatter } from '@/context/FormatterProvider';
-import { calculateNetDeposit } from '@/domain/balances';
+import { calculateNetDeposit } from '@/domain/billing/balances';
+import { getDepositLedger } from '@/domain/billing/ledger';
 import { calculateTargetBalance } from '@/domain/billing/payment-rules';
-import { getDepositLedger } from '@/domain/billing/payment-targets';
 import type { Job } from '@/domain/schemas/job';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocument } from '@/hooks/useDocument';
-
 import { LedgerRows } from './LedgerRows';
 
 /** Renders nothing once the job is invoiced, because the invoice then lists its deposits. */

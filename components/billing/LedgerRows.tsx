@@ -1,7 +1,6 @@
 import { DividedRows } from '@/components/ui/Divider';
+import type { Ledger } from '@/domain/billing/ledger';
 import { listLedgerEntries } from '@/domain/billing/payment-lists';
-import type { Ledger } from '@/domain/billing/payment-targets';
-
 import { PaymentRow } from './PaymentRow';
 
 export function LedgerRows({ ledger }: { ledger: Ledger }) {

@@ -1,7 +1,7 @@
 import { MonthTotalHeader } from '@/components/ui/MonthTotalHeader';
 import type { MonthLedger } from '@/domain/billing/payment-lists';
+import { calculateRevenue } from '@/domain/billing/revenue';
 import { getMonthRange } from '@/domain/dates';
-import { calculateRevenue } from '@/domain/revenue';
 
 export function PaymentMonthHeader({ ledger }: { ledger: MonthLedger }) {
   const revenue = calculateRevenue(ledger, getMonthRange(`${ledger.month}-01`));

@@ -1,12 +1,11 @@
 import { memo } from 'react';
-
 import type { BadgeProps } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { CardRow, Row } from '@/components/ui/Row';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
-import { isPayment, type LedgerEntry } from '@/domain/billing/payment-lists';
+import { isPayment, type LedgerEntry } from '@/domain/billing/ledger';
 import { PAYMENT_METHOD_LABELS } from '@/domain/billing/payment-methods';
 import { joinDetails } from '@/domain/formatter';
 import type { PaymentMethod } from '@/domain/schemas/payment';

@@ -1,9 +1,8 @@
 import { memo } from 'react';
-
 import { Avatar } from '@/components/ui/Avatar';
 import { CardRow } from '@/components/ui/Row';
 import { useFormatter } from '@/context/FormatterProvider';
-import { calculateCustomerBalance } from '@/domain/balances';
+import { calculateCustomerBalance } from '@/domain/billing/balances';
 import type { Customer } from '@/domain/schemas/customer';
 import { useDocumentValue } from '@/hooks/useDocument';
 

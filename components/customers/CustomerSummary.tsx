@@ -7,7 +7,7 @@ import { IconLine } from '@/components/ui/IconLine';
 import { RecordHeading } from '@/components/ui/RecordHeading';
 import { StatTile } from '@/components/ui/StatTile';
 import { useFormatter } from '@/context/FormatterProvider';
-import { calculateCustomerBalance } from '@/domain/balances';
+import { calculateCustomerBalance } from '@/domain/billing/balances';
 import { calculatePaidToDate, type HistoryKind } from '@/domain/customers/customer-history';
 import { formatCount, joinDetails } from '@/domain/formatter';
 import type { Customer } from '@/domain/schemas/customer';

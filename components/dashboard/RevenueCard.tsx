@@ -1,8 +1,8 @@
 import { BarChart } from '@/components/ui/BarChart';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { useFormatter } from '@/context/FormatterProvider';
-import { formatCompactAmount } from '@/domain/compact-amount';
 import type { MonthRevenue } from '@/domain/dashboard';
+import { formatCompactAmount } from '@/domain/text/compact-amount';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 export function RevenueCard({ revenueByMonth }: { revenueByMonth: MonthRevenue[] }) {

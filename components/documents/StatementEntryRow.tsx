@@ -1,13 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { PAYMENT_METHOD_LABELS } from '@/domain/billing/payment-methods';
+import { STATEMENT_ENTRY_LABELS, type StatementEntry } from '@/domain/customers/statement';
 import { joinDetails } from '@/domain/formatter';
-import { STATEMENT_ENTRY_LABELS, type StatementEntry } from '@/domain/statement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 export const StatementEntryRow = memo(function StatementEntryRow({

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
@@ -7,7 +6,7 @@ import { Figure } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useFormatter } from '@/context/FormatterProvider';
-import { type Statement, summarizeStatement } from '@/domain/statement';
+import { type Statement, summarizeStatement } from '@/domain/customers/statement';
 
 interface StatementSummaryProps {
   customerName: string;

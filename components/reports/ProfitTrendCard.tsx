@@ -2,11 +2,10 @@ import { BarChart } from '@/components/ui/BarChart';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/context/FormatterProvider';
-import { formatCompactAmount } from '@/domain/compact-amount';
 import type { DateRange } from '@/domain/dates';
 import type { Formatter } from '@/domain/formatter';
 import { calculateTrend, type TrendInterval } from '@/domain/reports/profit-trend';
-
+import { formatCompactAmount } from '@/domain/text/compact-amount';
 import type { ReportCardProps } from './report-card-props';
 
 /** With more bars than this, only short axis labels fit on a narrow phone. */

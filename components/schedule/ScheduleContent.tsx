@@ -1,14 +1,13 @@
 import { View } from 'react-native';
-
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState, NoMatchState } from '@/components/ui/EmptyState';
+import { isJobBooked } from '@/domain/jobs/job-status';
 import { findRecord } from '@/domain/records';
-import { isJobBooked, type ScheduleFilter } from '@/domain/schedule/schedule-jobs';
+import type { ScheduleFilter } from '@/domain/schedule/schedule-jobs';
 import { createScheduleTimeline } from '@/domain/schedule/schedule-timeline';
 import type { Job } from '@/domain/schemas/job';
 import { useDocumentValue } from '@/hooks/useDocument';
 import { useRecord } from '@/hooks/useRecord';
-
 import { JobsByDateList } from './JobsByDateList';
 import { ScheduleTimelineView } from './ScheduleTimelineView';
 

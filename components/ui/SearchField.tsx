@@ -1,7 +1,5 @@
 import { View } from 'react-native';
-
-import { buildSearchIndexes } from '@/domain/text-search';
-
+import { buildSearchIndexes } from '@/domain/text/text-search';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';

@@ -1,9 +1,8 @@
+import { groupBy } from '@/domain/aggregation';
 import { getDatePart } from '@/domain/dates';
 import { createEvenShares } from '@/domain/expenses/shares';
-import { groupBy } from '@/domain/records';
 import type { Expense } from '@/domain/schemas/expense';
 import type { Job } from '@/domain/schemas/job';
-
 import type { SampleContext } from './context';
 import { FACILITY_NAMES } from './names';
 

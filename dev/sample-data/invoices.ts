@@ -1,10 +1,9 @@
-import { getPaymentTermsDays } from '@/domain/customer-terms';
+import { getPaymentTermsDays } from '@/domain/customers/customer-terms';
 import { formatDocumentNumber } from '@/domain/numbering';
 import type { Customer } from '@/domain/schemas/customer';
 import type { Invoice } from '@/domain/schemas/invoice';
 import type { Job } from '@/domain/schemas/job';
 import { calculateTotals } from '@/domain/totals';
-
 import type { SampleContext } from './context';
 import type { Outcome } from './outcomes';
 import { addPayment, addRefund } from './payments';

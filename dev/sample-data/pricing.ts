@@ -1,10 +1,9 @@
-import { getDefaultTax } from '@/domain/customer-terms';
+import { getDefaultTax } from '@/domain/customers/customer-terms';
 import { getLoadDescription } from '@/domain/pricing/load-lines';
 import { getPriceList } from '@/domain/pricing/suggested-price-list';
 import { LOAD_UNIT } from '@/domain/pricing/units';
 import type { Customer } from '@/domain/schemas/customer';
 import type { LineItem, Pricing } from '@/domain/schemas/fields';
-
 import type { SampleContext } from './context';
 import { getCyclicItem } from './random';
 

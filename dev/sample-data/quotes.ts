@@ -1,9 +1,8 @@
 import { DEFAULT_QUOTE_VALIDITY_DAYS } from '@/constants/defaults';
 import { formatDocumentNumber, QUOTE_PREFIX } from '@/domain/numbering';
-import { compareStrings } from '@/domain/records';
 import type { Job } from '@/domain/schemas/job';
 import type { Quote, QuoteStatus } from '@/domain/schemas/quote';
-
+import { compareStrings } from '@/domain/sorting';
 import type { SampleContext } from './context';
 import { addCustomer } from './customers';
 import { createPricing } from './pricing';

@@ -1,9 +1,10 @@
-import { sumInvoiceBalances } from '../balances';
+import { sumBy } from '../aggregation';
+import { sumInvoiceBalances } from '../billing/balances';
 import { countDaysBetween, getDatePart } from '../dates';
 import { formatRenewal } from '../fleet/fleet-text';
 import { formatCount, type Formatter, joinDetails } from '../formatter';
 import { memoizeByIdentity } from '../memoize';
-import { findRecord, sumBy } from '../records';
+import { findRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Pricing } from '../schemas/fields';
 import { calculateTotals } from '../totals';

@@ -1,13 +1,13 @@
-import { getOpenInvoices, isInvoiceOverdue } from '../balances';
+import { getOpenInvoices, isInvoiceOverdue } from '../billing/balances';
 import { getUninvoicedJobs } from '../billing/invoice-lists';
 import { addDays, countDaysBetween, isInRange, toDateString } from '../dates';
 import { getDueRenewals, type TruckRenewal } from '../fleet/truck-renewals';
 import { memoizeByIdentity } from '../memoize';
-import { compareStrings } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice } from '../schemas/invoice';
 import type { Job } from '../schemas/job';
 import type { Quote } from '../schemas/quote';
+import { compareStrings } from '../sorting';
 import { findUnassignedJobs, findUnfinishedJobs } from './job-alerts';
 
 const QUOTE_NOTICE_DAYS = 7;

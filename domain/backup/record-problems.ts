@@ -1,4 +1,5 @@
-import { calculateNetDeposit, calculatePaidAmount, sumAmounts } from '../balances';
+import { sumAmounts } from '../aggregation';
+import { calculateNetDeposit, calculatePaidAmount } from '../billing/balances';
 import { reconcileInvoice } from '../billing/reconcile-invoices';
 import type { RecordProblem } from '../errors/backup-errors';
 import { getInvoiceRefunds } from '../indexes';

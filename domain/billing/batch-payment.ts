@@ -1,14 +1,14 @@
 import * as z from 'zod';
-
-import { calculateInvoiceBalance, getOpenInvoices, sumAmounts } from '../balances';
+import { sumAmounts, sumBy } from '../aggregation';
 import { DomainError } from '../errors/domain-error';
 import { getCustomerInvoices } from '../indexes';
-import { compareStrings, sumBy } from '../records';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import { amountSchema, idSchema } from '../schemas/fields';
 import type { Invoice } from '../schemas/invoice';
 import { type Payment, paymentSchema } from '../schemas/payment';
+import { compareStrings } from '../sorting';
+import { calculateInvoiceBalance, getOpenInvoices } from './balances';
 import { assertNotFutureDate } from './date-checks';
 import { assertTargetEditable, reconcileTargets } from './ledger-changes';
 import { mergeChanges } from './merge-changes';

@@ -1,4 +1,4 @@
-import { getPaymentTermsDays, isExemptSale } from '../customer-terms';
+import { getPaymentTermsDays, isExemptSale } from '../customers/customer-terms';
 import { addDays, toDateString } from '../dates';
 import { DomainError } from '../errors/domain-error';
 import { getJobDeposits } from '../indexes';

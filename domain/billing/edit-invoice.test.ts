@@ -9,13 +9,13 @@ import {
   createRuleContext,
 } from '@/test/helpers/factories';
 
-import { editInvoice, getInvoiceInput } from './edit-invoice';
+import { editInvoice, toInvoiceInput } from './edit-invoice';
 
 const customers = [createCustomer(), createCustomer({ id: 'customer-2', name: 'Ray Okafor' })];
 const payments = [createPayment({ amount: 10000 })];
 
 function applyEdit(document, changes) {
-  const input = { ...getInvoiceInput(document, document.invoices[0]), ...changes };
+  const input = { ...toInvoiceInput(document, document.invoices[0]), ...changes };
   return editInvoice(document, input, createRuleContext());
 }
 

@@ -1,6 +1,5 @@
 import type * as z from 'zod';
-
-import { isExemptSale } from '../customer-terms';
+import { isExemptSale } from '../customers/customer-terms';
 import { DomainError } from '../errors/domain-error';
 import { findRecord, getRecord, updateRecord } from '../records';
 import type { Rule } from '../rule';
@@ -30,7 +29,7 @@ export const invoiceInputSchema = invoiceSchema
   .extend({ billToName: nameSchema });
 export type InvoiceInput = z.infer<typeof invoiceInputSchema>;
 
-export function getInvoiceInput(document: BusinessDocument, invoice: Invoice): InvoiceInput {
+export function toInvoiceInput(document: BusinessDocument, invoice: Invoice): InvoiceInput {
   const billToName = invoice.billToName || getRecord(document.customers, invoice.customerId).name;
   return invoiceInputSchema.parse({ ...invoice, billToName });
 }

@@ -1,4 +1,3 @@
-import { calculateNetDeposit } from '../balances';
 import { toDateString } from '../dates';
 import { DomainError } from '../errors/domain-error';
 import { getJobDeposits } from '../indexes';
@@ -6,8 +5,9 @@ import { upsertRecord } from '../records';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import type { Job } from '../schemas/job';
+import { sortNewestFirst } from '../sorting';
 import { calculateTotals } from '../totals';
-import { sortNewestFirst } from './payment-lists';
+import { calculateNetDeposit } from './balances';
 import { getNewRefundInput, saveRefund } from './refund-rules';
 
 export type ExcessSettlement = 'refund' | 'tip';

@@ -1,10 +1,11 @@
-import { getOpenInvoices, isInvoiceOverdue, sumInvoiceBalances } from '../balances';
+import { sumBy } from '../aggregation';
 import { memoizeByIdentity } from '../memoize';
-import { createRecordSearch } from '../record-search';
-import { compareStrings, sumBy } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice } from '../schemas/invoice';
 import type { Job } from '../schemas/job';
+import { compareStrings } from '../sorting';
+import { createRecordSearch } from '../text/record-search';
+import { getOpenInvoices, isInvoiceOverdue, sumInvoiceBalances } from './balances';
 
 export type InvoiceFilter = 'unpaid' | 'overdue' | 'paid' | 'all';
 

@@ -1,5 +1,5 @@
-import { isInvoiceOverdue } from '../balances';
 import type { Invoice, InvoiceStatus } from '../schemas/invoice';
+import { isInvoiceOverdue } from './balances';
 
 /** The stored status, or one of the two that are derived. */
 export type InvoiceDisplayStatus = InvoiceStatus | 'overdue' | 'writtenOff';

@@ -1,14 +1,11 @@
-import { calculateNetDeposit, sumAmounts } from '../balances';
+import { sumAmounts } from '../aggregation';
 import { DomainError } from '../errors/domain-error';
 import { findRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
+import { calculateNetDeposit } from './balances';
 import { assertInvoiceEditable } from './invoice-locks';
-import {
-  findTargetInvoice,
-  getTargetLedgers,
-  type Ledger,
-  type PaymentTarget,
-} from './payment-targets';
+import type { Ledger } from './ledger';
+import { findTargetInvoice, getTargetLedgers, type PaymentTarget } from './payment-targets';
 import { reconcileInvoices } from './reconcile-invoices';
 
 /** Refunds must not exceed payments, in total or on any date, or a report would go negative. */

@@ -1,17 +1,10 @@
-import { sumAmounts } from '../balances';
+import { createGroupLookup, groupBy, sumAmounts, sumBy } from '../aggregation';
 import { getMonthPart } from '../dates';
 import { getCustomerInvoices, getCustomerJobs } from '../indexes';
-import { compareStrings, createGroupLookup, groupBy, sumBy } from '../records';
 import type { BusinessDocument } from '../schemas/document';
-import type { Payment, Refund } from '../schemas/payment';
-import { getDepositLedger, getInvoiceLedger, type Ledger } from './payment-targets';
-
-/** Money received or returned. */
-export type LedgerEntry = Payment | Refund;
-
-export function isPayment(entry: LedgerEntry): entry is Payment {
-  return 'tip' in entry;
-}
+import type { Payment } from '../schemas/payment';
+import { sortNewestFirst } from '../sorting';
+import { getDepositLedger, getInvoiceLedger, type Ledger, type LedgerEntry } from './ledger';
 
 export const getBatchPayments = createGroupLookup<Payment>((payment) => payment.batchId);
 
@@ -27,11 +20,6 @@ export function sumPaymentParts(parts: readonly Payment[]) {
   const amount = sumAmounts(parts);
   const tip = sumBy(parts, (part) => part.tip);
   return { amount, tip, total: amount + tip };
-}
-
-/** Of the entries with one date, the last in entries comes first. */
-export function sortNewestFirst<Entry extends LedgerEntry>(entries: readonly Entry[]): Entry[] {
-  return [...entries].reverse().sort((left, right) => compareStrings(right.date, left.date));
 }
 
 /** Newest first. */

@@ -5,10 +5,9 @@ import {
   createUninvoicedDocument,
 } from '@/test/helpers/billing-factories';
 import { createPayment, createRefund, createRuleContext } from '@/test/helpers/factories';
-
-import { calculateNetDeposit, calculateOutstandingBalance } from '../balances';
-import { calculateRevenue } from '../revenue';
+import { calculateNetDeposit, calculateOutstandingBalance } from './balances';
 import { deletePayment, moveExcessToTip, recordPayment } from './payment-rules';
+import { calculateRevenue } from './revenue';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
 const payments = [createPayment({ amount: 10000, date: '2027-03-15' })];

@@ -1,6 +1,4 @@
 import type * as z from 'zod';
-
-import { calculateInvoiceBalance, calculateNetDeposit } from '../balances';
 import { DomainError } from '../errors/domain-error';
 import { assertNotInvoiced } from '../jobs/job-locks';
 import { findRecord, getRecord, upsertRecord } from '../records';
@@ -8,6 +6,7 @@ import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import { paymentSchema } from '../schemas/payment';
 import { calculateTotals } from '../totals';
+import { calculateInvoiceBalance, calculateNetDeposit } from './balances';
 import { assertNotFutureDate } from './date-checks';
 import { assertTargetEditable, reconcileTargets } from './ledger-changes';
 import { mergeChanges } from './merge-changes';

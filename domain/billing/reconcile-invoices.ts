@@ -1,9 +1,9 @@
-import { calculatePaidAmount } from '../balances';
 import { DomainError } from '../errors/domain-error';
 import { upsertRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice, InvoiceStatus } from '../schemas/invoice';
 import { calculateTotals } from '../totals';
+import { calculatePaidAmount } from './balances';
 
 function calculateStatus(total: number, paidAmount: number): InvoiceStatus {
   if (paidAmount >= total) return 'paid';

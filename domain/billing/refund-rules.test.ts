@@ -5,10 +5,9 @@ import {
   createUninvoicedDocument,
 } from '@/test/helpers/billing-factories';
 import { createPayment, createRefund, createRuleContext } from '@/test/helpers/factories';
-
-import { calculateNetDeposit, calculateOutstandingBalance } from '../balances';
-import { calculateRevenue } from '../revenue';
+import { calculateNetDeposit, calculateOutstandingBalance } from './balances';
 import { deleteRefund, saveRefund } from './refund-rules';
+import { calculateRevenue } from './revenue';
 
 const payments = [
   createPayment({ amount: 10000, date: '2027-02-15' }),

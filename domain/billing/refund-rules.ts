@@ -1,10 +1,11 @@
-import { calculateInvoiceBalance, sumAmounts } from '../balances';
+import { sumAmounts } from '../aggregation';
 import { DomainError } from '../errors/domain-error';
 import { assertNotInvoiced } from '../jobs/job-locks';
 import { findRecord, getRecord, removeRecord, upsertRecord } from '../records';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import type { Refund } from '../schemas/payment';
+import { calculateInvoiceBalance } from './balances';
 import { assertNotFutureDate } from './date-checks';
 import { assertTargetEditable, reconcileTargets } from './ledger-changes';
 import { mergeChanges } from './merge-changes';

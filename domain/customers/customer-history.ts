@@ -1,8 +1,9 @@
-import { sumAmounts } from '../balances';
-import { getCustomerPayments, isPayment } from '../billing/payment-lists';
+import { sumAmounts } from '../aggregation';
+import { isPayment } from '../billing/ledger';
+import { getCustomerPayments } from '../billing/payment-lists';
 import { getCustomerInvoices, getCustomerJobs, getCustomerQuotes } from '../indexes';
-import { compareStrings } from '../records';
 import type { BusinessDocument } from '../schemas/document';
+import { compareStrings } from '../sorting';
 
 export type HistoryKind = 'jobs' | 'payments' | 'invoices' | 'quotes';
 

@@ -1,9 +1,10 @@
+import { createGroupLookup } from '../aggregation';
 import { memoizeByIdentity } from '../memoize';
-import { getPhoneKey } from '../phone-number';
-import { createGroupLookup, findRecord } from '../records';
+import { findRecord } from '../records';
 import type { Customer } from '../schemas/customer';
 import type { BusinessDocument } from '../schemas/document';
-import { sortByName } from '../text-search';
+import { sortByName } from '../sorting';
+import { getPhoneKey } from '../text/phone-number';
 
 const RECENT_CUSTOMER_COUNT = 6;
 

@@ -1,12 +1,11 @@
 import type * as z from 'zod';
-
 import { DomainError } from '../errors/domain-error';
 import { getCustomerInvoices, getCustomerJobs } from '../indexes';
-import { isPhoneText } from '../phone-number';
 import { findRecord, removeRecord, updateRecord, upsertRecord } from '../records';
 import type { Rule } from '../rule';
 import { customerSchema } from '../schemas/customer';
 import type { BusinessDocument } from '../schemas/document';
+import { isPhoneText } from '../text/phone-number';
 
 export const customerInputSchema = customerSchema.omit({ archived: true, createdAt: true });
 export type CustomerInput = z.infer<typeof customerInputSchema>;

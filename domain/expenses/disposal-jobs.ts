@@ -2,12 +2,12 @@ import { addDays } from '../dates';
 import { getJobItems, getJobsOnDate } from '../indexes';
 import { calculateItemTotals } from '../items/item-log';
 import { isFeeLine } from '../jobs/job-fees';
+import { isJobBooked } from '../jobs/job-status';
 import { findRecord } from '../records';
-import { compareByStart } from '../schedule/active-jobs';
-import { isJobBooked } from '../schedule/schedule-jobs';
 import type { BusinessDocument } from '../schemas/document';
 import type { Expense } from '../schemas/expense';
 import type { Job } from '../schemas/job';
+import { compareByStart } from '../sorting';
 import { getJobDisposalShares } from './disposal-costs';
 
 type DisposalTrip = Pick<Expense, 'id' | 'date' | 'truckId'>;

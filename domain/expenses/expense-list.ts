@@ -1,9 +1,8 @@
-import { sumAmounts } from '../balances';
-import { compareByDate } from '../compare-by-date';
+import { groupBy, sumAmounts } from '../aggregation';
 import { getMonthPart } from '../dates';
 import { memoizeByIdentity } from '../memoize';
-import { groupBy } from '../records';
 import type { Expense, ExpenseCategory } from '../schemas/expense';
+import { compareByDate } from '../sorting';
 
 /** A null field matches every expense. */
 export interface ExpenseFilter {

@@ -1,4 +1,4 @@
-import { sumAmounts } from '../balances';
+import { sumAmounts } from '../aggregation';
 import { DomainError } from '../errors/domain-error';
 import { findRecord, getRecord, removeRecord, upsertRecord } from '../records';
 import type { Rule } from '../rule';

@@ -1,4 +1,4 @@
-import { sumBy } from '../records';
+import { sumBy } from '../aggregation';
 
 export interface JobShare {
   jobId: string;

@@ -1,4 +1,4 @@
-import { compareByName, type Identified } from '../records';
+import type { Identified } from '../records';
 
 /** A truck or a crew member: a record that jobs are assigned to. */
 export interface Resource extends Identified {
@@ -8,10 +8,14 @@ export interface Resource extends Identified {
 
 export type ResourceCollection = 'trucks' | 'crewMembers';
 
+/** Orders `Truck 2` before `Truck 10`, which the faster sortByName does not. */
+const nameCollator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: true });
+
 /** Active resources first, each group by name. */
 export function sortResources<Item extends Resource>(resources: readonly Item[]): Item[] {
   return [...resources].sort(
-    (left, right) => Number(right.active) - Number(left.active) || compareByName(left, right),
+    (left, right) =>
+      Number(right.active) - Number(left.active) || nameCollator.compare(left.name, right.name),
   );
 }
 

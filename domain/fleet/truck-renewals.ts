@@ -1,6 +1,6 @@
 import { addDays } from '../dates';
-import { compareStrings } from '../records';
 import type { Truck } from '../schemas/fleet';
+import { compareStrings } from '../sorting';
 
 export const RENEWAL_NOTICE_DAYS = 30;
 

@@ -1,10 +1,10 @@
+import { sumBy } from '../aggregation';
 import { addDays } from '../dates';
-import { createRecordSearch } from '../record-search';
-import { sumBy } from '../records';
-import { compareByStart } from '../schedule/active-jobs';
-import { isJobBooked } from '../schedule/schedule-jobs';
+import { isJobBooked } from '../jobs/job-status';
 import type { HaulItem, ItemFate } from '../schemas/haul-item';
 import type { Job } from '../schemas/job';
+import { compareByStart } from '../sorting';
+import { createRecordSearch } from '../text/record-search';
 
 export interface ItemFilter {
   /** Null matches every fate. */

@@ -1,6 +1,7 @@
+import { createGroupLookup } from '../aggregation';
 import { addDays, addMonths, countDaysBetween, getDatePart, getTimePart } from '../dates';
-import { compareStrings, createGroupLookup } from '../records';
 import type { Job, JobStatus, SeriesInterval } from '../schemas/job';
+import { compareStrings } from '../sorting';
 
 /** Whether a change applies to one visit, or also to the later visits of its series. */
 export type SeriesScope = 'single' | 'following';

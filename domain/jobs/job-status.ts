@@ -1,4 +1,4 @@
-import { calculateNetDeposit } from '../balances';
+import { calculateNetDeposit } from '../billing/balances';
 import { getDatePart } from '../dates';
 import { DomainError } from '../errors/domain-error';
 import { getRecord } from '../records';
@@ -14,6 +14,10 @@ const ACTIVE_STATUSES: readonly JobStatus[] = ['scheduled', 'in_progress'];
 /** True while the job occupies its truck and crew. */
 export function isJobActive({ status }: Pick<Job, 'status'>): boolean {
   return ACTIVE_STATUSES.includes(status);
+}
+
+export function isJobBooked({ status }: Job): boolean {
+  return status !== 'cancelled';
 }
 
 function assertJobStatus({ id, status }: Job, allowedStatuses: readonly JobStatus[]): void {

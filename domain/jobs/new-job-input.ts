@@ -1,6 +1,5 @@
 import { DEFAULT_JOB_DURATION_MIN } from '@/constants/defaults';
-
-import { getDefaultTax } from '../customer-terms';
+import { getDefaultTax } from '../customers/customer-terms';
 import { addDays, addMinutes, getDatePart, getTimePart } from '../dates';
 import { findRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';

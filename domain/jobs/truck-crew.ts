@@ -1,8 +1,8 @@
 import { getJobsOnDate } from '../indexes';
 import { findRecord } from '../records';
-import { isJobBooked } from '../schedule/schedule-jobs';
 import type { BusinessDocument } from '../schemas/document';
 import type { JobInput } from './job-input';
+import { isJobBooked } from './job-status';
 
 /** The active crew of the truck's last-booked job on date, since a crew keeps its truck all day. */
 export function suggestCrewIds(

@@ -1,4 +1,4 @@
-import { sumBy } from '../records';
+import { sumBy } from '../aggregation';
 import type { LineItem } from '../schemas/fields';
 import type { LoadStep } from '../schemas/price-list';
 import { adjustQuantity } from './line-edits';

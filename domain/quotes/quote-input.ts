@@ -1,8 +1,6 @@
 import type * as z from 'zod';
-
 import { DEFAULT_QUOTE_VALIDITY_DAYS } from '@/constants/defaults';
-
-import { getDefaultTax } from '../customer-terms';
+import { getDefaultTax } from '../customers/customer-terms';
 import { addDays } from '../dates';
 import { DomainError } from '../errors/domain-error';
 import { findRecord } from '../records';
@@ -26,7 +24,7 @@ export function getDefaultValidUntil(today: string): string {
   return addDays(today, DEFAULT_QUOTE_VALIDITY_DAYS);
 }
 
-export function createQuoteInput(
+export function getNewQuoteInput(
   { profile, customers }: BusinessDocument,
   { customerId, today }: { customerId: string; today: string },
 ): QuoteInput {

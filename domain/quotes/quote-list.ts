@@ -1,8 +1,9 @@
+import { sumBy } from '../aggregation';
 import { memoizeByIdentity } from '../memoize';
-import { createRecordSearch } from '../record-search';
-import { compareStrings, sumBy } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Quote, QuoteStatus } from '../schemas/quote';
+import { compareStrings } from '../sorting';
+import { createRecordSearch } from '../text/record-search';
 import { calculateTotals } from '../totals';
 import { getQuoteStatus } from './quote-status';
 

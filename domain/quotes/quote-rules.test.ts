@@ -9,7 +9,7 @@ import {
 import { setTimeZone } from '@/test/helpers/time-zone';
 
 import { calculateTotals } from '../totals';
-import { createQuoteInput, toQuoteInput } from './quote-input';
+import { getNewQuoteInput, toQuoteInput } from './quote-input';
 import { deleteQuote, duplicateQuote, saveQuote } from './quote-rules';
 
 const context = createRuleContext();
@@ -27,11 +27,11 @@ function createBusiness({ quote = undefined, customer = {}, profile = {} } = {})
   });
 }
 
-describe('createQuoteInput', () => {
+describe('getNewQuoteInput', () => {
   const options = { customerId: 'customer-1', today: '2027-03-23' };
 
   test('defaults to the tax rate of the profile and 30 days of validity', () => {
-    const input = createQuoteInput(createBusiness({ profile: { taxRatePct: 10 } }), options);
+    const input = getNewQuoteInput(createBusiness({ profile: { taxRatePct: 10 } }), options);
 
     expect(input).toMatchObject({ taxRatePct: 10, taxExempt: false, validUntil: '2027-04-22' });
   });
@@ -39,7 +39,7 @@ describe('createQuoteInput', () => {
   test('has no tax for an exempt customer', () => {
     const document = createBusiness({ profile: { taxRatePct: 10 }, customer: { taxExempt: true } });
 
-    expect(createQuoteInput(document, options)).toMatchObject({ taxRatePct: 0, taxExempt: true });
+    expect(getNewQuoteInput(document, options)).toMatchObject({ taxRatePct: 0, taxExempt: true });
   });
 });
 

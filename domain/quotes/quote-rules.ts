@@ -1,4 +1,4 @@
-import { isExemptSale } from '../customer-terms';
+import { isExemptSale } from '../customers/customer-terms';
 import { toDateString } from '../dates';
 import { DomainError } from '../errors/domain-error';
 import { formatDocumentNumber, QUOTE_PREFIX } from '../numbering';
@@ -7,7 +7,7 @@ import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import type { Quote } from '../schemas/quote';
 import { assertValidPricing } from '../totals';
-import { createQuoteInput, type QuoteInput } from './quote-input';
+import { getNewQuoteInput, type QuoteInput } from './quote-input';
 import { invalidatesSignature } from './quote-signature';
 import { assertNotConverted } from './quote-status';
 
@@ -66,7 +66,7 @@ export const duplicateQuote: Rule<{ quoteId: string; copyId: string }> = (
 ) => {
   if (findRecord(document.quotes, copyId)) return document;
   const { customerId, lines, discount, address, notes } = getRecord(document.quotes, quoteId);
-  const defaults = createQuoteInput(document, { customerId, today: toDateString(now) });
+  const defaults = getNewQuoteInput(document, { customerId, today: toDateString(now) });
   const input = { ...defaults, id: copyId, lines, discount, address, notes };
   assertValidPricing(input);
   return addQuote(document, input, now);

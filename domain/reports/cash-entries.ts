@@ -1,12 +1,13 @@
-import { isPayment } from '../billing/payment-lists';
-import { findTargetInvoice, getDepositLedger, getInvoiceLedger } from '../billing/payment-targets';
-import { compareByDate } from '../compare-by-date';
+import { sumBy } from '../aggregation';
+import { getDepositLedger, getInvoiceLedger, isPayment } from '../billing/ledger';
+import { findTargetInvoice } from '../billing/payment-targets';
 import { type DateRange, isInRange } from '../dates';
-import { findRecord, getRecord, sumBy } from '../records';
+import { findRecord, getRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice } from '../schemas/invoice';
 import type { Job } from '../schemas/job';
 import type { Payment, Refund } from '../schemas/payment';
+import { compareByDate } from '../sorting';
 import type { ReportEntry } from './figures';
 import { calculateTaxWithin, getSaleTotals, isInvoice } from './sale-totals';
 

@@ -1,4 +1,4 @@
-import { isPayment } from '../billing/payment-lists';
+import { isPayment } from '../billing/ledger';
 import { type DateRange, getDatePart } from '../dates';
 import { calculateEvenPart } from '../expenses/shares';
 import { getJobsStartingInRange } from '../schedule/schedule-jobs';

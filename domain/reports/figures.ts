@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '../records';
+import { groupBy, sumBy } from '../aggregation';
 
 export type EntryType =
   'payment' | 'refund' | 'invoice' | 'quote' | 'job' | 'item' | 'itemSale' | 'itemFee' | 'expense';

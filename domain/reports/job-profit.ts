@@ -1,8 +1,8 @@
-import { sumAmounts } from '../balances';
+import { sumAmounts, sumBy } from '../aggregation';
 import { getJobDisposalShares } from '../expenses/disposal-costs';
 import { getInvoiceRefunds, getJobItems } from '../indexes';
 import { calculateItemTotals } from '../items/item-log';
-import { findRecord, sumBy } from '../records';
+import { findRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Job } from '../schemas/job';
 import { getCountedFee } from './item-entries';

@@ -1,4 +1,4 @@
-import { calculateInvoiceBalance, getOpenInvoices } from '../balances';
+import { calculateInvoiceBalance, getOpenInvoices } from '../billing/balances';
 import { addDays } from '../dates';
 import type { BusinessDocument } from '../schemas/document';
 import { createFixedFigures, createRankedFigures } from './figures';

@@ -1,11 +1,11 @@
-import { sumAmounts } from '../balances';
-import { compareByDate } from '../compare-by-date';
+import { groupBy, sumAmounts } from '../aggregation';
 import { type DateRange, isInRange } from '../dates';
 import { getInvoiceRefunds } from '../indexes';
-import { findRecord, groupBy } from '../records';
+import { findRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice } from '../schemas/invoice';
 import type { Refund } from '../schemas/payment';
+import { compareByDate } from '../sorting';
 import type { SaleEntry } from './cash-entries';
 import { createFigure, replaceValue, type ReportFigure } from './figures';
 import { calculateTaxWithin, getSaleTotals, getTaxClass, type TaxClass } from './sale-totals';

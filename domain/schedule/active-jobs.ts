@@ -1,11 +1,7 @@
 import { isJobActive } from '../jobs/job-status';
 import { memoizeByIdentity } from '../memoize';
-import { compareStrings } from '../records';
 import type { Job } from '../schemas/job';
-
-export function compareByStart(left: Job, right: Job): number {
-  return compareStrings(left.start, right.start);
-}
+import { compareByStart } from '../sorting';
 
 /** The scheduled and in-progress jobs, earliest first. */
 export const getActiveJobs = memoizeByIdentity((jobs: readonly Job[]) =>

@@ -1,7 +1,8 @@
 import { addDays, type DateRange, getDatePart, getWeekStart } from '../dates';
+import { isJobBooked } from '../jobs/job-status';
 import { getJobEnd } from '../jobs/job-time';
 import type { Job } from '../schemas/job';
-import { compareByStart } from './active-jobs';
+import { compareByStart } from '../sorting';
 
 /** A null id matches every job. */
 export interface ScheduleFilter {
@@ -42,10 +43,6 @@ export interface ScheduleDay {
 export interface ScheduleWeek {
   jobs: Job[];
   days: ScheduleDay[];
-}
-
-export function isJobBooked({ status }: Job): boolean {
-  return status !== 'cancelled';
 }
 
 interface WeekQuery {

@@ -1,7 +1,8 @@
 import { getSelectableResources } from '../fleet/resources';
+import { isJobBooked } from '../jobs/job-status';
 import type { Truck } from '../schemas/fleet';
 import type { Job } from '../schemas/job';
-import { isJobBooked, type ScheduleFilter } from './schedule-jobs';
+import type { ScheduleFilter } from './schedule-jobs';
 import {
   createTimelineBlocks,
   findFreeSlots,

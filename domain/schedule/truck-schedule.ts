@@ -1,12 +1,12 @@
 import { sortResources } from '../fleet/resources';
 import type { Formatter } from '../formatter';
 import { getJobsOnDate } from '../indexes';
+import { isJobBooked } from '../jobs/job-status';
 import { formatJobTime } from '../jobs/job-time';
 import { findRecord, getRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Job } from '../schemas/job';
-import { compareByStart } from './active-jobs';
-import { isJobBooked } from './schedule-jobs';
+import { compareByStart } from '../sorting';
 
 export const UNASSIGNED_LABEL = 'Unassigned';
 

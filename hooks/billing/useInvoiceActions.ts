@@ -1,7 +1,7 @@
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
 import { useServices } from '@/context/services-context';
-import { calculateInvoiceBalance } from '@/domain/balances';
+import { calculateInvoiceBalance } from '@/domain/billing/balances';
 import { hasInvoicePayments } from '@/domain/billing/invoice-locks';
 import {
   type InvoiceTransition,
@@ -16,7 +16,6 @@ import { getRecord } from '@/domain/records';
 import type { Invoice } from '@/domain/schemas/invoice';
 import { billingMessages } from '@/lib/error-messages/billing-messages';
 import { createPaymentReminderMessage } from '@/lib/links/message-templates';
-
 import { useContactActions } from '../contact/useContactActions';
 import { useCommit } from '../useCommit';
 import { useDocumentGetter } from '../useDocument';

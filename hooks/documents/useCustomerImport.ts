@@ -1,7 +1,6 @@
 import { useState } from 'react';
-
 import { useServices } from '@/context/services-context';
-import { importCustomers, undoCustomerImport } from '@/domain/customer-import';
+import { importCustomers, undoCustomerImport } from '@/domain/customers/customer-import';
 import {
   type ColumnMapping,
   detectColumnMapping,
@@ -10,7 +9,6 @@ import {
 import { assertCsvSize, type CsvTable, readCsvTable } from '@/lib/csv/import/csv-table';
 import { createImportPreview, type ImportPreview } from '@/lib/csv/import/import-preview';
 import { yieldToUi } from '@/lib/yield-to-ui';
-
 import { useCommit } from '../useCommit';
 import { useDocumentGetter } from '../useDocument';
 import { useFeedback } from '../useFeedback';

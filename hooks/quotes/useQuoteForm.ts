@@ -1,11 +1,10 @@
 import { useState } from 'react';
-
 import { useToday } from '@/context/ClockProvider';
 import { useServices } from '@/context/services-context';
-import { getTaxChanges } from '@/domain/customer-terms';
+import { getTaxChanges } from '@/domain/customers/customer-terms';
 import {
   assertHasLines,
-  createQuoteInput,
+  getNewQuoteInput,
   type QuoteInput,
   quoteInputSchema,
   toQuoteInput,
@@ -14,7 +13,6 @@ import { saveQuote } from '@/domain/quotes/quote-rules';
 import { invalidatesSignature } from '@/domain/quotes/quote-signature';
 import { findRecord } from '@/domain/records';
 import type { Customer } from '@/domain/schemas/customer';
-
 import { PRICING_ERROR_FIELDS } from '../pricing/pricing-error-fields';
 import { useAppNavigation } from '../useAppNavigation';
 import { useCommit } from '../useCommit';
@@ -38,7 +36,7 @@ export function useQuoteForm(quoteId: string, customerId = '') {
   const findQuote = () => findRecord(getDocument().quotes, quoteId);
   const [defaultValues] = useState(() => {
     const quote = findQuote();
-    return quote ? toQuoteInput(quote) : createQuoteInput(getDocument(), { customerId, today });
+    return quote ? toQuoteInput(quote) : getNewQuoteInput(getDocument(), { customerId, today });
   });
   const form = useRecordForm({
     schema: quoteInputSchema,

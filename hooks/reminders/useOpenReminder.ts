@@ -1,7 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-
-import { parseReminderId } from '@/domain/reminder-id';
-
+import { parseReminderId } from '@/domain/reminders/reminder-id';
 import { useAppNavigation } from '../useAppNavigation';
 import { useSheet } from '../useSheet';
 

@@ -1,9 +1,9 @@
 import { MAX_BACKUP_PHOTO_BYTES } from '@/constants/limits';
+import { groupBy, sumBy } from '@/domain/aggregation';
 import { getImageReferences, type ImageReference } from '@/domain/backup/image-references';
-import { compareStrings, groupBy, sumBy } from '@/domain/records';
 import type { BusinessDocument } from '@/domain/schemas/document';
+import { compareStrings } from '@/domain/sorting';
 import type { FileEntry } from '@/services/files';
-
 import { type BackupHistory, RECORDS_FILE_ID } from './backup-history';
 
 /** Upper bounds, in bytes, of the JSON around one image and around a photo file's images. */

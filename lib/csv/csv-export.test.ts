@@ -1,9 +1,8 @@
 import Papa from 'papaparse';
-
 import { createFakeFiles } from '@/dev/fakes/fake-files';
 import { createSampleDocument } from '@/dev/sample-data';
-import { calculateOutstandingBalance } from '@/domain/balances';
-import { sumBy } from '@/domain/records';
+import { sumBy } from '@/domain/aggregation';
+import { calculateOutstandingBalance } from '@/domain/billing/balances';
 import { calculateReport } from '@/domain/reports/report';
 import {
   createCustomer,
@@ -14,7 +13,6 @@ import {
   createRefund,
   NOW,
 } from '@/test/helpers/factories';
-
 import { listCsvExports } from './csv-export';
 import { parseCustomerCsv } from './customer-import';
 import { writeCsvFile } from './export/write-csv-file';

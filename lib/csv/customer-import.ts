@@ -1,7 +1,6 @@
-import type { ImportedCustomer } from '@/domain/customer-import';
+import type { ImportedCustomer } from '@/domain/customers/customer-import';
 import { DomainError } from '@/domain/errors/domain-error';
 import { type ProgressListener, scaleProgress } from '@/lib/yield-to-ui';
-
 import { type ColumnMapping, detectColumnMapping, hasNameColumn } from './import/column-mapping';
 import { type CsvTable, readCsvTable } from './import/csv-table';
 import { createRowGrouper, mergeRows } from './import/customer-merger';

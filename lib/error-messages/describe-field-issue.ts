@@ -1,7 +1,6 @@
 import type * as z from 'zod';
-
 import { formatCount } from '@/domain/formatter';
-import type { NumberTextProblem } from '@/domain/number-text';
+import type { NumberTextProblem } from '@/domain/text/number-text';
 
 const limitFormat = new Intl.NumberFormat();
 

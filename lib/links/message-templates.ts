@@ -1,4 +1,8 @@
-import { calculateInvoiceBalance, isInvoiceOpen, isInvoiceOverdue } from '@/domain/balances';
+import {
+  calculateInvoiceBalance,
+  isInvoiceOpen,
+  isInvoiceOverdue,
+} from '@/domain/billing/balances';
 import type { Formatter } from '@/domain/formatter';
 import { isJobActive } from '@/domain/jobs/job-status';
 import { getLatestArrival } from '@/domain/jobs/job-time';

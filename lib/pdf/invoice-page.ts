@@ -1,16 +1,16 @@
-import { calculateInvoiceBalance } from '@/domain/balances';
+import { calculateInvoiceBalance } from '@/domain/billing/balances';
 import {
   getInvoiceDisplayStatus,
   INVOICE_STATUS_LABELS,
   type InvoiceDisplayStatus,
 } from '@/domain/billing/invoice-status';
 import { PAYMENT_METHOD_LABELS } from '@/domain/billing/payment-methods';
+import { listTransactions, STATEMENT_ENTRY_LABELS } from '@/domain/customers/statement';
 import { getDatePart } from '@/domain/dates';
-import { compareStrings, findRecord, getRecord } from '@/domain/records';
+import { findRecord, getRecord } from '@/domain/records';
 import type { Invoice } from '@/domain/schemas/invoice';
 import type { JobPhoto } from '@/domain/schemas/job';
-import { listTransactions, STATEMENT_ENTRY_LABELS } from '@/domain/statement';
-
+import { compareStrings } from '@/domain/sorting';
 import { readImageDataUri } from './image-data-uri';
 import { markup } from './markup';
 import type { PageBadge, PageContent } from './page';

@@ -1,11 +1,10 @@
-import { calculateInvoiceBalance } from '@/domain/balances';
+import { calculateInvoiceBalance } from '@/domain/billing/balances';
 import { getPaymentParts, sumPaymentParts } from '@/domain/billing/payment-lists';
 import { PAYMENT_METHOD_LABELS } from '@/domain/billing/payment-methods';
 import { getDatePart } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatter';
 import { findRecord, getRecord } from '@/domain/records';
 import type { Payment } from '@/domain/schemas/payment';
-
 import { markup } from './markup';
 import type { PageContent } from './page';
 import type { PdfContext } from './pdf-context';

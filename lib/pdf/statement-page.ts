@@ -1,10 +1,9 @@
 import { PAYMENT_METHOD_LABELS } from '@/domain/billing/payment-methods';
+import { calculateStatement, STATEMENT_ENTRY_LABELS } from '@/domain/customers/statement';
 import type { DateRange } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatter';
 import { getRecord } from '@/domain/records';
 import { createPeriodFromRange, formatPeriod } from '@/domain/reports/period';
-import { calculateStatement, STATEMENT_ENTRY_LABELS } from '@/domain/statement';
-
 import { markup } from './markup';
 import type { PageContent } from './page';
 import { renderPaymentOptions } from './payment-options';

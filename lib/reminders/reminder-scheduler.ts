@@ -1,7 +1,7 @@
-import type { NotificationIds } from '@/domain/notification-ids';
-import { parseReminderId } from '@/domain/reminder-id';
 import type { PlannedReminder } from '@/domain/reminder-plan';
-import { findReminderTime } from '@/domain/reminder-times';
+import type { NotificationIds } from '@/domain/reminders/notification-ids';
+import { parseReminderId } from '@/domain/reminders/reminder-id';
+import { findReminderTime } from '@/domain/reminders/reminder-times';
 import type { BusinessDocument } from '@/domain/schemas/document';
 import type { Services } from '@/services/services';
 

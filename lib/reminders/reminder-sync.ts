@@ -1,10 +1,9 @@
 import type { Formatter } from '@/domain/formatter';
-import { setNotificationIds } from '@/domain/notification-ids';
 import { planReminders } from '@/domain/reminder-plan';
+import { setNotificationIds } from '@/domain/reminders/notification-ids';
 import type { Rule } from '@/domain/rule';
 import type { BusinessDocument } from '@/domain/schemas/document';
 import type { Services } from '@/services/services';
-
 import { createTaskQueue } from '../task-queue';
 import { getPermissionStore, refreshPermission } from './reminder-permission';
 import { createReminderScheduler } from './reminder-scheduler';

@@ -1,7 +1,6 @@
+import { sumBy } from '@/domain/aggregation';
 import { type CollectionName, getCollectionNames } from '@/domain/backup/collections';
-import { sumBy } from '@/domain/records';
 import type { BusinessDocument } from '@/domain/schemas/document';
-
 import { type ProgressListener, yieldToUi } from '../yield-to-ui';
 
 const BATCH_LENGTH = 1_000;

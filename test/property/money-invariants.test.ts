@@ -1,20 +1,17 @@
 import fc from 'fast-check';
-
+import { sumAmounts, sumBy } from '@/domain/aggregation';
 import {
   calculateCustomerBalance,
   calculateNetDeposit,
   calculateOutstandingBalance,
-  sumAmounts,
-} from '@/domain/balances';
+} from '@/domain/billing/balances';
+import { calculateRevenue } from '@/domain/billing/revenue';
+import { calculateStatement } from '@/domain/customers/statement';
 import { addDays, countDaysBetween } from '@/domain/dates';
-import { sumBy } from '@/domain/records';
 import { getFigure, sumValues } from '@/domain/reports/figures';
 import { calculateReport } from '@/domain/reports/report';
-import { calculateRevenue } from '@/domain/revenue';
-import { calculateStatement } from '@/domain/statement';
 import { calculateTotals } from '@/domain/totals';
 import { assertImportable } from '@/test/helpers/assert-importable';
-
 import { applySteps, FIRST_DATE, stepsArbitrary } from './histories';
 import { OPERATIONS } from './operations';
 

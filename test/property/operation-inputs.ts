@@ -1,10 +1,9 @@
 import fc from 'fast-check';
-
+import { sumAmounts } from '@/domain/aggregation';
 import { allocateAmount, getPayableInvoices } from '@/domain/billing/batch-payment';
-import { getInvoiceInput } from '@/domain/billing/edit-invoice';
+import { toInvoiceInput } from '@/domain/billing/edit-invoice';
 import { calculatePaymentLimit } from '@/domain/billing/payment-rules';
 import { calculateRefundableAmount } from '@/domain/billing/refund-rules';
-import { sumAmounts } from '@/domain/balances';
 import { addDays, toDateString, toDateTimeString } from '@/domain/dates';
 import { getNewExpenseInput } from '@/domain/expenses/expense-input';
 import { getNewJobInput } from '@/domain/jobs/new-job-input';
@@ -112,7 +111,7 @@ export function createBatchInput(document, parameters, context) {
 }
 
 export function createInvoiceInput(document, parameters, context) {
-  const input = getInvoiceInput(document, pickInvoice(document, parameters));
+  const input = toInvoiceInput(document, pickInvoice(document, parameters));
   const customerId = pick(document.customers, parameters.otherIndex).id;
   const changes = [
     createPricing(parameters),

@@ -7,7 +7,7 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { CardRow } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useFormatter } from '@/context/FormatterProvider';
-import { sumAmounts } from '@/domain/balances';
+import { sumAmounts } from '@/domain/aggregation';
 import { recordBatchPayment } from '@/domain/billing/batch-payment';
 import { getBatchPayments } from '@/domain/billing/payment-lists';
 import { formatCount } from '@/domain/formatter';

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useFormatter } from '@/context/FormatterProvider';
-import { calculateNetDeposit } from '@/domain/balances';
+import { calculateNetDeposit } from '@/domain/billing/balances';
 import { calculateExcessDeposit } from '@/domain/billing/excess-deposit';
 import { getRecord } from '@/domain/records';
 import { calculateTotals } from '@/domain/totals';

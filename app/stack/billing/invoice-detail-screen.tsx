@@ -9,8 +9,8 @@ import { PricingSummary } from '@/components/pricing/PricingSummary';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { isInvoiceOpen } from '@/domain/balances';
-import { getInvoiceLedger } from '@/domain/billing/payment-targets';
+import { isInvoiceOpen } from '@/domain/billing/balances';
+import { getInvoiceLedger } from '@/domain/billing/ledger';
 import { findRecord } from '@/domain/records';
 import { useDocument } from '@/hooks/useDocument';
 

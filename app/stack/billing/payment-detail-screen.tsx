@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import { PaymentSummaryCard } from '@/components/billing/PaymentSummaryCard';
 import { PaymentTargetRow } from '@/components/billing/PaymentTargetRow';
 import { CustomerCard } from '@/components/customers/CustomerCard';
@@ -10,7 +9,7 @@ import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { useFormatter } from '@/context/FormatterProvider';
-import { sumAmounts } from '@/domain/balances';
+import { sumAmounts } from '@/domain/aggregation';
 import { getPaymentParts } from '@/domain/billing/payment-lists';
 import { deletePayment } from '@/domain/billing/payment-rules';
 import { findTargetCustomerId } from '@/domain/billing/payment-targets';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-
 import { CustomerHistoryRow } from '@/components/customers/CustomerHistoryRow';
 import { CustomerSummary } from '@/components/customers/CustomerSummary';
 import { Banner } from '@/components/ui/Banner';
@@ -12,7 +11,7 @@ import { RecordList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { calculateCustomerBalance } from '@/domain/balances';
+import { calculateCustomerBalance } from '@/domain/billing/balances';
 import {
   type HistoryEntry,
   type HistoryKind,

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-
 import { StatementEntryRow } from '@/components/documents/StatementEntryRow';
 import { StatementSummary } from '@/components/documents/StatementSummary';
 import { PeriodSelector } from '@/components/reports/PeriodSelector';
@@ -11,9 +10,9 @@ import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { RecordList } from '@/components/ui/RecordList';
 import { Screen } from '@/components/ui/Screen';
 import { useToday } from '@/context/ClockProvider';
+import { calculateStatement } from '@/domain/customers/statement';
 import { findRecord } from '@/domain/records';
 import { createPeriod } from '@/domain/reports/period';
-import { calculateStatement } from '@/domain/statement';
 import { useSharePdf } from '@/hooks/documents/useSharePdf';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocument } from '@/hooks/useDocument';

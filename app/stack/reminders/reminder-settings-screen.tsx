@@ -7,7 +7,7 @@ import { QuantityField } from '@/components/ui/fields/QuantityField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
-import { OVERDUE_REMINDER_TIME } from '@/domain/reminder-times';
+import { OVERDUE_REMINDER_TIME } from '@/domain/reminders/reminder-times';
 import { useProfileForm } from '@/hooks/profile/useProfileForm';
 
 export function ReminderSettingsScreen() {

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import { ReportEntryRow } from '@/components/reports/ReportEntryRow';
 import {
   formatSectionValue,
@@ -13,11 +12,11 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
-import { compareByDate } from '@/domain/compare-by-date';
 import { formatCount, joinDetails } from '@/domain/formatter';
 import { getFigure } from '@/domain/reports/figures';
 import { formatPeriod } from '@/domain/reports/period';
 import { calculateReport } from '@/domain/reports/report';
+import { compareByDate } from '@/domain/sorting';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocument } from '@/hooks/useDocument';
 

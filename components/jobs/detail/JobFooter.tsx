@@ -1,12 +1,11 @@
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
-import { isInvoiceOpen } from '@/domain/balances';
+import { isInvoiceOpen } from '@/domain/billing/balances';
 import type { Invoice } from '@/domain/schemas/invoice';
 import type { Job } from '@/domain/schemas/job';
 import { useInvoiceJob } from '@/hooks/billing/useInvoiceJob';
 import { useJobStatusActions } from '@/hooks/jobs/useJobStatusActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-
 import { RestoreJobButton } from './RestoreJobButton';
 
 /** The next step of the job. */

@@ -1,14 +1,13 @@
 import { type MenuItem, useMenu } from '@/components/ui/Menu';
 import { useFormatter } from '@/context/FormatterProvider';
 import { useServices } from '@/context/services-context';
-import { calculateNetDeposit } from '@/domain/balances';
+import { calculateNetDeposit } from '@/domain/billing/balances';
 import { getLaterVisits } from '@/domain/jobs/job-series';
 import type { Job } from '@/domain/schemas/job';
 import { useJobStatusActions } from '@/hooks/jobs/useJobStatusActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentGetter } from '@/hooks/useDocument';
 import { useScreenRequest } from '@/hooks/useScreenResult';
-
 import { getSeriesScopeItems } from '../series-scope-items';
 
 /** Returns a function that asks about the deposit, the series or confirmation, and then cancels. */

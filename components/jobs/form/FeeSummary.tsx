@@ -1,9 +1,8 @@
 import { type Control, useWatch } from 'react-hook-form';
-
 import { Card } from '@/components/ui/Card';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useFormatter } from '@/context/FormatterProvider';
-import { calculateNetDeposit } from '@/domain/balances';
+import { calculateNetDeposit } from '@/domain/billing/balances';
 import { calculateFeeTotals, type FeeKind } from '@/domain/jobs/job-fees';
 import type { Job } from '@/domain/schemas/job';
 import { useDocumentValue } from '@/hooks/useDocument';

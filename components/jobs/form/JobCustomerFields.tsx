@@ -1,13 +1,12 @@
 import { CustomerCard } from '@/components/customers/CustomerCard';
 import { CustomerField } from '@/components/customers/CustomerField';
 import { TextField } from '@/components/ui/fields/TextField';
-import { getTaxChanges } from '@/domain/customer-terms';
+import { getTaxChanges } from '@/domain/customers/customer-terms';
 import { getAddressForCustomer } from '@/domain/jobs/customer-addresses';
 import type { JobInput } from '@/domain/jobs/job-input';
 import type { Customer } from '@/domain/schemas/customer';
 import { useDocumentGetter } from '@/hooks/useDocument';
 import type { RecordForm } from '@/hooks/useRecordForm';
-
 import { AddressChips } from './AddressChips';
 
 interface JobCustomerFieldsProps {

@@ -1,11 +1,10 @@
-import { calculateCustomerBalance } from '@/domain/balances';
-import { groupBy } from '@/domain/records';
+import { groupBy } from '@/domain/aggregation';
+import { calculateCustomerBalance } from '@/domain/billing/balances';
 import { listCashEntries, type SaleEntry } from '@/domain/reports/cash-entries';
 import { sumValues } from '@/domain/reports/figures';
 import { listInvoicedEntries } from '@/domain/reports/sales-tax';
 import type { Customer } from '@/domain/schemas/customer';
-import { sortByName } from '@/domain/text-search';
-
+import { sortByName } from '@/domain/sorting';
 import { createExportTable, type ExportQuery } from './export-table';
 
 /** Calls listEntries for the first cell, because the export screen only counts the rows. */

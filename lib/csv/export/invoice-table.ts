@@ -1,12 +1,11 @@
-import { compareByDate } from '@/domain/compare-by-date';
-import { calculateInvoiceBalance, calculatePaidAmount } from '@/domain/balances';
+import { calculateInvoiceBalance, calculatePaidAmount } from '@/domain/billing/balances';
 import { getInvoiceDisplayStatus, INVOICE_STATUS_LABELS } from '@/domain/billing/invoice-status';
 import { isInRange } from '@/domain/dates';
 import { getRecord } from '@/domain/records';
 import { getTaxClass } from '@/domain/reports/sale-totals';
 import { listInvoicedEntries } from '@/domain/reports/sales-tax';
 import type { Invoice } from '@/domain/schemas/invoice';
-
+import { compareByDate } from '@/domain/sorting';
 import { createExportTable, type ExportCell, type ExportQuery } from './export-table';
 
 interface InvoiceRow {

@@ -1,10 +1,8 @@
 import Papa from 'papaparse';
-
 import { type MoneyFormat, toDecimalString } from '@/domain/money';
-import { getNumberSymbols, localizeDecimalMark } from '@/domain/number-text';
+import { getNumberSymbols, localizeDecimalMark } from '@/domain/text/number-text';
 import type { ProgressListener } from '@/lib/yield-to-ui';
 import type { FileDirectory } from '@/services/files';
-
 import { processInBatches } from '../process-in-batches';
 import type { ExportCell, ExportTable } from './export-table';
 

@@ -1,4 +1,4 @@
-import { normalizeText } from '@/domain/text-search';
+import { normalizeText } from '@/domain/text/text-search';
 
 export type CustomerField =
   | 'name'

@@ -1,4 +1,4 @@
-import { getDigits } from '@/domain/text-search';
+import { getDigits } from '@/domain/text/phone-number';
 
 export interface ParsedCell {
   values: string[];

@@ -1,7 +1,10 @@
-import { getAddressKey, type ImportedCustomer, listContactKeys } from '@/domain/customer-import';
-import { getPhoneKey } from '@/domain/phone-number';
-import { normalizeText } from '@/domain/text-search';
-
+import {
+  getAddressKey,
+  type ImportedCustomer,
+  listContactKeys,
+} from '@/domain/customers/customer-import';
+import { getPhoneKey } from '@/domain/text/phone-number';
+import { normalizeText } from '@/domain/text/text-search';
 import type { RowValues } from './row-reader';
 
 export interface CustomerRow extends RowValues {

@@ -1,7 +1,6 @@
-import { type ImportedCustomer, isExistingCustomer } from '@/domain/customer-import';
+import { type ImportedCustomer, isExistingCustomer } from '@/domain/customers/customer-import';
 import type { Customer } from '@/domain/schemas/customer';
 import { type ProgressListener, scaleProgress } from '@/lib/yield-to-ui';
-
 import { extractCustomers, type MergedRow, type SkippedRow } from '../customer-import';
 import { processInBatches } from '../process-in-batches';
 import type { ColumnMapping } from './column-mapping';

@@ -1,5 +1,4 @@
 import { createCustomer, createProfile } from '@/test/helpers/factories';
-
 import { getTaxChanges } from './customer-terms';
 
 test.each([

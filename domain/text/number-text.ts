@@ -1,5 +1,5 @@
+import { memoizeByKey } from '../memoize';
 import { removeInvisibleMarks } from './invisible-marks';
-import { memoizeByKey } from './memoize';
 
 export type NumberTextProblem = 'notANumber' | 'negative' | 'tooManyDecimals' | 'tooLarge';
 export type NumberTextResult = { value: number } | { problem: NumberTextProblem };

@@ -1,9 +1,9 @@
-import { isInvoiceOpen } from './balances';
-import { addDays, toInstant } from './dates';
-import { findRecord } from './records';
+import { isInvoiceOpen } from '../billing/balances';
+import { addDays, toInstant } from '../dates';
+import { findRecord } from '../records';
+import type { BusinessDocument } from '../schemas/document';
+import type { Job } from '../schemas/job';
 import type { ReminderTarget } from './reminder-id';
-import type { BusinessDocument } from './schemas/document';
-import type { Job } from './schemas/job';
 
 export const OVERDUE_REMINDER_TIME = '09:00';
 const MINUTE_MS = 60_000;

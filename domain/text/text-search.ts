@@ -1,5 +1,4 @@
-import { memoizeByIdentity } from './memoize';
-import { compareStrings } from './records';
+import { memoizeByIdentity } from '../memoize';
 
 /** Letters that Unicode decomposition leaves whole, and typographic apostrophes. */
 const REPLACEMENTS: Record<string, string> = {
@@ -23,10 +22,6 @@ export function normalizeText(text: string): string {
     .replace(/[łøđıßæœ’]/g, (character) => REPLACEMENTS[character] ?? character);
 }
 
-export function getDigits(text: string): string {
-  return text.replace(/\D/g, '');
-}
-
 /** Returns a predicate that accepts a normalized text containing every word of query. */
 export function createTextMatcher(query: string): (normalizedText: string) => boolean {
   const [firstWord = '', ...otherWords] = normalizeText(query).split(/\s+/).filter(Boolean);
@@ -43,11 +38,3 @@ export function buildSearchIndexes(search: (query: string) => unknown): void {
 export const getNormalizedName = memoizeByIdentity((record: { name: string }) =>
   normalizeText(record.name),
 );
-
-/** Sorts by normalized name, which is much faster than Intl.Collator on a large collection. */
-export function sortByName<Item extends { name: string }>(records: readonly Item[]): Item[] {
-  return records
-    .map((record) => ({ record, key: getNormalizedName(record) }))
-    .sort((left, right) => compareStrings(left.key, right.key))
-    .map(({ record }) => record);
-}

@@ -1,7 +1,7 @@
-import { memoizeByIdentity } from './memoize';
-import { findRecord, type Identified, replaceRecords } from './records';
+import { memoizeByIdentity } from '../memoize';
+import { findRecord, type Identified, replaceRecords } from '../records';
+import type { BusinessDocument } from '../schemas/document';
 import { parseReminderId, type ReminderTarget } from './reminder-id';
-import type { BusinessDocument } from './schemas/document';
 
 /** Maps a reminder's id to the id of its scheduled notification. */
 export type NotificationIds = ReadonlyMap<string, string>;

@@ -1,11 +1,11 @@
-import { hasCustomerHistory } from './customers/customer-rules';
-import { getCustomerQuotes } from './indexes';
-import { memoizeByIdentity } from './memoize';
-import { getPhoneKey } from './phone-number';
-import { findRecord } from './records';
-import type { Rule } from './rule';
-import type { Customer } from './schemas/customer';
-import { normalizeText } from './text-search';
+import { getCustomerQuotes } from '../indexes';
+import { memoizeByIdentity } from '../memoize';
+import { findRecord } from '../records';
+import type { Rule } from '../rule';
+import type { Customer } from '../schemas/customer';
+import { getPhoneKey } from '../text/phone-number';
+import { normalizeText } from '../text/text-search';
+import { hasCustomerHistory } from './customer-rules';
 
 export type ImportedCustomer = Pick<Customer, 'name' | 'phone' | 'email' | 'address' | 'notes'>;
 

@@ -1,17 +1,13 @@
+import { sumAmounts, sumBy } from '../aggregation';
 import {
   getCustomerInvoices,
   getInvoicePayments,
   getJobDepositRefunds,
   getJobDeposits,
-} from './indexes';
-import { memoizeByIdentity } from './memoize';
-import { sumBy } from './records';
-import type { BusinessDocument } from './schemas/document';
-import type { Invoice } from './schemas/invoice';
-
-export function sumAmounts(records: readonly { amount: number }[]): number {
-  return sumBy(records, ({ amount }) => amount);
-}
+} from '../indexes';
+import { memoizeByIdentity } from '../memoize';
+import type { BusinessDocument } from '../schemas/document';
+import type { Invoice } from '../schemas/invoice';
 
 /** Deposits less deposit refunds. */
 export function calculateNetDeposit(document: BusinessDocument, jobId: string): number {

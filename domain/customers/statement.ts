@@ -1,5 +1,5 @@
-import { sumAmounts } from './balances';
-import { type DateRange, isInRange } from './dates';
+import { sumAmounts, sumBy } from '../aggregation';
+import { type DateRange, isInRange } from '../dates';
 import {
   getCustomerInvoices,
   getCustomerJobs,
@@ -7,13 +7,13 @@ import {
   getInvoiceRefunds,
   getJobDepositRefunds,
   getJobDeposits,
-} from './indexes';
-import { compareByDate } from './compare-by-date';
-import { findRecord, sumBy } from './records';
-import type { BusinessDocument } from './schemas/document';
-import type { Invoice } from './schemas/invoice';
-import type { Job } from './schemas/job';
-import type { PaymentMethod } from './schemas/payment';
+} from '../indexes';
+import { findRecord } from '../records';
+import type { BusinessDocument } from '../schemas/document';
+import type { Invoice } from '../schemas/invoice';
+import type { Job } from '../schemas/job';
+import type { PaymentMethod } from '../schemas/payment';
+import { compareByDate } from '../sorting';
 
 type StatementEntryKind =
   'invoice' | 'payment' | 'deposit' | 'depositRefund' | 'credit' | 'refund' | 'writeOff';

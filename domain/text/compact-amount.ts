@@ -1,5 +1,5 @@
-import { getCurrencyDecimalCount } from './currencies';
-import type { MoneyFormat } from './money';
+import { getCurrencyDecimalCount } from '../currencies';
+import type { MoneyFormat } from '../money';
 import { localizeDecimalMark } from './number-text';
 
 const SUFFIXES = ['', 'k', 'M', 'B', 'T'];

@@ -1,5 +1,5 @@
-import type { Customer } from './schemas/customer';
-import type { BusinessProfile } from './schemas/profile';
+import type { Customer } from '../schemas/customer';
+import type { BusinessProfile } from '../schemas/profile';
 
 /** The tax fields of a new quote or job for this customer. */
 export function getDefaultTax(profile: BusinessProfile, customer: Customer | undefined) {

@@ -1,6 +1,6 @@
-import { memoizeByIdentity } from './memoize';
-import { findRecord } from './records';
-import type { Customer } from './schemas/customer';
+import { memoizeByIdentity } from '../memoize';
+import { findRecord } from '../records';
+import type { Customer } from '../schemas/customer';
 import { createTextMatcher, normalizeText } from './text-search';
 
 /**

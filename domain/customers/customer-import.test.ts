@@ -4,7 +4,6 @@ import {
   createQuote,
   createRuleContext,
 } from '@/test/helpers/factories';
-
 import { importCustomers, undoCustomerImport } from './customer-import';
 
 function createCandidate(overrides = {}) {

@@ -1,7 +1,9 @@
-import { getDigits } from './text-search';
-
 const NATIONAL_DIGIT_COUNT = 10;
 const EXTENSION_PATTERN = /(\d)[\s,]*(?:x|ext|#).*/i;
+
+export function getDigits(text: string): string {
+  return text.replace(/\D/g, '');
+}
 
 /** Equal for two spellings of one number, with or without a country code or an extension. */
 export function getPhoneKey(phone: string): string {

@@ -6,8 +6,7 @@ import {
   createPayment,
   createRefund,
 } from '@/test/helpers/factories';
-
-import { calculateCustomerBalance } from './balances';
+import { calculateCustomerBalance } from '../billing/balances';
 import { calculateStatement, summarizeStatement } from './statement';
 
 const FEBRUARY = { from: '2027-02-01', to: '2027-02-28' };
