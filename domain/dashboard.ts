@@ -1,13 +1,15 @@
-import { calculateOutstandingBalance, getOpenInvoices, isInvoiceOverdue } from './billing/balances';
+import { calculateOutstandingBalance } from './billing/balances';
+import { getOverdueInvoices } from './billing/invoice-lists';
 import { calculateRevenue } from './billing/revenue';
 import { completeDocument, type CoreDocument } from './core-document';
 import { addMonths, getMonthPart, getMonthRange, toDateString } from './dates';
+import { isJobBooked } from './jobs/job-status';
 import { getUpcomingJobs } from './schedule/active-jobs';
 import type { BusinessDocument } from './schemas/document';
 import type { Job } from './schemas/job';
 
 const CHART_MONTH_OFFSETS = [-5, -4, -3, -2, -1, 0];
-const UP_NEXT_JOB_COUNT = 3;
+const NEXT_JOB_COUNT = 3;
 
 export interface MonthRevenue {
   /** `YYYY-MM` */
@@ -36,12 +38,9 @@ export function calculateDashboard(coreDocument: CoreDocument, now: Date) {
   return {
     monthRevenue: revenueByMonth.at(-1)?.amount ?? 0,
     outstandingBalance: calculateOutstandingBalance(document),
-    overdueCount: getOpenInvoices(document.invoices).filter((invoice) =>
-      isInvoiceOverdue(invoice, today),
-    ).length,
-    todayPickupCount: document.jobs.filter(
-      (job) => job.start.startsWith(today) && job.status !== 'cancelled',
-    ).length,
+    overdueCount: getOverdueInvoices(document.invoices, today).length,
+    todayPickupCount: document.jobs.filter((job) => job.start.startsWith(today) && isJobBooked(job))
+      .length,
     revenueByMonth,
   };
 }
@@ -50,5 +49,5 @@ export type Dashboard = ReturnType<typeof calculateDashboard>;
 
 /** The first unfinished jobs from today onward. */
 export function getNextJobs(jobs: readonly Job[], today: string): Job[] {
-  return getUpcomingJobs(jobs, today).slice(0, UP_NEXT_JOB_COUNT);
+  return getUpcomingJobs(jobs, today).slice(0, NEXT_JOB_COUNT);
 }

@@ -60,6 +60,11 @@ export function countDaysBetween(fromDate: string, toDate: string): number {
   return dayjs.utc(toDate).diff(dayjs.utc(fromDate), 'day');
 }
 
+/** Ignores the day of the month. Negative when the month of toDate precedes that of fromDate. */
+export function countMonthsBetween(fromDate: string, toDate: string): number {
+  return dayjs.utc(getMonthPart(toDate)).diff(dayjs.utc(getMonthPart(fromDate)), 'month');
+}
+
 /** firstWeekday is 0 for Sunday through 6 for Saturday. */
 export function getWeekStart(date: string, firstWeekday: number): string {
   return addDays(date, -((dayjs.utc(date).day() - firstWeekday + 7) % 7));

@@ -42,6 +42,10 @@ export function getRecord<Item extends Identified>(records: readonly Item[], id:
   return record;
 }
 
+export function assertRecordExists(records: readonly Identified[], id: string): void {
+  getRecord(records, id);
+}
+
 /** Replaces the record with the same id, or appends it. Other records keep their identity. */
 export function upsertRecord<Item extends Identified>(records: Item[], record: Item): Item[] {
   const storedRecord = findRecord(records, record.id);

@@ -3,7 +3,7 @@ export interface FileEntry {
   byteCount: number;
 }
 
-/** A flat directory. A name is never a path. Writes and moves are not atomic. */
+/** A flat directory. A name is never a path. Writes and renames are not atomic. */
 export interface FileDirectory {
   /** The URI changes between app updates on iOS, so it must not be stored. */
   getFileUri(name: string): string;

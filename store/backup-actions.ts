@@ -24,7 +24,7 @@ export function createBackupActions(context: StoreContext) {
     await saveBackupHistory(services.keyValueStore, backupHistory).catch(() => undefined);
   }
 
-  async function replaceRecords(document: BusinessDocument, createdAt: string) {
+  async function replaceDocumentWithUndo(document: BusinessDocument, createdAt: string) {
     const currentDocument = getState().document;
     const undoCopy = currentDocument && (await undoCopies.writeCopy(currentDocument));
     try {
@@ -50,7 +50,7 @@ export function createBackupActions(context: StoreContext) {
     );
     try {
       const document = await importer.importImages(imageFiles, onProgress);
-      if (records) return await replaceRecords(document, records.createdAt);
+      if (records) return await replaceDocumentWithUndo(document, records.createdAt);
       await storage.saveDocument(document, { isValidated: true });
       // The records may be unchanged, and a new identity makes screens list the images again.
       setState({ document: { ...document } });

@@ -2,7 +2,7 @@ import type { AppLifecycle, Clock, Haptics, SystemUi } from '@/services/system';
 
 import { createListenerSet } from './listener-set';
 
-/** A clock that stands still until setNow is called. */
+/** A clock whose time changes only through setNow. */
 export function createFakeClock(initialNow: Date) {
   const listeners = createListenerSet();
   let now = initialNow;
@@ -23,18 +23,10 @@ export function createFakeLifecycle() {
   return { ...lifecycle, setState: listeners.emit };
 }
 
-export function createFakeHaptics() {
-  const playedKinds: Parameters<Haptics['playFeedback']>[0][] = [];
-  const haptics: Haptics = { playFeedback: (kind) => void playedKinds.push(kind) };
-  return { ...haptics, playedKinds };
+export function createFakeHaptics(): Haptics {
+  return { playFeedback() {} };
 }
 
-export function createFakeSystemUi() {
-  const systemUi: SystemUi & { isSplashScreenVisible: boolean; appearance: string } = {
-    isSplashScreenVisible: true,
-    appearance: 'system',
-    hideSplashScreen: () => void (systemUi.isSplashScreenVisible = false),
-    setAppearance: (appearance) => void (systemUi.appearance = appearance),
-  };
-  return systemUi;
+export function createFakeSystemUi(): SystemUi {
+  return { hideSplashScreen() {}, setAppearance() {} };
 }

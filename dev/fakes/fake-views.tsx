@@ -1,22 +1,17 @@
 import { useEffect, useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
-
 import type {
-  DateTimeRequest,
   DeviceViews,
   HtmlPreviewProps,
   InlineDateTimePickerProps,
   SignaturePadProps,
 } from '@/services/device-views';
-
 import { FAKE_IMAGE_BASE64 } from './fake-pickers';
 import type { FakePlatform } from './fake-platform';
 
 interface FakeViews extends DeviceViews {
-  dateTimeRequests: DateTimeRequest[];
   /** The HTML of each HtmlPreview that was shown. */
   previewedHtml: string[];
-  signatureClearCount: number;
   /** Changes the open picker. iOS then needs "Done"; on Android, null dismisses the dialog. */
   selectDateTime(value: Date | null): void;
 }
@@ -24,18 +19,16 @@ interface FakeViews extends DeviceViews {
 export function createFakeViews(platform: FakePlatform) {
   let dateTimeListener: ((value: Date | null) => void) | null = null;
 
-  function openDialog(request: DateTimeRequest) {
-    views.dateTimeRequests.push(request);
+  function openDialog() {
     return new Promise<Date | null>((resolve) => (dateTimeListener = resolve));
   }
 
-  function attachInlinePicker({ mode, value, onChange }: InlineDateTimePickerProps) {
-    views.dateTimeRequests.push({ mode, value });
+  function attachInlinePicker(onChange: (value: Date) => void) {
     dateTimeListener = (nextValue) => nextValue && onChange(nextValue);
   }
 
-  function InlinePicker({ mode, value, onChange, ...style }: InlineDateTimePickerProps) {
-    useEffect(() => attachInlinePicker({ mode, value, onChange, ...style }));
+  function InlinePicker({ mode, onChange }: InlineDateTimePickerProps) {
+    useEffect(() => attachInlinePicker(onChange));
     return <View accessible aria-label={mode === 'date' ? 'Date picker' : 'Time picker'} />;
   }
 
@@ -44,10 +37,8 @@ export function createFakeViews(platform: FakePlatform) {
     return <View accessible aria-label={accessibilityLabel} />;
   }
 
-  const clearSignature = () => void views.signatureClearCount++;
-
   function SignaturePad({ ref, onChange }: SignaturePadProps) {
-    useImperativeHandle(ref, () => ({ clear: clearSignature }));
+    useImperativeHandle(ref, () => ({ clear() {} }));
     return (
       <Pressable
         role="button"
@@ -64,9 +55,7 @@ export function createFakeViews(platform: FakePlatform) {
         : { presentation: 'dialog', open: openDialog },
     HtmlPreview,
     SignaturePad,
-    dateTimeRequests: [],
     previewedHtml: [],
-    signatureClearCount: 0,
     selectDateTime(value) {
       if (!dateTimeListener) throw new Error('selectDateTime was called without an open picker');
       dateTimeListener(value);

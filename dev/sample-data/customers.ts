@@ -37,7 +37,7 @@ export function addCustomer(
     overrides.name ??
     `${getCyclicItem(FIRST_NAMES, index * 7)} ${getCyclicItem(LAST_NAMES, index * 11)}`;
   const phoneDigits = String(100_111 + index).padStart(7, '0');
-  const mailbox = name
+  const emailLocalPart = name
     .normalize('NFD')
     .replace(/[^\w ]/g, '')
     .replace(/ /g, '.')
@@ -46,7 +46,7 @@ export function addCustomer(
     id: random.createId(),
     name,
     phone: `(555) ${phoneDigits.slice(0, 3)}-${phoneDigits.slice(3)}`,
-    email: random.nextBoolean(0.8) ? `${mailbox}@example.com` : '',
+    email: random.nextBoolean(0.8) ? `${emailLocalPart}@example.com` : '',
     address: createAddress(random),
     notes: random.nextBoolean(0.15) ? random.pickItem(CUSTOMER_NOTES) : '',
     archived: false,
@@ -59,7 +59,7 @@ export function addCustomer(
   return customer;
 }
 
-function describeCommercialCustomer(index: number): Partial<Customer> {
+function getCommercialCustomerFields(index: number): Partial<Customer> {
   const name = `${getCyclicItem(LAST_NAMES, index)} ${getCyclicItem(COMPANY_SUFFIXES, index)}`;
   return { name, ...COMMERCIAL_CUSTOMERS[index], paymentTermsDays: 30 };
 }
@@ -73,7 +73,7 @@ export function createCustomerSelector(context: SampleContext, slots: JobSlot[])
     Math.ceil(slots.length / JOBS_PER_COMMERCIAL_CUSTOMER),
   );
   const commercialCustomers = Array.from({ length: commercialCount }, (_, index) =>
-    addCustomer(context, firstDayOffset, describeCommercialCustomer(index)),
+    addCustomer(context, firstDayOffset, getCommercialCustomerFields(index)),
   );
   const featuredCustomers = FEATURED_CUSTOMERS.map(
     (fields) =>

@@ -5,7 +5,7 @@ import type { Invoice } from '@/domain/schemas/invoice';
 import type { Job } from '@/domain/schemas/job';
 import { calculateTotals } from '@/domain/totals';
 import type { SampleContext } from './context';
-import type { Outcome } from './outcomes';
+import type { JobOutcome } from './outcomes';
 import { addPayment, addRefund } from './payments';
 
 /** Both are below the smallest total that createPricing can produce. */
@@ -49,7 +49,7 @@ export function addInvoice(
 export function settleInvoice(
   context: SampleContext,
   invoice: Invoice,
-  outcome: Outcome,
+  outcome: JobOutcome,
   dayOffset: number,
 ): void {
   const { random } = context;

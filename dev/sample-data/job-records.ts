@@ -12,7 +12,7 @@ import { addConvertedQuote, addUnconvertedQuote } from './quotes';
 import { getCyclicItem } from './random';
 import { createJobSlots } from './schedule';
 
-const LOST_QUOTE_INTERVAL = 9;
+const UNCONVERTED_QUOTE_INTERVAL = 9;
 
 /** Gives one upcoming job a held deposit, and leaves another without a truck or crew. */
 function varyUpcomingJobs(context: SampleContext): void {
@@ -40,13 +40,13 @@ export function addJobsWithRecords(context: SampleContext, jobCount: number): vo
     const customer = selectCustomer(slot, jobIndex);
     const job = addJob(context, slot, customer);
     if (jobIndex % 3 === 1) addConvertedQuote(context, job, dayOffset);
-    if (jobIndex % LOST_QUOTE_INTERVAL === 0 && dayOffset < -40) {
+    if (jobIndex % UNCONVERTED_QUOTE_INTERVAL === 0 && dayOffset < -40) {
       addUnconvertedQuote(context, dayOffset, jobIndex % 2 === 0 ? 'declined' : 'sent');
     }
     if (job.status === 'scheduled') return;
 
-    const isHistoricalHouseholdJob = dayOffset < 0 && !isCommercial(customer);
-    const outcome = isHistoricalHouseholdJob ? selectOutcome(dayOffset) : 'paid';
+    const isPastResidentialJob = dayOffset < 0 && !isCommercial(customer);
+    const outcome = isPastResidentialJob ? selectOutcome(dayOffset) : 'paid';
     if (outcome === 'cancelled') {
       job.status = 'cancelled';
       return;

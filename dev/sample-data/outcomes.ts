@@ -1,7 +1,7 @@
 import type { Random } from './random';
 
 /** How a job whose time has passed ended. */
-export type Outcome =
+export type JobOutcome =
   | 'paid'
   | 'paidWithDeposit'
   | 'paidWithRefundedDeposit'
@@ -15,7 +15,7 @@ export type Outcome =
   | 'cancelled';
 
 /** Oldest first. These give every seed each status and a balance in each age bucket. */
-const SCRIPTED_OUTCOMES: { dayOffset: number; outcome: Outcome }[] = [
+const SCRIPTED_OUTCOMES: { dayOffset: number; outcome: JobOutcome }[] = [
   { dayOffset: -140, outcome: 'writtenOff' },
   { dayOffset: -120, outcome: 'partial' },
   { dayOffset: -100, outcome: 'paidWithRefundedDeposit' },
@@ -31,7 +31,7 @@ const SCRIPTED_OUTCOMES: { dayOffset: number; outcome: Outcome }[] = [
   { dayOffset: -6, outcome: 'uninvoiced' },
 ];
 
-const RARE_OUTCOMES: Outcome[] = [
+const RARE_OUTCOMES: JobOutcome[] = [
   'paidWithDeposit',
   'paidWithDeposit',
   'paidWithDeposit',
@@ -44,17 +44,17 @@ const RARE_OUTCOMES: Outcome[] = [
   'writtenOff',
 ];
 
-/** Returns a function to call once for each past household job, in date order. */
+/** Returns a function to call once for each past residential job, in date order. */
 export function createOutcomeSelector(random: Random, firstDayOffset: number) {
   const pendingOutcomes = SCRIPTED_OUTCOMES.filter(({ dayOffset }) => dayOffset >= firstDayOffset);
-  let previousOutcome: Outcome = 'paid';
+  let previousOutcome: JobOutcome = 'paid';
 
-  function selectUnscriptedOutcome(dayOffset: number): Outcome {
+  function selectUnscriptedOutcome(dayOffset: number): JobOutcome {
     if (dayOffset < -90) return random.nextBoolean(0.08) ? random.pickItem(RARE_OUTCOMES) : 'paid';
     return dayOffset > -20 && dayOffset < 0 && random.nextBoolean(0.08) ? 'unpaid' : 'paid';
   }
 
-  return function selectOutcome(dayOffset: number): Outcome {
+  return function selectOutcome(dayOffset: number): JobOutcome {
     const [next] = pendingOutcomes;
     // A paid job follows each scripted one, so that a small document has revenue.
     if (next && next.dayOffset <= dayOffset && previousOutcome === 'paid') {

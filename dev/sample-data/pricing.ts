@@ -12,7 +12,7 @@ export function createPricing(
   customer: Customer,
 ): Pricing & { taxExempt: boolean } {
   const { loadSteps, extras } = getPriceList(document);
-  // The larger of two draws, because most customers order a quarter load or more.
+  // The larger of two random indexes, because most customers order a quarter load or more.
   const stepIndex = Math.max(random.nextInteger(0, 5), random.nextInteger(0, 5));
   const step = getCyclicItem(loadSteps, stepIndex);
   const lines: LineItem[] = [

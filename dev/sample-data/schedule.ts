@@ -40,8 +40,8 @@ export function calculateFleetScale(jobCount: number) {
   return { historyDayCount, truckCount };
 }
 
-/** Spreads jobCount jobs evenly over dayCount days, giving the trucks a job in turn. */
-function spreadSlots(
+/** Distributes jobCount jobs evenly over dayCount days, and assigns the trucks round-robin. */
+function distributeSlots(
   jobCount: number,
   { firstDayOffset, dayCount }: { firstDayOffset: number; dayCount: number },
   truckCount: number,
@@ -67,8 +67,12 @@ export function createJobSlots(jobCount: number): JobSlot[] {
   const history = { firstDayOffset: -historyDayCount, dayCount: historyDayCount };
 
   return [
-    ...spreadSlots(jobCount - todayCount - upcomingCount, history, truckCount),
-    ...spreadSlots(todayCount, { firstDayOffset: 0, dayCount: 1 }, truckCount),
-    ...spreadSlots(upcomingCount, { firstDayOffset: 1, dayCount: UPCOMING_DAY_COUNT }, truckCount),
+    ...distributeSlots(jobCount - todayCount - upcomingCount, history, truckCount),
+    ...distributeSlots(todayCount, { firstDayOffset: 0, dayCount: 1 }, truckCount),
+    ...distributeSlots(
+      upcomingCount,
+      { firstDayOffset: 1, dayCount: UPCOMING_DAY_COUNT },
+      truckCount,
+    ),
   ];
 }

@@ -1,8 +1,9 @@
-import { getOpenInvoices, isInvoiceOverdue } from '../billing/balances';
-import { getUninvoicedJobs } from '../billing/invoice-lists';
+import { getOpenInvoices } from '../billing/balances';
+import { getOverdueInvoices, getUninvoicedJobs } from '../billing/invoice-lists';
 import { addDays, countDaysBetween, isInRange, toDateString } from '../dates';
 import { getDueRenewals, type TruckRenewal } from '../fleet/truck-renewals';
 import { memoizeByIdentity } from '../memoize';
+import { isUnansweredStatus } from '../quotes/quote-status';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice } from '../schemas/invoice';
 import type { Job } from '../schemas/job';
@@ -24,8 +25,14 @@ export type AlertRecord = RecordAlert['records'][number];
 /** daysSinceBackup is null when no backup was ever made. */
 export type Alert = RecordAlert | { kind: 'backupDue'; daysSinceBackup: number | null };
 
+interface AlertContext {
+  today: string;
+  /** An ISO instant. */
+  lastBackupAt: string | null;
+}
+
 const getUnansweredQuotes = memoizeByIdentity((quotes: readonly Quote[]) =>
-  quotes.filter(({ status }) => status === 'draft' || status === 'sent'),
+  quotes.filter(({ status }) => isUnansweredStatus(status)),
 );
 
 function findExpiringQuotes(quotes: readonly Quote[], today: string): Quote[] {
@@ -33,12 +40,6 @@ function findExpiringQuotes(quotes: readonly Quote[], today: string): Quote[] {
   return getUnansweredQuotes(quotes)
     .filter(({ validUntil }) => isInRange(validUntil, range))
     .sort((left, right) => compareStrings(left.validUntil, right.validUntil));
-}
-
-function findOverdueInvoices(invoices: readonly Invoice[], today: string): Invoice[] {
-  return getOpenInvoices(invoices)
-    .filter((invoice) => isInvoiceOverdue(invoice, today))
-    .sort((left, right) => compareStrings(left.dueDate, right.dueDate));
 }
 
 /** Before the first backup, the interval runs from the creation of the first customer. */
@@ -53,18 +54,12 @@ function findBackupAlerts(
   return [{ kind: 'backupDue', daysSinceBackup: lastBackupAt ? dayCount : null }];
 }
 
-interface AlertContext {
-  today: string;
-  /** An ISO instant. */
-  lastBackupAt: string | null;
-}
-
 /** Returns at most one alert of each kind, most urgent first. No alert has empty records. */
 export function findAlerts(document: BusinessDocument, context: AlertContext): Alert[] {
   const { invoices, jobs, quotes, trucks } = document;
   const { today } = context;
   const alerts: Alert[] = [
-    { kind: 'overdueInvoices', records: findOverdueInvoices(invoices, today) },
+    { kind: 'overdueInvoices', records: getOverdueInvoices(invoices, today) },
     { kind: 'uninvoicedJobs', records: getUninvoicedJobs(jobs) },
     ...findBackupAlerts(document, context),
     { kind: 'unsentInvoices', records: getOpenInvoices(invoices).filter(({ sentAt }) => !sentAt) },

@@ -1,5 +1,5 @@
 import { addDays } from '../dates';
-import type { Resource } from '../fleet/resources';
+import { isResourceActive, type Resource } from '../fleet/resources';
 import { getJobEnd } from '../jobs/job-time';
 import { getActiveJobs, getUpcomingJobs } from '../schedule/active-jobs';
 import type { BusinessDocument } from '../schemas/document';
@@ -16,12 +16,14 @@ export function findUnfinishedJobs(jobs: readonly Job[], today: string): Job[] {
 }
 
 /** A business without active resources of a kind has nothing to assign, so none is missing. */
-function createMissingResourceCheck(resources: readonly Resource[]) {
-  const activeIds = new Set<string | null>(
-    resources.filter(({ active }) => active).map(({ id }) => id),
+function isResourceMissing(
+  resources: readonly Resource[],
+  assignedIds: readonly (string | null)[],
+) {
+  return (
+    resources.some(({ active }) => active) &&
+    !assignedIds.some((id) => isResourceActive(resources, id))
   );
-  return (assignedIds: readonly (string | null)[]) =>
-    activeIds.size > 0 && !assignedIds.some((id) => activeIds.has(id));
 }
 
 /** The upcoming scheduled jobs without an active truck or without an active crew member. */
@@ -29,10 +31,9 @@ export function findUnassignedJobs(
   { jobs, trucks, crewMembers }: BusinessDocument,
   today: string,
 ): Job[] {
-  const isTruckMissing = createMissingResourceCheck(trucks);
-  const isCrewMissing = createMissingResourceCheck(crewMembers);
   return getUpcomingJobs(jobs, today).filter(
     (job) =>
-      job.status === 'scheduled' && (isTruckMissing([job.truckId]) || isCrewMissing(job.crewIds)),
+      job.status === 'scheduled' &&
+      (isResourceMissing(trucks, [job.truckId]) || isResourceMissing(crewMembers, job.crewIds)),
   );
 }

@@ -1,20 +1,13 @@
 import { sumAmounts, sumBy } from '../aggregation';
-import {
-  getCustomerInvoices,
-  getInvoicePayments,
-  getJobDepositRefunds,
-  getJobDeposits,
-} from '../indexes';
+import { getCustomerInvoices, getInvoicePayments, getJobDepositRefunds } from '../indexes';
 import { memoizeByIdentity } from '../memoize';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice } from '../schemas/invoice';
+import { calculateNetAmount, getDepositLedger } from './ledger';
 
 /** Deposits less deposit refunds. */
 export function calculateNetDeposit(document: BusinessDocument, jobId: string): number {
-  return (
-    sumAmounts(getJobDeposits(document.payments, jobId)) -
-    sumAmounts(getJobDepositRefunds(document.refunds, jobId))
-  );
+  return calculateNetAmount(getDepositLedger(document, jobId));
 }
 
 /** Payments, with deposits net of their refunds. An invoice refund does not reduce this amount. */

@@ -1,15 +1,16 @@
 import type * as z from 'zod';
 import { isExemptSale } from '../customers/customer-terms';
 import { DomainError } from '../errors/domain-error';
+import { mergeChanges } from '../record-changes';
 import { findRecord, getRecord, updateRecord } from '../records';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import { nameSchema } from '../schemas/fields';
 import { type Invoice, invoiceSchema } from '../schemas/invoice';
 import { assertValidPricing } from '../totals';
+import { getBillToName } from './bill-to-name';
 import { assertNotFutureDate } from './date-checks';
 import { assertInvoiceEditable, hasInvoicePayments } from './invoice-locks';
-import { mergeChanges } from './merge-changes';
 import { reconcileInvoices } from './reconcile-invoices';
 
 export const invoiceInputSchema = invoiceSchema
@@ -30,8 +31,7 @@ export const invoiceInputSchema = invoiceSchema
 export type InvoiceInput = z.infer<typeof invoiceInputSchema>;
 
 export function toInvoiceInput(document: BusinessDocument, invoice: Invoice): InvoiceInput {
-  const billToName = invoice.billToName || getRecord(document.customers, invoice.customerId).name;
-  return invoiceInputSchema.parse({ ...invoice, billToName });
+  return invoiceInputSchema.parse({ ...invoice, billToName: getBillToName(document, invoice) });
 }
 
 function assertValidInput(input: InvoiceInput, now: Date): void {
@@ -54,7 +54,7 @@ function moveJobToCustomer(document: BusinessDocument, invoice: Invoice, custome
   if (hasInvoicePayments(document, invoice)) {
     throw new DomainError('invoiceCustomerLocked', `invoice ${invoice.number} has payments`, {});
   }
-  const changes = { customerId: getRecord(document.customers, customerId).id };
+  const changes = { customerId };
   const job = findRecord(document.jobs, invoice.jobId);
   if (!job) return document;
   return {

@@ -3,19 +3,24 @@ import { memoizeByIdentity } from '../memoize';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice } from '../schemas/invoice';
 import type { Job } from '../schemas/job';
-import { compareStrings } from '../sorting';
+import { compareByDueDate, compareByStart } from '../sorting';
 import { createRecordSearch } from '../text/record-search';
 import { getOpenInvoices, isInvoiceOverdue, sumInvoiceBalances } from './balances';
 
 export type InvoiceFilter = 'unpaid' | 'overdue' | 'paid' | 'all';
 
 const getUnpaidInvoices = memoizeByIdentity((invoices: readonly Invoice[]) =>
-  [...getOpenInvoices(invoices)].sort((left, right) => compareStrings(left.dueDate, right.dueDate)),
+  [...getOpenInvoices(invoices)].sort(compareByDueDate),
 );
 const getAllInvoices = memoizeByIdentity((invoices: readonly Invoice[]) => [...invoices].reverse());
 const getPaidInvoices = memoizeByIdentity((invoices: readonly Invoice[]) =>
   getAllInvoices(invoices).filter(({ status }) => status === 'paid'),
 );
+
+/** Earliest dueDate first. */
+export function getOverdueInvoices(invoices: readonly Invoice[], today: string): Invoice[] {
+  return getUnpaidInvoices(invoices).filter((invoice) => isInvoiceOverdue(invoice, today));
+}
 
 /** Open invoices are ordered by due date, and the other lists by the latest number first. */
 export function filterInvoices(
@@ -27,7 +32,7 @@ export function filterInvoices(
     case 'unpaid':
       return getUnpaidInvoices(invoices);
     case 'overdue':
-      return getUnpaidInvoices(invoices).filter((invoice) => isInvoiceOverdue(invoice, today));
+      return getOverdueInvoices(invoices, today);
     case 'paid':
       return getPaidInvoices(invoices);
     case 'all':
@@ -60,5 +65,5 @@ export function summarizeInvoices(
 export const getUninvoicedJobs = memoizeByIdentity((jobs: readonly Job[]) =>
   jobs
     .filter(({ status, invoiceId }) => status === 'completed' && invoiceId === null)
-    .sort((left, right) => compareStrings(right.start, left.start)),
+    .sort((left, right) => compareByStart(right, left)),
 );

@@ -1,12 +1,12 @@
 import { toDateString } from '../dates';
 import { DomainError } from '../errors/domain-error';
+import { mergeChanges } from '../record-changes';
 import { getRecord } from '../records';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice } from '../schemas/invoice';
 import { calculateInvoiceBalance } from './balances';
 import { assertInvoiceEditable, hasInvoicePayments, isInvoiceEditable } from './invoice-locks';
-import { mergeChanges } from './merge-changes';
 import { reconcileInvoices } from './reconcile-invoices';
 
 export type InvoiceTransition = Rule<{ invoiceId: string }>;

@@ -4,12 +4,13 @@ import { findRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import { calculateNetDeposit } from './balances';
 import { assertInvoiceEditable } from './invoice-locks';
-import type { Ledger } from './ledger';
+import { calculateNetAmount, filterLedger, type Ledger } from './ledger';
 import { findTargetInvoice, getTargetLedgers, type PaymentTarget } from './payment-targets';
 import { reconcileInvoices } from './reconcile-invoices';
 
 /** Refunds must not exceed payments, in total or on any date, or a report would go negative. */
-function assertRefundsCovered({ payments, refunds }: Ledger): void {
+function assertRefundsCovered(ledger: Ledger): void {
+  const { payments, refunds } = ledger;
   const paidAmount = sumAmounts(payments);
   const refundedAmount = sumAmounts(refunds);
   if (paidAmount < refundedAmount) {
@@ -20,8 +21,7 @@ function assertRefundsCovered({ payments, refunds }: Ledger): void {
     );
   }
   for (const { id, date } of refunds) {
-    const isOnOrBefore = (record: { date: string }) => record.date <= date;
-    if (sumAmounts(refunds.filter(isOnOrBefore)) > sumAmounts(payments.filter(isOnOrBefore))) {
+    if (calculateNetAmount(filterLedger(ledger, (entry) => entry.date <= date)) < 0) {
       throw new DomainError(
         'refundBeforePayment',
         `refund ${id} exceeds the payments dated up to ${date}`,

@@ -1,5 +1,7 @@
 import { sumAmounts } from '../aggregation';
 import {
+  getCustomerInvoices,
+  getCustomerJobs,
   getInvoicePayments,
   getInvoiceRefunds,
   getJobDepositRefunds,
@@ -37,6 +39,21 @@ export function getInvoiceLedger(
   return {
     payments: getInvoicePayments(payments, invoice.id),
     refunds: [...depositRefunds, ...getInvoiceRefunds(refunds, invoice.id)],
+  };
+}
+
+export function getCustomerLedger(document: BusinessDocument, customerId: string): Ledger {
+  const ledgers = [
+    ...getCustomerInvoices(document.invoices, customerId).map((invoice) =>
+      getInvoiceLedger(document, invoice),
+    ),
+    ...getCustomerJobs(document.jobs, customerId)
+      .filter((job) => job.invoiceId === null)
+      .map((job) => getDepositLedger(document, job.id)),
+  ];
+  return {
+    payments: ledgers.flatMap(({ payments }) => payments),
+    refunds: ledgers.flatMap(({ refunds }) => refunds),
   };
 }
 

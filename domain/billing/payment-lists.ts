@@ -1,10 +1,9 @@
 import { createGroupLookup, groupBy, sumAmounts, sumBy } from '../aggregation';
 import { getMonthPart } from '../dates';
-import { getCustomerInvoices, getCustomerJobs } from '../indexes';
 import type { BusinessDocument } from '../schemas/document';
 import type { Payment } from '../schemas/payment';
 import { sortNewestFirst } from '../sorting';
-import { getDepositLedger, getInvoiceLedger, type Ledger, type LedgerEntry } from './ledger';
+import { getCustomerLedger, type Ledger, type LedgerEntry } from './ledger';
 
 export const getBatchPayments = createGroupLookup<Payment>((payment) => payment.batchId);
 
@@ -29,18 +28,7 @@ export function listLedgerEntries({ payments, refunds }: Ledger): LedgerEntry[] 
 
 /** The customer's payments, deposits and refunds, newest first. */
 export function getCustomerPayments(document: BusinessDocument, customerId: string): LedgerEntry[] {
-  const ledgers = [
-    ...getCustomerInvoices(document.invoices, customerId).map((invoice) =>
-      getInvoiceLedger(document, invoice),
-    ),
-    ...getCustomerJobs(document.jobs, customerId)
-      .filter((job) => job.invoiceId === null)
-      .map((job) => getDepositLedger(document, job.id)),
-  ];
-  return listLedgerEntries({
-    payments: ledgers.flatMap(({ payments }) => payments),
-    refunds: ledgers.flatMap(({ refunds }) => refunds),
-  });
+  return listLedgerEntries(getCustomerLedger(document, customerId));
 }
 
 export interface MonthLedger extends Ledger {

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import { DomainError } from '../errors/domain-error';
 import { assertNotInvoiced } from '../jobs/job-locks';
+import { mergeChanges } from '../record-changes';
 import { findRecord, getRecord, upsertRecord } from '../records';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
@@ -9,7 +10,6 @@ import { calculateTotals } from '../totals';
 import { calculateInvoiceBalance, calculateNetDeposit } from './balances';
 import { assertNotFutureDate } from './date-checks';
 import { assertTargetEditable, reconcileTargets } from './ledger-changes';
-import { mergeChanges } from './merge-changes';
 import { getPaymentParts } from './payment-lists';
 import { getLastUsedMethod } from './payment-methods';
 import { findTargetInvoice, type PaymentTarget } from './payment-targets';

@@ -1,14 +1,14 @@
-import { sumAmounts } from '../aggregation';
 import { DomainError } from '../errors/domain-error';
 import { assertNotInvoiced } from '../jobs/job-locks';
+import { mergeChanges } from '../record-changes';
 import { findRecord, getRecord, removeRecord, upsertRecord } from '../records';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import type { Refund } from '../schemas/payment';
 import { calculateInvoiceBalance } from './balances';
 import { assertNotFutureDate } from './date-checks';
+import { calculateNetAmount } from './ledger';
 import { assertTargetEditable, reconcileTargets } from './ledger-changes';
-import { mergeChanges } from './merge-changes';
 import { findTargetInvoice, getTargetLedgers, type PaymentTarget } from './payment-targets';
 
 /** Payments less the refunds already made. Tips are not refundable. */
@@ -16,9 +16,7 @@ export function calculateRefundableAmount(
   document: BusinessDocument,
   target: PaymentTarget,
 ): number {
-  const netAmounts = getTargetLedgers(document, target).map(
-    ({ payments, refunds }) => sumAmounts(payments) - sumAmounts(refunds),
-  );
+  const netAmounts = getTargetLedgers(document, target).map(calculateNetAmount);
   return netAmounts.length > 0 ? Math.min(...netAmounts) : 0;
 }
 

@@ -1,9 +1,8 @@
-import { sumAmounts } from '../aggregation';
-import { isPayment } from '../billing/ledger';
+import { calculateNetAmount, getCustomerLedger } from '../billing/ledger';
 import { getCustomerPayments } from '../billing/payment-lists';
 import { getCustomerInvoices, getCustomerJobs, getCustomerQuotes } from '../indexes';
 import type { BusinessDocument } from '../schemas/document';
-import { compareStrings } from '../sorting';
+import { compareByStart } from '../sorting';
 
 export type HistoryKind = 'jobs' | 'payments' | 'invoices' | 'quotes';
 
@@ -16,7 +15,7 @@ export function listCustomerHistory(
   switch (kind) {
     case 'jobs':
       return [...getCustomerJobs(document.jobs, customerId)]
-        .sort((left, right) => compareStrings(right.start, left.start))
+        .sort((left, right) => compareByStart(right, left))
         .map((record) => ({ kind, record }));
     case 'payments':
       return getCustomerPayments(document, customerId).map((record) => ({ kind, record }));
@@ -35,8 +34,5 @@ export type HistoryEntry = ReturnType<typeof listCustomerHistory>[number];
 
 /** Payments and deposits less refunds. Tips are excluded. */
 export function calculatePaidToDate(document: BusinessDocument, customerId: string): number {
-  const entries = getCustomerPayments(document, customerId);
-  return (
-    sumAmounts(entries.filter(isPayment)) - sumAmounts(entries.filter((entry) => !isPayment(entry)))
-  );
+  return calculateNetAmount(getCustomerLedger(document, customerId));
 }

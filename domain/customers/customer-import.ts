@@ -30,7 +30,7 @@ function getCustomerKeys(customers: readonly Customer[]): Set<string> {
   return keys;
 }
 
-/** Remembers each result, so that the rule, which cannot yield, reuses those of the preview. */
+/** Caches each result, so that the rule, which cannot yield, reuses those of the preview. */
 const getExistenceCheck = memoizeByIdentity((customers: readonly Customer[]) => {
   const customerKeys = getCustomerKeys(customers);
   return memoizeByIdentity(({ name, phone, email, address }: ImportedCustomer) => {
@@ -45,7 +45,7 @@ export function isExistingCustomer(customers: readonly Customer[], candidate: Im
   return getExistenceCheck(customers)(candidate);
 }
 
-/** Adds the candidates that are not on file. Existing customers never change. */
+/** Adds the candidates that match no stored customer. Existing customers never change. */
 export const importCustomers: Rule<(ImportedCustomer & { id: string })[]> = (
   document,
   candidates,

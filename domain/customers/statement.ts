@@ -1,4 +1,5 @@
 import { sumAmounts, sumBy } from '../aggregation';
+import { calculateNetAmount, filterLedger, getDepositLedger } from '../billing/ledger';
 import { type DateRange, isInRange } from '../dates';
 import {
   getCustomerInvoices,
@@ -6,7 +7,6 @@ import {
   getInvoicePayments,
   getInvoiceRefunds,
   getJobDepositRefunds,
-  getJobDeposits,
 } from '../indexes';
 import { findRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
@@ -91,11 +91,8 @@ export function listTransactions(document: BusinessDocument, invoice: Invoice): 
 function calculateHeldDeposit(document: BusinessDocument, job: Job, date: string): number {
   const invoice = findRecord(document.invoices, job.invoiceId);
   if (invoice && invoice.issueDate <= date) return 0;
-  const isRecorded = (record: DatedRecord) => record.date <= date;
-  return (
-    sumAmounts(getJobDeposits(document.payments, job.id).filter(isRecorded)) -
-    sumAmounts(getJobDepositRefunds(document.refunds, job.id).filter(isRecorded))
-  );
+  const ledger = getDepositLedger(document, job.id);
+  return calculateNetAmount(filterLedger(ledger, (entry) => entry.date <= date));
 }
 
 /** When no record is dated after range.to, closingBalance equals calculateCustomerBalance. */
@@ -113,7 +110,10 @@ export function calculateStatement(
   const entries = transactions
     .filter(({ date }) => isInRange(date, range))
     .sort(compareByDate)
-    .map((transaction) => ({ ...transaction, balance: (balance += transaction.amount) }));
+    .map((transaction) => {
+      balance += transaction.amount;
+      return { ...transaction, balance };
+    });
 
   const heldDeposit = sumBy(getCustomerJobs(document.jobs, customerId), (job) =>
     calculateHeldDeposit(document, job, range.to),

@@ -3,8 +3,9 @@ import type { BillingErrors } from './billing-errors';
 import type { CommonErrors } from './common-errors';
 import type { CsvErrors } from './csv-errors';
 import type { ExpenseErrors } from './expense-errors';
-import type { FleetErrors } from './fleet-errors';
+import type { ItemErrors } from './item-errors';
 import type { JobErrors } from './job-errors';
+import type { PriceListErrors } from './price-list-errors';
 import type { ProfileErrors } from './profile-errors';
 import type { QuoteErrors } from './quote-errors';
 
@@ -14,14 +15,15 @@ export type ErrorDetails = BackupErrors &
   CommonErrors &
   CsvErrors &
   ExpenseErrors &
-  FleetErrors &
+  ItemErrors &
   JobErrors &
+  PriceListErrors &
   ProfileErrors &
   QuoteErrors;
 
 export type ErrorCode = keyof ErrorDetails;
 
-/** A rejected operation. The message is for developers; lib/error-messages words it for users. */
+/** A rejected operation. message is for developers; the user's text is in lib/error-messages. */
 export class DomainError<Code extends ErrorCode = ErrorCode> extends Error {
   override readonly name = 'DomainError';
   readonly code: Code;

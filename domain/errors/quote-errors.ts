@@ -6,6 +6,4 @@ export interface QuoteErrors {
   quoteHasNoLines: NoDetails;
   quoteNotConvertible: NoDetails;
   quoteNotDraft: NoDetails;
-  priceNameTaken: { name: string };
-  priceListFull: { maxCount: number };
 }

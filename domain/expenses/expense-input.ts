@@ -1,6 +1,6 @@
 import * as z from 'zod';
-
 import { getDatePart } from '../dates';
+import { findOnlyActiveId } from '../fleet/resources';
 import { findRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import { disposalDetailsSchema, type Expense, expenseSchema } from '../schemas/expense';
@@ -50,12 +50,10 @@ export function getNewExpenseInput(
   { id, today, jobId }: { id: string; today: string; jobId?: string },
 ): Omit<ExpenseInput, 'amount'> {
   const job = findRecord(document.jobs, jobId);
-  const activeTrucks = document.trucks.filter(({ active }) => active);
-  const onlyTruck = activeTrucks.length === 1 ? activeTrucks[0] : undefined;
   const trip = {
     id,
     date: job ? getDatePart(job.start) : today,
-    truckId: job?.truckId ?? onlyTruck?.id ?? null,
+    truckId: job?.truckId ?? findOnlyActiveId(document.trucks),
   };
   return {
     ...trip,

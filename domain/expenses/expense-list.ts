@@ -2,7 +2,7 @@ import { groupBy, sumAmounts } from '../aggregation';
 import { getMonthPart } from '../dates';
 import { memoizeByIdentity } from '../memoize';
 import type { Expense, ExpenseCategory } from '../schemas/expense';
-import { compareByDate } from '../sorting';
+import { sortNewestFirst } from '../sorting';
 
 /** A null field matches every expense. */
 export interface ExpenseFilter {
@@ -16,16 +16,14 @@ export interface MonthTotal {
   amount: number;
 }
 
-const sortNewestFirst = memoizeByIdentity((expenses: readonly Expense[]) =>
-  [...expenses].sort(compareByDate).reverse(),
-);
+const getSortedExpenses = memoizeByIdentity(sortNewestFirst<Expense>);
 
 /** Lists the matching expenses newest first, with each month's total before its expenses. */
 export function listExpensesByMonth(
   expenses: readonly Expense[],
   { category, truckId }: ExpenseFilter,
 ): (Expense | MonthTotal)[] {
-  const matches = sortNewestFirst(expenses).filter(
+  const matches = getSortedExpenses(expenses).filter(
     (expense) =>
       (!category || expense.category === category) && (!truckId || expense.truckId === truckId),
   );

@@ -1,6 +1,6 @@
 import { sumAmounts } from '../aggregation';
 import { DomainError } from '../errors/domain-error';
-import { findRecord, getRecord, removeRecord, upsertRecord } from '../records';
+import { assertRecordExists, findRecord, removeRecord, upsertRecord } from '../records';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import { sumItemFees } from './disposal-jobs';
@@ -9,7 +9,8 @@ import { createEvenShares, type JobShare } from './shares';
 
 function createShares(document: BusinessDocument, input: ExpenseInput): JobShare[] {
   const { amount, shareAmounts } = input;
-  const jobIds = getSelectedJobIds(document, input).map((id) => getRecord(document.jobs, id).id);
+  const jobIds = getSelectedJobIds(document, input);
+  for (const jobId of jobIds) assertRecordExists(document.jobs, jobId);
   if (shareAmounts.length === 0) return createEvenShares(amount, jobIds);
 
   const shares = jobIds.map((jobId, index) => ({ jobId, amount: shareAmounts[index] ?? 0 }));
@@ -30,8 +31,8 @@ function createDisposalDetails(document: BusinessDocument, input: ExpenseInput) 
 }
 
 export const saveExpense: Rule<ExpenseInput> = (document, input) => {
-  const { id, date, category, amount, note, receiptUri } = input;
-  const truckId = input.truckId && getRecord(document.trucks, input.truckId).id;
+  const { id, date, category, amount, truckId, note, receiptUri } = input;
+  if (truckId) assertRecordExists(document.trucks, truckId);
   const disposal = category === 'disposal' ? createDisposalDetails(document, input) : null;
   const expense = { id, date, category, amount, truckId, note, receiptUri, disposal };
   return { ...document, expenses: upsertRecord(document.expenses, expense) };

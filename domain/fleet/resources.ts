@@ -1,4 +1,4 @@
-import type { Identified } from '../records';
+import { findRecord, type Identified } from '../records';
 
 /** A truck or a crew member: a record that jobs are assigned to. */
 export interface Resource extends Identified {
@@ -25,6 +25,16 @@ export function getSelectableResources<Item extends Resource>(
   assignedIds: readonly (string | null)[],
 ): Item[] {
   return sortResources(resources.filter(({ id, active }) => active || assignedIds.includes(id)));
+}
+
+export function isResourceActive(resources: readonly Resource[], id: string | null): boolean {
+  return findRecord(resources, id)?.active ?? false;
+}
+
+/** Null when none or several of resources are active. */
+export function findOnlyActiveId(resources: readonly Resource[]): string | null {
+  const [firstResource, secondResource] = resources.filter(({ active }) => active);
+  return firstResource && !secondResource ? firstResource.id : null;
 }
 
 export function formatResourceName({ name, active }: Resource): string {

@@ -1,6 +1,6 @@
 import { addDays } from '../dates';
 import type { Truck } from '../schemas/fleet';
-import { compareStrings } from '../sorting';
+import { compareByDueDate } from '../sorting';
 
 export const RENEWAL_NOTICE_DAYS = 30;
 
@@ -19,7 +19,7 @@ export function getRenewals(trucks: readonly Truck[]): TruckRenewal[] {
       renewals.push({ truck, kind: 'registration', dueDate: registrationDueDate });
     if (insuranceDueDate) renewals.push({ truck, kind: 'insurance', dueDate: insuranceDueDate });
   }
-  return renewals.sort((left, right) => compareStrings(left.dueDate, right.dueDate));
+  return renewals.sort(compareByDueDate);
 }
 
 /** The renewals of active trucks that are past due or due within RENEWAL_NOTICE_DAYS. */

@@ -1,8 +1,14 @@
 import * as z from 'zod';
-
 import { assertNotFutureDate } from '../billing/date-checks';
 import { DomainError } from '../errors/domain-error';
-import { findRecord, getRecord, removeRecord, updateRecord, upsertRecord } from '../records';
+import {
+  assertRecordExists,
+  findRecord,
+  getRecord,
+  removeRecord,
+  updateRecord,
+  upsertRecord,
+} from '../records';
 import type { Rule } from '../rule';
 import { amountSchema, dateSchema, idSchema } from '../schemas/fields';
 import { type HaulItem, haulItemSchema, type ItemFate } from '../schemas/haul-item';
@@ -37,7 +43,7 @@ export function isSellableFate(fate: ItemFate): boolean {
 }
 
 export const saveItem: Rule<ItemInput> = (document, input) => {
-  const { id: jobId } = getRecord(document.jobs, input.jobId);
+  assertRecordExists(document.jobs, input.jobId);
   const storedItem = findRecord(document.haulItems, input.id);
   if (storedItem?.sold && input.fate !== storedItem.fate && !isSellableFate(input.fate)) {
     throw new DomainError(
@@ -46,7 +52,7 @@ export const saveItem: Rule<ItemInput> = (document, input) => {
       {},
     );
   }
-  const item = { ...UNSOLD_FIELDS, ...storedItem, ...input, jobId };
+  const item = { ...UNSOLD_FIELDS, ...storedItem, ...input };
   return { ...document, haulItems: upsertRecord(document.haulItems, item) };
 };
 
@@ -79,7 +85,7 @@ export const markItemUnsold: Rule<{ itemId: string }> = (document, { itemId }) =
   haulItems: updateRecord(document.haulItems, itemId, UNSOLD_FIELDS),
 });
 
-/** Puts back an earlier version of an item, for Undo. */
+/** Stores an earlier version of an item, for Undo. */
 export const restoreItem: Rule<HaulItem> = (document, item) => ({
   ...document,
   haulItems: upsertRecord(document.haulItems, item),

@@ -1,14 +1,21 @@
 import { createGroupLookup } from '../aggregation';
-import { addDays, addMonths, countDaysBetween, getDatePart, getTimePart } from '../dates';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  countMonthsBetween,
+  getDatePart,
+  getTimePart,
+} from '../dates';
 import type { Job, JobStatus, SeriesInterval } from '../schemas/job';
-import { compareStrings } from '../sorting';
+import { compareByStart } from '../sorting';
 
 /** Whether a change applies to one visit, or also to the later visits of its series. */
 export type SeriesScope = 'single' | 'following';
 
 const getSeriesJobs = createGroupLookup<Job>((job) => job.seriesId);
 
-/** Each date is an offset from firstDate, so a 31st returns after a shorter month. */
+/** Each date is an offset from firstDate, so a shorter month clamps only its own visit. */
 export function getVisitDates(
   firstDate: string,
   interval: SeriesInterval,
@@ -24,24 +31,18 @@ export function getVisitDates(
 /** Every visit of the series in date order. Empty for a job that does not repeat. */
 export function getVisits(jobs: readonly Job[], { seriesId }: Job): Job[] {
   if (seriesId === null) return [];
-  return [...getSeriesJobs(jobs, seriesId)].sort((left, right) =>
-    compareStrings(left.start, right.start),
-  );
+  return [...getSeriesJobs(jobs, seriesId)].sort(compareByStart);
 }
 
 export function getLaterVisits(jobs: readonly Job[], job: Job, status: JobStatus): Job[] {
   return getVisits(jobs, job).filter((visit) => visit.start > job.start && visit.status === status);
 }
 
-function getMonthIndex(date: string): number {
-  return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
-}
-
 function getMovedVisitDate(visit: Job, previousDate: string, nextDate: string): string {
   const visitDate = getDatePart(visit.start);
   if (previousDate === nextDate) return visitDate;
   return visit.seriesInterval === 'monthly'
-    ? addMonths(nextDate, getMonthIndex(visitDate) - getMonthIndex(previousDate))
+    ? addMonths(nextDate, countMonthsBetween(previousDate, visitDate))
     : addDays(visitDate, countDaysBetween(previousDate, nextDate));
 }
 

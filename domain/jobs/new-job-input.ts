@@ -1,6 +1,7 @@
 import { DEFAULT_JOB_DURATION_MIN } from '@/constants/defaults';
 import { getDefaultTax } from '../customers/customer-terms';
 import { addDays, addMinutes, getDatePart, getTimePart } from '../dates';
+import { findOnlyActiveId, isResourceActive } from '../fleet/resources';
 import { findRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Job } from '../schemas/job';
@@ -41,8 +42,8 @@ function getCopiedFields(document: BusinessDocument, job: Job): Partial<JobInput
     address: job.address,
     durationMin: job.durationMin,
     arrivalWindowMin: job.arrivalWindowMin,
-    truckId: findRecord(trucks, job.truckId)?.active ? job.truckId : null,
-    crewIds: job.crewIds.filter((id) => findRecord(crewMembers, id)?.active),
+    truckId: isResourceActive(trucks, job.truckId) ? job.truckId : null,
+    crewIds: job.crewIds.filter((id) => isResourceActive(crewMembers, id)),
     lines: getJobPricing(document, job).lines.filter((line) => !isFeeLine(line)),
     notes: job.notes,
   };
@@ -57,7 +58,6 @@ export function getNewJobInput(
   const quote = findRecord(document.quotes, prefill.quoteId);
   const copiedJob = findRecord(document.jobs, prefill.copiedJobId);
   const customer = findRecord(document.customers, (quote ?? copiedJob ?? prefill).customerId);
-  const [firstTruck, secondTruck] = document.trucks.filter(({ active }) => active);
   const start = suggestStart(currentMinute, prefill.date);
 
   return {
@@ -69,7 +69,7 @@ export function getNewJobInput(
     time: prefill.time ?? start.time,
     durationMin: DEFAULT_JOB_DURATION_MIN,
     arrivalWindowMin: 0,
-    truckId: prefill.truckId ?? (firstTruck && !secondTruck ? firstTruck.id : null),
+    truckId: prefill.truckId ?? findOnlyActiveId(document.trucks),
     crewIds: suggestCrewIds(document, prefill.truckId, start.date),
     lines: [],
     discount: 0,

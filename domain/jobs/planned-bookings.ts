@@ -1,6 +1,6 @@
+import { getChangedFields } from '../record-changes';
 import { findRecord } from '../records';
 import type { Job } from '../schemas/job';
-import { getChangedFields } from './job-changes';
 import type { Booking } from './job-conflicts';
 import { getPlannedDates, type JobInput } from './job-input';
 import { getLaterVisits, getMovedVisitStart } from './job-series';
@@ -12,7 +12,7 @@ type BookingInput = Omit<Booking, 'start'> &
 function getMovedBookings(jobs: readonly Job[], booking: Booking): Booking[] {
   const job = findRecord(jobs, booking.id);
   if (!job) return [];
-  const changes = getChangedFields(job, booking);
+  const changes = getChangedFields<Job>(job, booking);
   if (Object.keys(changes).length === 0) return [];
   return getLaterVisits(jobs, job, 'scheduled').map((visit) => ({
     ...visit,

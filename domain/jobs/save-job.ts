@@ -1,12 +1,13 @@
 import { getDatePart, getTimePart } from '../dates';
 import { DomainError } from '../errors/domain-error';
 import { markQuoteConverted } from '../quotes/quote-status';
-import { findRecord, getRecord } from '../records';
+import { getChangedFields } from '../record-changes';
+import { assertRecordExists, findRecord, getRecord } from '../records';
 import type { Rule, RuleContext } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import type { Job, SeriesInterval } from '../schemas/job';
 import { assertValidPricing } from '../totals';
-import { getChangedFields, replaceJobs, updateJob } from './job-changes';
+import { replaceJobs, updateJob } from './job-changes';
 import type { JobInput } from './job-input';
 import { assertCustomerUnlocked, assertNotInvoiced } from './job-locks';
 import { getPricingFields } from './job-pricing';
@@ -85,7 +86,7 @@ function startSeries(
 export const saveJob: Rule<JobInput & { scope?: SeriesScope }> = (document, input, context) => {
   const { date, time, repeat, visitCount, scope = 'single', ...otherFields } = input;
   const fields = { ...otherFields, start: `${date}T${time}` };
-  getRecord(document.customers, fields.customerId);
+  assertRecordExists(document.customers, fields.customerId);
   assertValidPricing(fields);
 
   const job = findRecord(document.jobs, fields.id);

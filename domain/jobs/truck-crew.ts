@@ -1,5 +1,5 @@
+import { isResourceActive } from '../fleet/resources';
 import { getJobsOnDate } from '../indexes';
-import { findRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { JobInput } from './job-input';
 import { isJobBooked } from './job-status';
@@ -11,10 +11,10 @@ export function suggestCrewIds(
   date: string,
 ): string[] {
   if (!truckId) return [];
-  const crewedJob = getJobsOnDate(jobs, date).findLast(
+  const jobWithCrew = getJobsOnDate(jobs, date).findLast(
     (job) => job.truckId === truckId && job.crewIds.length > 0 && isJobBooked(job),
   );
-  return crewedJob?.crewIds.filter((id) => findRecord(crewMembers, id)?.active) ?? [];
+  return jobWithCrew?.crewIds.filter((id) => isResourceActive(crewMembers, id)) ?? [];
 }
 
 /** Keeps crewIds unless it is empty or is the suggestion for previousTruckId. */

@@ -35,6 +35,6 @@ export function getPriceList({ priceList, profile }: BusinessDocument): PriceLis
   return priceList ?? (profile.currency === 'USD' ? US_PRICE_LIST : BLANK_PRICE_LIST);
 }
 
-export function usesSuggestedPrices(document: BusinessDocument): boolean {
-  return getPriceList(document) === US_PRICE_LIST && document.priceList === null;
+export function usesSuggestedPrices({ priceList, profile }: BusinessDocument): boolean {
+  return priceList === null && profile.currency === 'USD';
 }

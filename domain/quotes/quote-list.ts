@@ -11,7 +11,7 @@ export type QuoteFilter = QuoteStatus | 'all';
 
 const searchQuotes = createRecordSearch<Quote>(({ number }) => number);
 
-const sortNewestFirst = memoizeByIdentity((quotes: readonly Quote[]) =>
+const getSortedQuotes = memoizeByIdentity((quotes: readonly Quote[]) =>
   [...quotes].sort((left, right) => compareStrings(left.createdAt, right.createdAt)).reverse(),
 );
 
@@ -25,7 +25,7 @@ export function listQuotes(
   { quotes, customers }: Pick<BusinessDocument, 'quotes' | 'customers'>,
   { filter, query, today }: { filter: QuoteFilter; query: string; today: string },
 ): readonly Quote[] {
-  return filterQuotes(searchQuotes(sortNewestFirst(quotes), customers, query), filter, today);
+  return filterQuotes(searchQuotes(getSortedQuotes(quotes), customers, query), filter, today);
 }
 
 /** The count and total of the sent quotes that have no answer and have not expired. */

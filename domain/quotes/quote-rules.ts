@@ -2,6 +2,7 @@ import { isExemptSale } from '../customers/customer-terms';
 import { toDateString } from '../dates';
 import { DomainError } from '../errors/domain-error';
 import { formatDocumentNumber, QUOTE_PREFIX } from '../numbering';
+import { mergeChanges } from '../record-changes';
 import { findRecord, getRecord, removeRecord, upsertRecord } from '../records';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
@@ -30,16 +31,13 @@ function addQuote(document: BusinessDocument, input: IdentifiedInput, now: Date)
   };
 }
 
-function applyChanges(quote: Quote, input: QuoteInput): Quote {
-  const nextQuote = { ...quote, ...input };
-  // An imported backup may store 'expired', which would otherwise outlast a new validUntil.
-  if (quote.status === 'expired' && input.validUntil > quote.validUntil) nextQuote.status = 'sent';
-  if (invalidatesSignature(quote, input)) {
-    nextQuote.signature = null;
-    // The customer has not seen the new offer.
-    nextQuote.status = 'draft';
-  }
-  return nextQuote;
+function editQuote(quote: Quote, input: QuoteInput): Quote {
+  // The customer has not seen the new prices, so the quote is a draft again.
+  if (invalidatesSignature(quote, input))
+    return { ...quote, ...input, signature: null, status: 'draft' };
+  // An imported backup may store 'expired', which would otherwise override a later validUntil.
+  const isExtended = quote.status === 'expired' && input.validUntil > quote.validUntil;
+  return isExtended ? { ...quote, ...input, status: 'sent' } : mergeChanges(quote, input);
 }
 
 /** Adds a draft with the next number, or updates the quote that has input.id. */
@@ -53,8 +51,8 @@ export const saveQuote: Rule<IdentifiedInput> = (document, input, { now }) => {
   if (!quote) return addQuote(document, fields, now);
 
   assertNotConverted(quote);
-  const nextQuote = applyChanges(quote, fields);
-  if (JSON.stringify(nextQuote) === JSON.stringify(quote)) return document;
+  const nextQuote = editQuote(quote, fields);
+  if (nextQuote === quote) return document;
   return { ...document, quotes: upsertRecord(document.quotes, nextQuote) };
 };
 

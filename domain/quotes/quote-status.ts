@@ -5,9 +5,13 @@ import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
 import type { Quote, QuoteStatus } from '../schemas/quote';
 
+export function isUnansweredStatus(status: QuoteStatus): boolean {
+  return status === 'draft' || status === 'sent';
+}
+
 /** The stored status, or 'expired' for a draft or sent quote past its validUntil. */
 export function getQuoteStatus({ status, validUntil }: Quote, today: string): QuoteStatus {
-  return (status === 'draft' || status === 'sent') && today > validUntil ? 'expired' : status;
+  return isUnansweredStatus(status) && today > validUntil ? 'expired' : status;
 }
 
 export function isConvertibleStatus(status: QuoteStatus): boolean {

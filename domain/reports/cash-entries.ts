@@ -1,12 +1,17 @@
-import { sumBy } from '../aggregation';
-import { getDepositLedger, getInvoiceLedger, isPayment } from '../billing/ledger';
+import {
+  calculateNetAmount,
+  filterLedger,
+  getDepositLedger,
+  getInvoiceLedger,
+  isPayment,
+  type LedgerEntry,
+} from '../billing/ledger';
 import { findTargetInvoice } from '../billing/payment-targets';
 import { type DateRange, isInRange } from '../dates';
 import { findRecord, getRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice } from '../schemas/invoice';
 import type { Job } from '../schemas/job';
-import type { Payment, Refund } from '../schemas/payment';
 import { compareByDate } from '../sorting';
 import type { ReportEntry } from './figures';
 import { calculateTaxWithin, getSaleTotals, isInvoice } from './sale-totals';
@@ -20,28 +25,24 @@ export interface SaleEntry extends ReportEntry {
 
 export interface CashEntry extends SaleEntry {
   type: 'payment' | 'refund';
-  record: Payment | Refund;
+  record: LedgerEntry;
   job: Job | undefined;
 }
 
-export function getSale(document: BusinessDocument, record: Payment | Refund): Invoice | Job {
+export function getSale(document: BusinessDocument, record: LedgerEntry): Invoice | Job {
   return findTargetInvoice(document, record) ?? getRecord(document.jobs, record.jobId ?? '');
 }
 
-function sumAmountsBefore(records: readonly (Payment | Refund)[], date: string): number {
-  return sumBy(records, (record) => (record.date < date ? record.amount : 0));
-}
-
 function calculateNetPaidBefore(document: BusinessDocument, sale: Invoice | Job, date: string) {
-  const { payments, refunds } = isInvoice(sale)
+  const ledger = isInvoice(sale)
     ? getInvoiceLedger(document, sale)
     : getDepositLedger(document, sale.id);
-  return sumAmountsBefore(payments, date) - sumAmountsBefore(refunds, date);
+  return calculateNetAmount(filterLedger(ledger, (entry) => entry.date < date));
 }
 
-export function listCashRecords({ payments, refunds }: BusinessDocument, range: DateRange) {
-  const isDatedInRange = ({ date }: Payment | Refund) => isInRange(date, range);
-  return [...payments.filter(isDatedInRange), ...refunds.filter(isDatedInRange)];
+export function listCashRecords(document: BusinessDocument, range: DateRange): LedgerEntry[] {
+  const { payments, refunds } = filterLedger(document, ({ date }) => isInRange(date, range));
+  return [...payments, ...refunds];
 }
 
 /**

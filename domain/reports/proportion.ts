@@ -10,6 +10,6 @@ export function calculateProportion(value: number, numerator: number, denominato
   return Number((2n * product + half) / (2n * divisor));
 }
 
-export function calculatePercent(part: number, whole: number): number {
-  return calculateProportion(100, part, whole);
+export function calculatePercent(numerator: number, denominator: number): number {
+  return calculateProportion(100, numerator, denominator);
 }

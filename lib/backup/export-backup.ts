@@ -12,7 +12,7 @@ interface ExportRequest {
   document: BusinessDocument;
   /** Ids of the files of planBackup to export. */
   fileIds: readonly string[];
-  /** Null hands each file to the share sheet. */
+  /** Null sends each file to the share sheet. */
   directory: PickedDirectory | null;
   onProgress: ProgressListener;
   /** Called after each file, so that a later failure does not lose the earlier exports. */

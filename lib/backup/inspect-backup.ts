@@ -6,7 +6,7 @@ import type { FileDirectory } from '@/services/files';
 import type { PickedFile } from '@/services/pickers';
 
 import { parseDocument } from '../storage/parse-document';
-import { visitRecordBatches } from '../storage/record-batches';
+import { processRecordBatches } from '../storage/record-batches';
 import { type ProgressListener, scaleProgress, yieldToUi } from '../yield-to-ui';
 import { type BackupImage, isValidImage } from './backup-format';
 import { assertFileSize, readBackupFile } from './read-backup-file';
@@ -55,7 +55,7 @@ async function parseConsistentDocument(
 ) {
   const document = await parseDocument(fields, scaleProgress(onProgress, 0, 2));
   const assertConsistentRecord = createRecordChecker(document);
-  await visitRecordBatches(
+  await processRecordBatches(
     document,
     ({ collectionName, startIndex, records }) =>
       records.forEach((_record, offset) =>
@@ -78,6 +78,10 @@ async function inspectFile(file: PickedFile, onProgress: ProgressListener) {
   };
 }
 
+function isNewer(records: BackupRecords, otherRecords: BackupRecords | null): boolean {
+  return !otherRecords || Date.parse(records.createdAt) > Date.parse(otherRecords.createdAt);
+}
+
 /** Validates files one at a time and writes nothing. Of several record files, the newest is used. */
 export async function inspectBackup({
   files,
@@ -93,12 +97,7 @@ export async function inspectBackup({
     await yieldToUi();
     const content = await inspectFile(file, scaleProgress(onProgress, index, files.length));
     imageNamesByFile.set(file, content.imageNames);
-    if (
-      content.records &&
-      (!records || Date.parse(content.records.createdAt) > Date.parse(records.createdAt))
-    ) {
-      records = content.records;
-    }
+    if (content.records && isNewer(content.records, records)) records = content.records;
   }
 
   const document = records?.document ?? currentDocument;

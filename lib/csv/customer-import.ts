@@ -1,12 +1,12 @@
 import type { ImportedCustomer } from '@/domain/customers/customer-import';
 import { DomainError } from '@/domain/errors/domain-error';
 import { type ProgressListener, scaleProgress } from '@/lib/yield-to-ui';
+import { processItems } from '../batches';
 import { type ColumnMapping, detectColumnMapping, hasNameColumn } from './import/column-mapping';
 import { type CsvTable, readCsvTable } from './import/csv-table';
 import { createRowGrouper, mergeRows } from './import/customer-merger';
 import { createRowReader } from './import/row-reader';
 import { findLengthSkipReason, findRowSkipReason, type SkipReason } from './import/skip-reasons';
-import { processInBatches } from './process-in-batches';
 
 export interface SkippedRow {
   rowNumber: number;
@@ -47,7 +47,7 @@ export async function extractCustomers(
     result.skippedRows.push({ rowNumber, reason, excerpt: text.slice(0, EXCERPT_LENGTH) });
   }
 
-  await processInBatches(
+  await processItems(
     rows,
     ({ rowNumber, cells }) => {
       const values = readRow(cells);
@@ -58,13 +58,16 @@ export async function extractCustomers(
     scaleProgress(onProgress, 0, 2),
   );
 
-  await processInBatches(
+  await processItems(
     grouper.listGroups(),
     (group) => {
       const { name, rowNumber: firstRowNumber } = group[0];
       const customer = mergeRows(name, group);
       const reason = findLengthSkipReason(customer);
-      if (reason) return group.forEach(({ rowNumber }) => skipRow(rowNumber, reason, name));
+      if (reason) {
+        for (const { rowNumber } of group) skipRow(rowNumber, reason, name);
+        return;
+      }
       result.customers.push(customer);
       for (const { rowNumber } of group.slice(1)) {
         result.mergedRows.push({ rowNumber, firstRowNumber, name });

@@ -1,14 +1,14 @@
 import { DomainError, type ErrorCode, type ErrorDetails } from '@/domain/errors/domain-error';
 import type { Formatter } from '@/domain/formatter';
-
 import { backupMessages } from './backup-messages';
 import { billingMessages } from './billing-messages';
 import { commonMessages } from './common-messages';
 import { csvMessages } from './csv-messages';
 import { expenseMessages } from './expense-messages';
-import { fleetMessages } from './fleet-messages';
+import { itemMessages } from './item-messages';
 import { jobMessages } from './job-messages';
 import type { MessageTable } from './message-table';
+import { priceListMessages } from './price-list-messages';
 import { profileMessages } from './profile-messages';
 import { quoteMessages } from './quote-messages';
 
@@ -18,8 +18,9 @@ const messages: MessageTable<ErrorDetails> = {
   ...commonMessages,
   ...csvMessages,
   ...expenseMessages,
-  ...fleetMessages,
+  ...itemMessages,
   ...jobMessages,
+  ...priceListMessages,
   ...profileMessages,
   ...quoteMessages,
 };

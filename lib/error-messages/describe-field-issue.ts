@@ -4,7 +4,7 @@ import type { NumberTextProblem } from '@/domain/text/number-text';
 
 const limitFormat = new Intl.NumberFormat();
 
-/** Words a failed schema check for the field under which it is shown. */
+/** Returns the user's text for a failed schema check, which is shown under its field. */
 export const describeFieldIssue: z.core.$ZodErrorMap = (issue) => {
   if (issue.input === '' || issue.input === null || issue.input === undefined) {
     return 'Please fill this in.';

@@ -8,6 +8,4 @@ export const quoteMessages: MessageTable<QuoteErrors> = {
   quoteHasNoLines: () => 'Choose a load size or add a line first.',
   quoteNotConvertible: () => 'Only a sent or accepted quote can become a job.',
   quoteNotDraft: () => 'Only a draft can be deleted.',
-  priceNameTaken: ({ name }) => `“${name}” is already in your price book.`,
-  priceListFull: ({ maxCount }) => `You can have up to ${maxCount}. Delete one to add another.`,
 };

@@ -1,10 +1,12 @@
+import { getDigits } from '@/domain/text/phone-number';
+
 /** Separates a number from an extension, a label or a second number. */
 const PHONE_DELIMITER = /[a-z,;#]|\s\/\s/i;
 
 /** The digits and leading `+` of the first number in phone. Empty when phone has no digit. */
 export function getDialableNumber(phone: string): string {
   const firstNumber = phone.split(PHONE_DELIMITER).find((part) => /\d/.test(part)) ?? '';
-  return (/^\D*\+/.test(firstNumber) ? '+' : '') + firstNumber.replace(/\D/g, '');
+  return (/^\D*\+/.test(firstNumber) ? '+' : '') + getDigits(firstNumber);
 }
 
 export function createCallUrl(phone: string): string {

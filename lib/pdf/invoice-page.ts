@@ -1,4 +1,5 @@
 import { calculateInvoiceBalance } from '@/domain/billing/balances';
+import { getBillToName } from '@/domain/billing/bill-to-name';
 import {
   getInvoiceDisplayStatus,
   INVOICE_STATUS_LABELS,
@@ -17,7 +18,7 @@ import type { PageBadge, PageContent } from './page';
 import { renderPaymentOptions } from './payment-options';
 import type { PdfContext } from './pdf-context';
 import { renderLines, renderPricingAmounts } from './pricing-sections';
-import { renderAmount, renderFacts, renderProse, renderSummary } from './sections';
+import { renderAmount, renderFieldPanel, renderSummary, renderTextSection } from './sections';
 
 /** A new invoice has no badge: its balance due says the same. */
 const BADGE_TONES: Record<InvoiceDisplayStatus, PageBadge['tone'] | null> = {
@@ -68,7 +69,7 @@ export async function createInvoicePage(
   const { formatAmount, formatDate } = formatter;
   const invoice = getRecord(document.invoices, invoiceId);
   const job = findRecord(document.jobs, invoice.jobId);
-  const billToName = invoice.billToName || getRecord(document.customers, invoice.customerId).name;
+  const billToName = getBillToName(document, invoice);
   const balance = calculateInvoiceBalance(document, invoice);
   const status = getInvoiceDisplayStatus(invoice, today);
   const tone = BADGE_TONES[status];
@@ -79,7 +80,7 @@ export async function createInvoicePage(
     subheading: invoice.number,
     badge: tone ? { label: INVOICE_STATUS_LABELS[status], tone } : undefined,
     body: [
-      renderFacts([
+      renderFieldPanel([
         { label: 'Bill to', value: billToName, detail: invoice.billToAddress },
         { label: 'Pickup', value: job && formatDate(getDatePart(job.start)), detail: job?.address },
         { label: 'Issued', value: formatDate(invoice.issueDate) },
@@ -96,7 +97,7 @@ export async function createInvoicePage(
         ],
         balance > 0 && (await renderPaymentOptions(document.profile)),
       ),
-      renderProse('Notes', invoice.notes),
+      renderTextSection('Notes', invoice.notes),
       job?.printsPhotos && (await renderPhotos(job.photos, context)),
     ],
   };

@@ -12,13 +12,6 @@ export type Markup = SafeMarkup;
 /** False, null and undefined render nothing, so that a part can be conditional. */
 export type Content = Markup | string | false | null | undefined | readonly Content[];
 
-function renderContent(content: Content): string {
-  if (!content) return '';
-  if (content instanceof SafeMarkup) return content.toString();
-  if (typeof content !== 'string') return content.map(renderContent).join('');
-  return content.replace(/[&<>"']/g, (character) => ENTITIES[character] ?? character);
-}
-
 const ENTITIES: Record<string, string> = {
   '&': '&amp;',
   '<': '&lt;',
@@ -26,6 +19,13 @@ const ENTITIES: Record<string, string> = {
   '"': '&quot;',
   "'": '&#39;',
 };
+
+function renderContent(content: Content): string {
+  if (!content) return '';
+  if (content instanceof SafeMarkup) return content.toString();
+  if (typeof content !== 'string') return content.map(renderContent).join('');
+  return content.replace(/[&<>"']/g, (character) => ENTITIES[character] ?? character);
+}
 
 /** A template tag that escapes every interpolated string. */
 export function markup(strings: TemplateStringsArray, ...contents: Content[]): Markup {

@@ -9,7 +9,7 @@ import { STYLES } from './styles';
 
 export interface PageBadge {
   label: string;
-  tone: 'neutral' | 'success' | 'warning' | 'danger' | 'info';
+  tone: 'neutral' | 'success' | 'warning' | 'danger';
 }
 
 /** What one kind of PDF puts on the shared page. */

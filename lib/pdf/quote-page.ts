@@ -8,7 +8,7 @@ import { markup } from './markup';
 import type { PageContent } from './page';
 import type { PdfContext } from './pdf-context';
 import { renderLines, renderPricingAmounts } from './pricing-sections';
-import { renderAmount, renderFacts, renderProse, renderSummary } from './sections';
+import { renderAmount, renderFieldPanel, renderTextSection, renderSummary } from './sections';
 
 async function renderSignature(signature: Signature, { images, formatter }: PdfContext) {
   const imageUri = await readImageDataUri(images, signature.imageUri);
@@ -35,7 +35,7 @@ export async function createQuotePage(quoteId: string, context: PdfContext): Pro
     subheading: quote.number,
     badge: signature ? { label: 'Signed', tone: 'success' } : undefined,
     body: [
-      renderFacts([
+      renderFieldPanel([
         { label: 'Prepared for', value: customer.name, detail: customer.address },
         {
           label: 'Pickup',
@@ -50,8 +50,8 @@ export async function createQuotePage(quoteId: string, context: PdfContext): Pro
         renderPricingAmounts(quote, formatter),
         renderAmount('Total', formatAmount(calculateTotals(quote).total), 'result'),
       ]),
-      renderProse('Notes', quote.notes),
-      renderProse('Terms', signature ? signature.terms : document.profile.quoteTerms),
+      renderTextSection('Notes', quote.notes),
+      renderTextSection('Terms', signature ? signature.terms : document.profile.quoteTerms),
       signature && (await renderSignature(signature, context)),
     ],
   };

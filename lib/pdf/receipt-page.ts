@@ -8,7 +8,7 @@ import type { Payment } from '@/domain/schemas/payment';
 import { markup } from './markup';
 import type { PageContent } from './page';
 import type { PdfContext } from './pdf-context';
-import { renderAmount, renderFacts, renderSummary, renderTable } from './sections';
+import { renderAmount, renderFieldPanel, renderSummary, renderTable } from './sections';
 
 /** The invoice that payment is for, or the job of a deposit that is not invoiced yet. */
 function describeSale(payment: Payment, { document, formatter }: PdfContext) {
@@ -48,7 +48,7 @@ export function createReceiptPage(paymentId: string, context: PdfContext): PageC
     subheading: formatDate(payment.date),
     badge: { label: 'Received', tone: 'success' },
     body: [
-      renderFacts([
+      renderFieldPanel([
         { label: 'Received from', value: customer.name, detail: customer.address },
         { label: 'Date', value: formatDate(payment.date) },
         { label: 'Method', value: PAYMENT_METHOD_LABELS[payment.method] },

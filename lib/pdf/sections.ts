@@ -1,23 +1,23 @@
 import { type Content, markup } from './markup';
 
-interface Fact {
+interface PanelField {
   label: string;
-  /** An empty value omits the fact, unless it has a detail. */
+  /** An empty value omits the field, unless it has a detail. */
   value: string | undefined;
-  /** A fact that has this key, such as one with an address, takes the spare width. */
+  /** A field that has this key, such as one with an address, takes the spare width. */
   detail?: string;
 }
 
 /** The tinted panel under the header. */
-export function renderFacts(facts: Fact[]) {
-  const columns = facts.map(
+export function renderFieldPanel(fields: PanelField[]) {
+  const columns = fields.map(
     ({ label, value, detail }) =>
       (value || detail) &&
       markup`<div class="${detail !== undefined && 'wide'}">
         <h3>${label}</h3><strong>${value}</strong><p>${detail}</p>
       </div>`,
   );
-  return markup`<section class="facts">${columns}</section>`;
+  return markup`<section class="field-panel">${columns}</section>`;
 }
 
 export interface Column<Row> {
@@ -40,7 +40,7 @@ export function renderTable<Row>(columns: Column<Row>[], rows: readonly Row[]) {
   return markup`<table><thead><tr>${labels}</tr></thead><tbody>${rows.map(renderRow)}</tbody></table>`;
 }
 
-/** A result is the boxed figure that the reader looks for first. */
+/** An emphasis of 'total' adds a rule above the amount, and 'result' draws a box around it. */
 export function renderAmount(label: string, value: string, emphasis?: 'total' | 'result') {
   return markup`<div class="amount ${emphasis}"><span>${label}</span> <span class="number">${value}</span></div>`;
 }
@@ -51,6 +51,6 @@ export function renderSummary(amounts: Content, aside?: Content) {
 }
 
 /** Renders nothing for an empty text. */
-export function renderProse(label: string, text: string) {
-  return text && markup`<section class="prose"><h3>${label}</h3><p>${text}</p></section>`;
+export function renderTextSection(label: string, text: string) {
+  return text && markup`<section class="text-section"><h3>${label}</h3><p>${text}</p></section>`;
 }

@@ -8,7 +8,7 @@ import { markup } from './markup';
 import type { PageContent } from './page';
 import { renderPaymentOptions } from './payment-options';
 import type { PdfContext } from './pdf-context';
-import { renderAmount, renderFacts, renderSummary, renderTable } from './sections';
+import { renderAmount, renderFieldPanel, renderSummary, renderTable } from './sections';
 
 interface StatementRow {
   date: string;
@@ -43,7 +43,7 @@ export async function createStatementPage(
     heading: 'Statement',
     subheading: formatPeriod(createPeriodFromRange(range), formatter),
     body: [
-      renderFacts([
+      renderFieldPanel([
         { label: 'Statement for', value: customer.name, detail: customer.address },
         { label: 'From', value: formatDate(range.from) },
         { label: 'To', value: formatDate(range.to) },

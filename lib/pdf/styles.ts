@@ -31,10 +31,9 @@ h1 { color: ${colors.primary}; font-size: 32px; line-height: 1.2; letter-spacing
 .success { color: ${colors.success}; background: ${colors['success-tint']}; }
 .warning { color: ${colors.warning}; background: ${colors['warning-tint']}; }
 .danger { color: ${colors.danger}; background: ${colors['danger-tint']}; }
-.info { color: ${colors.info}; background: ${colors['info-tint']}; }
 
-.facts { display: flex; flex-wrap: wrap; gap: 12px 26px; padding: 16px 18px; border-radius: 12px; background: ${PANEL_COLOR}; }
-.facts .wide { flex: 1 1 150px; }
+.field-panel { display: flex; flex-wrap: wrap; gap: 12px 26px; padding: 16px 18px; border-radius: 12px; background: ${PANEL_COLOR}; }
+.field-panel .wide { flex: 1 1 150px; }
 
 table { width: 100%; border-collapse: collapse; }
 th, td { padding: 9px 12px; text-align: left; vertical-align: top; }
@@ -59,10 +58,10 @@ td { border-bottom: 1px solid ${colors.border}; }
 .qr-code { flex: none; width: 100px; height: 100px; }
 .signature { display: block; max-width: 260px; max-height: 90px; margin: 4px 0; }
 .signer { max-width: 300px; padding-top: 5px; border-top: 1px solid ${colors.muted}; }
-section.prose { break-inside: auto; page-break-inside: auto; }
-.stop { display: grid; grid-template-columns: 30px 1fr 1fr; gap: 6px 16px; margin-top: 16px; padding-bottom: 16px; border-bottom: 1px solid ${colors.border}; }
-.stop-number { align-self: start; border: 2px solid ${colors.primary}; border-radius: 15px; line-height: 26px; text-align: center; }
-.stop-number, .stop-time { color: ${colors.primary}; font-weight: 700; }
+section.text-section { break-inside: auto; page-break-inside: auto; }
+.job { display: grid; grid-template-columns: 30px 1fr 1fr; gap: 6px 16px; margin-top: 16px; padding-bottom: 16px; border-bottom: 1px solid ${colors.border}; }
+.job-number { align-self: start; border: 2px solid ${colors.primary}; border-radius: 15px; line-height: 26px; text-align: center; }
+.job-number, .job-time { color: ${colors.primary}; font-weight: 700; }
 figure { display: inline-block; width: 33.3%; padding: 4px 8px 6px 0; vertical-align: top; }
 figure img { display: block; max-width: 100%; max-height: 220px; border-radius: 8px; }
 
@@ -75,8 +74,8 @@ figure img { display: block; max-width: 100%; max-height: 220px; border-radius: 
   .business h2 { font-size: 20px; }
   .heading { display: flex; flex-wrap: wrap; align-items: baseline; gap: 0 10px; max-width: none; text-align: left; }
   h1 { flex: 1 0 auto; font-size: 26px; }
-  .facts > div { flex: 1 1 40%; }
-  .facts .wide { flex-basis: 100%; }
+  .field-panel > div { flex: 1 1 40%; }
+  .field-panel .wide { flex-basis: 100%; }
   .totals { width: auto; }
   .aside:empty, thead, td:empty { display: none; }
   table, tbody { display: block; }
@@ -87,7 +86,7 @@ figure img { display: block; max-width: 100%; max-height: 220px; border-radius: 
   td.quantity { min-width: 0; text-align: left; }
   td[data-prefix]::before { content: attr(data-prefix) ' '; }
   td.number:last-child { margin-left: auto; color: inherit; font-weight: 600; }
-  .stop { grid-template-columns: 30px 1fr; }
-  .stop > :last-child { grid-column: 2; }
+  .job { grid-template-columns: 30px 1fr; }
+  .job > :last-child { grid-column: 2; }
   figure { width: 50%; }
 }`;

@@ -8,15 +8,15 @@ import {
 import { markup } from './markup';
 import type { PageContent } from './page';
 import type { PdfContext } from './pdf-context';
-import { renderFacts } from './sections';
+import { renderFieldPanel } from './sections';
 
 function renderEntry(entry: TruckScheduleEntry, index: number) {
   const { time, customerName, address, phone, crew, load, notes } = entry;
   const details = Object.entries({ Crew: crew, Load: load, Notes: notes });
-  return markup`<section class="stop">
-    <div class="stop-number">${String(index + 1)}</div>
+  return markup`<section class="job">
+    <div class="job-number">${String(index + 1)}</div>
     <div>
-      <strong class="stop-time">${time}</strong>
+      <strong class="job-time">${time}</strong>
       <strong>${customerName}</strong>
       <p>${address}</p>
       <p>${phone}</p>
@@ -35,7 +35,7 @@ export function createTruckSchedulePage(
     heading: 'Run sheet',
     subheading: formatter.formatDate(query.date),
     body: [
-      renderFacts([
+      renderFieldPanel([
         { label: 'Truck', value: truckName, detail: '' },
         { label: 'Day', value: dateText, detail: '' },
         { label: 'Booked', value: formatCount(entries.length, 'job') },

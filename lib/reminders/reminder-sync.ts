@@ -1,6 +1,6 @@
 import type { Formatter } from '@/domain/formatter';
 import { planReminders } from '@/domain/reminder-plan';
-import { setNotificationIds } from '@/domain/reminders/notification-ids';
+import { type NotificationIds, setNotificationIds } from '@/domain/reminders/notification-ids';
 import type { Rule } from '@/domain/rule';
 import type { BusinessDocument } from '@/domain/schemas/document';
 import type { Services } from '@/services/services';
@@ -16,7 +16,7 @@ interface DocumentStore {
   subscribe(listener: () => void): () => void;
 }
 
-/** Keeps the phone's reminders in step with the document. Returns the function that stops it. */
+/** Synchronizes the phone's reminders with the document. Returns the function that stops it. */
 export function startReminderSync(store: DocumentStore, services: Services, formatter: Formatter) {
   const scheduler = createReminderScheduler(services);
   const enqueueTask = createTaskQueue();
@@ -26,9 +26,15 @@ export function startReminderSync(store: DocumentStore, services: Services, form
   /** The last document that needs no reconciliation: one already seen, or one written here. */
   let handledDocument = store.getState().document;
 
+  const storeNotificationIds: Rule<NotificationIds> = (document, ids) => {
+    handledDocument = setNotificationIds(document, ids);
+    return handledDocument;
+  };
+
   async function reconcileReminders() {
     const reschedulesAll = shouldRescheduleAll;
-    isQueued = shouldRescheduleAll = false;
+    isQueued = false;
+    shouldRescheduleAll = false;
     const { document, commit } = store.getState();
     if (!document || isStopped) return;
 
@@ -37,16 +43,13 @@ export function startReminderSync(store: DocumentStore, services: Services, form
     const allowedPlan = permission === 'granted' ? plan : [];
     const ids = await scheduler.applyPlan(allowedPlan, document, { reschedulesAll });
     if (isStopped) return;
-    await commit(
-      (latestDocument) => (handledDocument = setNotificationIds(latestDocument, ids)),
-      null,
-    );
+    await commit(storeNotificationIds, ids);
   }
 
   function requestReconciliation() {
     if (isQueued) return;
     isQueued = true;
-    // A failure must not disturb the user's work. The next minute tries again.
+    // A failure is not reported, because the next minute's reconciliation retries.
     enqueueTask(reconcileReminders).catch(() => undefined);
   }
 

@@ -91,7 +91,7 @@ export function createDocumentStorage(store: KeyValueStore) {
     const replacedText = lastStored?.manifestText ?? (await store.getItem(MANIFEST_KEY));
     const replaced = lastStored?.manifest ?? tryParseManifest(replacedText);
     const replacedKeys = listChunkKeys(replaced);
-    // The library deletes a database that fails to open, and then no chunk can be reused.
+    // AsyncStorage deletes a database that fails to open, and then no chunk can be reused.
     const isIntact = subtractKeys(replacedKeys, existingKeys).length === 0;
 
     const plannedFields = planFields(document, lastStored && isIntact ? lastStored.fields : []);

@@ -22,7 +22,7 @@ async function readMarkedNames(directory: FileDirectory): Promise<Set<string>> {
   );
 }
 
-/** Rejects when any holder of images is unreadable, so that nothing is removed on a guess. */
+/** Rejects when a copy, the drafts or the previous save is unreadable, so nothing is removed. */
 async function excludeRetainedNames(
   names: string[],
   { keyValueStore }: Services,

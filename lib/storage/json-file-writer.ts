@@ -4,6 +4,8 @@ import { type ProgressListener, yieldToUi } from '../yield-to-ui';
 
 /** In UTF-16 code units. */
 const FLUSH_LENGTH = 1_000_000;
+/** In array elements. */
+const SLICE_LENGTH = 200;
 
 export type JsonFileWriter = ReturnType<typeof createJsonFileWriter>;
 
@@ -27,8 +29,6 @@ export function createJsonFileWriter(directory: FileDirectory, name: string) {
 
   return { writeText, flushText };
 }
-
-const SLICE_LENGTH = 200;
 
 /** Writes the equivalent of JSON.stringify(document), one slice of each array at a time. */
 export async function writeDocumentJson(

@@ -6,7 +6,7 @@ import { type BusinessDocument, documentSchema } from '@/domain/schemas/document
 
 import type { ProgressListener } from '../yield-to-ui';
 import { assertSupportedVersion } from './document-version';
-import { type RecordBatch, visitRecordBatches } from './record-batches';
+import { type RecordBatch, processRecordBatches } from './record-batches';
 
 /** Validates everything but the records, and returns a document with empty collections. */
 function parseEmptyDocument(fields: Record<string, unknown>): BusinessDocument {
@@ -44,7 +44,7 @@ export async function parseDocument(
   const document = parseEmptyDocument(fields);
   const collections = getCollectionNames(document).map((name) => [name, fields[name] ?? []]);
 
-  await visitRecordBatches(
+  await processRecordBatches(
     { ...document, ...Object.fromEntries(collections) },
     (batch) => (document[batch.collectionName] as unknown[]).push(...parseRecords(batch)),
     onProgress,

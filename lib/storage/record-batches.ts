@@ -1,9 +1,8 @@
 import { sumBy } from '@/domain/aggregation';
 import { type CollectionName, getCollectionNames } from '@/domain/backup/collections';
 import type { BusinessDocument } from '@/domain/schemas/document';
-import { type ProgressListener, yieldToUi } from '../yield-to-ui';
-
-const BATCH_LENGTH = 1_000;
+import { processBatches } from '../batches';
+import type { ProgressListener } from '../yield-to-ui';
 
 export interface RecordBatch {
   collectionName: CollectionName;
@@ -11,23 +10,20 @@ export interface RecordBatch {
   records: unknown[];
 }
 
-/** Calls visitBatch for consecutive records, and yields to the UI after every BATCH_LENGTH. */
-export async function visitRecordBatches(
+/** Calls processBatch for the batches of each collection, with one progress for all of them. */
+export async function processRecordBatches(
   document: BusinessDocument,
-  visitBatch: (batch: RecordBatch) => void,
+  processBatch: (batch: RecordBatch) => void,
   onProgress: ProgressListener,
 ): Promise<void> {
   const collectionNames = getCollectionNames(document);
   const totalCount = sumBy(collectionNames, (name) => document[name].length);
-  let visitedCount = 0;
+  let processedCount = 0;
   for (const collectionName of collectionNames) {
-    const collection = document[collectionName];
-    for (let startIndex = 0; startIndex < collection.length; startIndex += BATCH_LENGTH) {
-      const records = collection.slice(startIndex, startIndex + BATCH_LENGTH);
-      visitBatch({ collectionName, startIndex, records });
-      visitedCount += records.length;
-      onProgress(visitedCount / totalCount);
-      if (records.length === BATCH_LENGTH) await yieldToUi();
-    }
+    await processBatches<unknown>(document[collectionName], (records, startIndex) => {
+      processBatch({ collectionName, startIndex, records });
+      processedCount += records.length;
+      onProgress(processedCount / totalCount);
+    });
   }
 }

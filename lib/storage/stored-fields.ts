@@ -62,7 +62,7 @@ export async function assertValidChanges(
   ]);
   await parseDocument(Object.fromEntries(entries), onProgress).catch((cause: unknown) => {
     // The message of the DomainError would tell the user about a damaged backup file.
-    throw new Error(`the changes are invalid: ${String(cause)}`, { cause });
+    throw new Error(`changedRecords failed validation: ${String(cause)}`, { cause });
   });
 }
 

@@ -2,7 +2,7 @@ import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'exp
 
 import type { Haptics } from '../system';
 
-const PLAYERS = {
+const FEEDBACK_FUNCTIONS = {
   selection: selectionAsync,
   success: () => notificationAsync(NotificationFeedbackType.Success),
   error: () => notificationAsync(NotificationFeedbackType.Error),
@@ -10,5 +10,5 @@ const PLAYERS = {
 
 export const haptics: Haptics = {
   // A phone without a vibrator rejects, which must not fail the action.
-  playFeedback: (kind) => void PLAYERS[kind]().catch(() => undefined),
+  playFeedback: (kind) => void FEEDBACK_FUNCTIONS[kind]().catch(() => undefined),
 };

@@ -3,7 +3,7 @@ import { type MoneyFormat, toDecimalString } from '@/domain/money';
 import { getNumberSymbols, localizeDecimalMark } from '@/domain/text/number-text';
 import type { ProgressListener } from '@/lib/yield-to-ui';
 import type { FileDirectory } from '@/services/files';
-import { processInBatches } from '../process-in-batches';
+import { processItems } from '../../batches';
 import type { ExportCell, ExportTable } from './export-table';
 
 /** Excel reads UTF-8 only after this mark. It is written as bytes, which no bridge can strip. */
@@ -18,7 +18,8 @@ interface WriteOptions {
 }
 
 function formatCell(cell: ExportCell, { currency, locale }: MoneyFormat): string {
-  if (cell === null || typeof cell === 'string') return cell ?? '';
+  if (cell === null) return '';
+  if (typeof cell === 'string') return cell;
   const text = typeof cell === 'number' ? String(cell) : toDecimalString(cell.amount, currency);
   return localizeDecimalMark(text, locale);
 }
@@ -37,7 +38,7 @@ export async function writeCsvFile(
     });
 
   const lines = [formatLine(headers)];
-  await processInBatches(listRows(), (getCells) => lines.push(formatLine(getCells())), onProgress);
+  await processItems(listRows(), (getCells) => lines.push(formatLine(getCells())), onProgress);
   await directory.writeBase64(fileName, BYTE_ORDER_MARK_BASE64);
   await directory.writeText(fileName, `${lines.join('\r\n')}\r\n`, { append: true });
 }

@@ -103,7 +103,7 @@ export function hasNameColumn(columnMapping: ColumnMapping): boolean {
   return columnMapping.some((field) => NAME_FIELDS.includes(field));
 }
 
-/** A name field reads one column, so assigning it releases its previous column. */
+/** A name field reads one column, so assigning it sets its previous column to null. */
 export function assignColumn(
   columnMapping: ColumnMapping,
   columnIndex: number,

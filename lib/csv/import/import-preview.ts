@@ -1,8 +1,8 @@
 import { type ImportedCustomer, isExistingCustomer } from '@/domain/customers/customer-import';
 import type { Customer } from '@/domain/schemas/customer';
 import { type ProgressListener, scaleProgress } from '@/lib/yield-to-ui';
+import { processItems } from '../../batches';
 import { extractCustomers, type MergedRow, type SkippedRow } from '../customer-import';
-import { processInBatches } from '../process-in-batches';
 import type { ColumnMapping } from './column-mapping';
 import type { CsvTable } from './csv-table';
 
@@ -31,7 +31,7 @@ export async function createImportPreview(
   );
   const newCustomers: ImportPreview['newCustomers'] = [];
   const duplicates: ImportPreview['duplicates'] = [];
-  await processInBatches(
+  await processItems(
     customers,
     (customer) => {
       const candidate = { id: createId(), ...customer };

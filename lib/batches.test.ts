@@ -1,11 +1,11 @@
-import { processInBatches } from './process-in-batches';
+import { processItems } from './batches';
 
 const ITEMS = Array.from({ length: 4_000 }, (_, index) => index);
 
 test('reports progress between batches', async () => {
   const fractions = [];
 
-  await processInBatches(
+  await processItems(
     ITEMS,
     () => {},
     (fraction) => fractions.push(fraction),
@@ -18,7 +18,7 @@ test('lets a pending timer run after the first batch', async () => {
   const events = [];
   setTimeout(() => events.push('timer'), 0);
 
-  await processInBatches(ITEMS, (item) => events.push(item));
+  await processItems(ITEMS, (item) => events.push(item));
 
   expect(events.indexOf('timer')).toBe(1_000);
 });

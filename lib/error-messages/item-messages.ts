@@ -1,8 +1,7 @@
-import type { FleetErrors } from '@/domain/errors/fleet-errors';
-
+import type { ItemErrors } from '@/domain/errors/item-errors';
 import type { MessageTable } from './message-table';
 
-export const fleetMessages: MessageTable<FleetErrors> = {
+export const itemMessages: MessageTable<ItemErrors> = {
   itemNotSellable: () => 'Only an item kept for resale or recycling can be sold.',
   itemAlreadySold: () => 'This item is sold. Mark it unsold first.',
 };

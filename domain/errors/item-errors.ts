@@ -1,6 +1,6 @@
 import type { NoDetails } from './common-errors';
 
-export interface FleetErrors {
+export interface ItemErrors {
   itemNotSellable: NoDetails;
   itemAlreadySold: NoDetails;
 }

@@ -1,0 +1,4 @@
+export interface PriceListErrors {
+  priceNameTaken: { name: string };
+  priceListFull: { maxCount: number };
+}
