@@ -82,10 +82,12 @@ describe.each([1, 2, 3, 4, 5])('with seed %i', (seed) => {
     expect(owedByAge.filter(({ value }) => value === 0)).toEqual([]);
   });
 
-  test('has a tip, a held deposit, a batch payment and an invoice refund', () => {
-    expect(document.payments.some(({ tip }) => tip > 0)).toBe(true);
-    expect(document.payments.some(({ invoiceId }) => invoiceId === null)).toBe(true);
-    expect(document.payments.some(({ batchId }) => batchId !== null)).toBe(true);
-    expect(document.refunds.some(({ invoiceId }) => invoiceId !== null)).toBe(true);
+  test.each([
+    ['a tip', 'payments', ({ tip }) => tip > 0],
+    ['a deposit without an invoice', 'payments', ({ invoiceId }) => invoiceId === null],
+    ['a batch payment', 'payments', ({ batchId }) => batchId !== null],
+    ['an invoice refund', 'refunds', ({ invoiceId }) => invoiceId !== null],
+  ])('has %s', (_description, collectionName, isMatch) => {
+    expect(document[collectionName].some(isMatch)).toBe(true);
   });
 });

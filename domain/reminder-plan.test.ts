@@ -13,14 +13,14 @@ import { toDateTimeString } from './dates';
 import { createFormatter } from './formatter';
 import { planReminders } from './reminder-plan';
 
-function planFor(records, now = NOW) {
+function planRecordReminders(records, now = NOW) {
   return planReminders(createDocument({ customers: [createCustomer()], ...records }), now);
 }
 
 const listLocalTimes = (plan) => plan.map(({ fireAt }) => toDateTimeString(fireAt));
 
 test('names the customer, time and address of a pickup', () => {
-  expect(planFor({ jobs: [createJob()] })).toEqual([
+  expect(planRecordReminders({ jobs: [createJob()] })).toEqual([
     {
       id: 'pickup:job-1',
       fireAt: new Date(2027, 2, 23, 10, 0),
@@ -30,8 +30,8 @@ test('names the customer, time and address of a pickup', () => {
   ]);
 });
 
-test('words the day from the moment of delivery', () => {
-  const [reminder] = planFor({
+test('formats the day relative to fireAt', () => {
+  const [reminder] = planRecordReminders({
     jobs: [createJob({ start: '2027-04-02T08:00', reminderLeadMin: 1440, address: '' })],
   });
 
@@ -48,7 +48,7 @@ test('uses the given formatter', () => {
 });
 
 test('states the remaining balance of an overdue invoice', () => {
-  const plan = planFor({
+  const plan = planRecordReminders({
     invoices: [createInvoice({ status: 'partial' })],
     payments: [createPayment()],
   });
@@ -63,8 +63,8 @@ test('states the remaining balance of an overdue invoice', () => {
   ]);
 });
 
-test('does not call an invoice overdue on its due date', () => {
-  const plan = planFor({
+test('titles a reminder on the due date as due today', () => {
+  const plan = planRecordReminders({
     profile: createProfile({ overdueReminderDays: 0 }),
     invoices: [createInvoice()],
   });
@@ -73,7 +73,7 @@ test('does not call an invoice overdue on its due date', () => {
 });
 
 test.each(['in_progress', 'completed', 'cancelled'])('omits a job that is %s', (status) => {
-  expect(planFor({ jobs: [createJob({ status })] })).toEqual([]);
+  expect(planRecordReminders({ jobs: [createJob({ status })] })).toEqual([]);
 });
 
 test.each([
@@ -81,11 +81,11 @@ test.each([
   { status: 'void' },
   { writeOff: { amount: 33000, date: '2027-03-23' } },
 ])('omits an invoice with %j', (overrides) => {
-  expect(planFor({ invoices: [createInvoice(overrides)] })).toEqual([]);
+  expect(planRecordReminders({ invoices: [createInvoice(overrides)] })).toEqual([]);
 });
 
 test('omits a pickup whose reminder time has passed although the job has not begun', () => {
-  expect(planFor({ jobs: [createJob({ reminderLeadMin: 60 })] })).toEqual([]);
+  expect(planRecordReminders({ jobs: [createJob({ reminderLeadMin: 60 })] })).toEqual([]);
 });
 
 test('keeps the soonest 60 of 90, with both kinds in one order', () => {
@@ -96,7 +96,7 @@ test('keeps the soonest 60 of 90, with both kinds in one order', () => {
     }),
   );
 
-  const ids = planFor({ jobs, invoices: [createInvoice()] }).map(({ id }) => id);
+  const ids = planRecordReminders({ jobs, invoices: [createInvoice()] }).map(({ id }) => id);
 
   expect(ids).toHaveLength(60);
   expect([ids[0], ids[8], ids[59]]).toEqual(['pickup:job-1', 'overdue:invoice-1', 'pickup:job-59']);
@@ -106,7 +106,7 @@ test('keeps local times across the start of daylight saving', () => {
   setTimeZone('America/New_York');
   const jobs = [createJob({ start: '2027-03-14T08:00', reminderLeadMin: 0 })];
 
-  const plan = planFor(
+  const plan = planRecordReminders(
     { jobs, invoices: [createInvoice({ dueDate: '2027-03-12' })] },
     new Date(2027, 2, 12, 12),
   );
@@ -122,16 +122,16 @@ describe.each(TIME_ZONES)('in %s', (timeZone) => {
   const invoices = [createInvoice({ dueDate: '2027-03-20' })];
 
   test('plans an overdue reminder until 09:00 local time', () => {
-    expect(listLocalTimes(planFor({ invoices }, new Date(2027, 2, 23, 8, 59)))).toEqual([
-      '2027-03-23T09:00',
-    ]);
-    expect(planFor({ invoices }, new Date(2027, 2, 23, 9, 0))).toEqual([]);
+    expect(listLocalTimes(planRecordReminders({ invoices }, new Date(2027, 2, 23, 8, 59)))).toEqual(
+      ['2027-03-23T09:00'],
+    );
+    expect(planRecordReminders({ invoices }, new Date(2027, 2, 23, 9, 0))).toEqual([]);
   });
 
   test('plans a pickup just after midnight for the evening before', () => {
     const jobs = [createJob({ start: '2027-03-24T00:15' })];
 
-    expect(listLocalTimes(planFor({ jobs }, new Date(2027, 2, 23, 23, 30)))).toEqual([
+    expect(listLocalTimes(planRecordReminders({ jobs }, new Date(2027, 2, 23, 23, 30)))).toEqual([
       '2027-03-23T23:45',
     ]);
   });

@@ -15,10 +15,10 @@ import {
 } from '@/test/helpers/factories';
 import { FAULT_METHODS, runWithEachWriteFault } from '@/test/helpers/write-faults';
 
-const createBusiness = (profile, overrides = {}) =>
+const createProfileDocument = (profile, overrides = {}) =>
   createDocument({ profile: createProfile(profile), ...overrides });
 
-async function importOver(document, backupFiles, images = {}) {
+async function importIntoDevice(document, backupFiles, images = {}) {
   const services = await createDevice({ document, images });
   const store = await launchStore(services);
   const undoCopy = await importFiles(services, store, backupFiles);
@@ -26,7 +26,7 @@ async function importOver(document, backupFiles, images = {}) {
 }
 
 test('imports the version 1 fixture with its images', async () => {
-  const { services } = await importOver(null, [createBackupFile()]);
+  const { services } = await importIntoDevice(null, [createBackupFile()]);
 
   expect((await launchStore(services)).getState().document).toMatchObject(
     JSON.parse(FIXTURE_TEXT).document,
@@ -41,10 +41,12 @@ test('imports the version 1 fixture with its images', async () => {
 });
 
 test('keeps counters that are above those of the backup', async () => {
-  const backupFiles = await createBackupFiles(createBusiness({ nextInvoiceNo: 3, nextQuoteNo: 9 }));
+  const backupFiles = await createBackupFiles(
+    createProfileDocument({ nextInvoiceNo: 3, nextQuoteNo: 9 }),
+  );
 
-  const { store } = await importOver(
-    createBusiness({ nextInvoiceNo: 8, nextQuoteNo: 2 }),
+  const { store } = await importIntoDevice(
+    createProfileDocument({ nextInvoiceNo: 8, nextQuoteNo: 2 }),
     backupFiles,
   );
 
@@ -52,26 +54,30 @@ test('keeps counters that are above those of the backup', async () => {
 });
 
 test('keeps the counters of a snapshot from before starting over', async () => {
-  const services = await createDevice({ document: createBusiness({ nextInvoiceNo: 8 }) });
+  const services = await createDevice({ document: createProfileDocument({ nextInvoiceNo: 8 }) });
   await (await launchStore(services)).getState().runIdleTasks();
   services.keyValueStore.values.clear();
   const store = await launchStore(services);
   await store.getState().createDocument(createDocument());
 
-  await importFiles(services, store, await createBackupFiles(createBusiness({ nextInvoiceNo: 3 })));
+  await importFiles(
+    services,
+    store,
+    await createBackupFiles(createProfileDocument({ nextInvoiceNo: 3 })),
+  );
 
   expect(store.getState().document.profile.nextInvoiceNo).toBe(8);
 });
 
 test('does not read the digits of an earlier prefix as a counter', async () => {
   const backupFiles = await createBackupFiles(
-    createBusiness(
+    createProfileDocument(
       { invoicePrefix: 'INV-', nextInvoiceNo: 13 },
       { customers: [createCustomer()], invoices: [createInvoice({ number: 'INV-20260012' })] },
     ),
   );
 
-  const { store } = await importOver(null, backupFiles);
+  const { store } = await importIntoDevice(null, backupFiles);
 
   expect(store.getState().document.profile.nextInvoiceNo).toBe(13);
 });
@@ -82,19 +88,21 @@ test('raises a counter that is below a number in the backup', async () => {
     invoices: [createInvoice({ number: 'INV-0007' })],
   };
 
-  const { store } = await importOver(
+  const { store } = await importIntoDevice(
     null,
-    await createBackupFiles(createBusiness({ nextInvoiceNo: 3 }, records)),
+    await createBackupFiles(createProfileDocument({ nextInvoiceNo: 3 }, records)),
   );
 
   expect(store.getState().document.profile.nextInvoiceNo).toBe(8);
 });
 
 test('stores an image under a new name when its name holds other content', async () => {
-  const document = createBusiness({ logoUri: 'logo.png' });
+  const document = createProfileDocument({ logoUri: 'logo.png' });
   const backupFiles = await createBackupFiles(document, { 'logo.png': 'imported' });
 
-  const { services, store } = await importOver(document, backupFiles, { 'logo.png': 'current' });
+  const { services, store } = await importIntoDevice(document, backupFiles, {
+    'logo.png': 'current',
+  });
 
   expect(readImages(services)).toEqual({
     'logo.png': 'current',
@@ -103,21 +111,31 @@ test('stores an image under a new name when its name holds other content', async
 });
 
 test('undo restores the replaced document after a restart, without lowering a counter', async () => {
-  const { services } = await importOver(createBusiness({ name: 'Before' }), [createBackupFile()]);
+  const { services } = await importIntoDevice(createProfileDocument({ name: 'Before' }), [
+    createBackupFile(),
+  ]);
   const store = await launchStore(services);
 
   await store.getState().undoImport(await store.getState().findUndoCopy(), ignoreProgress);
 
   expect(store.getState().document).toEqual(
-    createBusiness({ name: 'Before', nextInvoiceNo: 4, nextQuoteNo: 2 }),
+    createProfileDocument({ name: 'Before', nextInvoiceNo: 4, nextQuoteNo: 2 }),
   );
+});
+
+test('undo removes the undo copy', async () => {
+  const { store, undoCopy } = await importIntoDevice(createDocument(), [createBackupFile()]);
+
+  await store.getState().undoImport(undoCopy, ignoreProgress);
+
   expect(await store.getState().findUndoCopy()).toBeUndefined();
 });
 
 test('a second import replaces the undo copy of the first', async () => {
-  const { services, store, undoCopy } = await importOver(createBusiness({ name: 'Before' }), [
-    createBackupFile(),
-  ]);
+  const { services, store, undoCopy } = await importIntoDevice(
+    createProfileDocument({ name: 'Before' }),
+    [createBackupFile()],
+  );
 
   await importFiles(services, store, [createBackupFile()]);
 
@@ -148,8 +166,8 @@ describe.each([
 ])('on %s with faults in %s', (platform, serviceName) => {
   test.each(FAULT_METHODS)('an import is all or nothing after each %s', (faultMethod) =>
     runWithEachWriteFault(faultMethod, async () => {
-      const current = createBusiness({ name: 'Current', logoUri: 'current.png' });
-      const imported = createBusiness(
+      const current = createProfileDocument({ name: 'Current', logoUri: 'current.png' });
+      const imported = createProfileDocument(
         { name: 'Imported', logoUri: 'imported.png' },
         { customers: [createCustomer()] },
       );

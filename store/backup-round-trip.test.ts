@@ -104,7 +104,7 @@ const splicedTextArbitrary = fc
     createBackupFile(FIXTURE_TEXT.slice(0, start) + text + FIXTURE_TEXT.slice(start + length)),
   );
 
-test('a mutated backup either imports validly or is refused with nothing changed', () =>
+test('a mutated backup either imports validly or is rejected with nothing changed', () =>
   fc.assert(
     fc.asyncProperty(fc.oneof(replacedValueArbitrary, splicedTextArbitrary), async (file) => {
       const document = createDocument({ profile: createProfile({ name: 'Current' }) });

@@ -11,7 +11,7 @@ import {
 import { createDocument, createProfile } from '@/test/helpers/factories';
 import { FAULT_METHODS, runWithEachWriteFault } from '@/test/helpers/write-faults';
 
-async function launchAndIdle(services) {
+async function launchAndRunIdleTasks(services) {
   const store = await launchStore(services);
   await store.getState().runIdleTasks();
   return store.getState();
@@ -32,7 +32,7 @@ describe('snapshots', () => {
       [25, 17],
     ]) {
       services.clock.setNow(new Date(2027, 2, day, hour));
-      await launchAndIdle(services);
+      await launchAndRunIdleTasks(services);
     }
 
     const times = (await listSnapshots(services)).map(({ createdAt }) => new Date(createdAt));
@@ -42,7 +42,7 @@ describe('snapshots', () => {
   test.each(FAULT_METHODS)('the latest one restores whole after each %s', (faultMethod) =>
     runWithEachWriteFault(faultMethod, async () => {
       const services = await createDevice({ document: createDocument() });
-      const { runIdleTasks } = await launchAndIdle(services);
+      const { runIdleTasks } = await launchAndRunIdleTasks(services);
       services.clock.setNow(new Date(2027, 2, 24));
       return {
         faults: services.files.faults,
@@ -65,8 +65,8 @@ describe('image cleanup', () => {
   const documentWithLogo = createDocument({ profile: createProfile({ logoUri: 'logo.png' }) });
 
   async function listImagesAfterTwoLaunches(services) {
-    await launchAndIdle(services);
-    await launchAndIdle(services);
+    await launchAndRunIdleTasks(services);
+    await launchAndRunIdleTasks(services);
     return Object.keys(readImages(services));
   }
 
@@ -82,7 +82,7 @@ describe('image cleanup', () => {
   test('keeps an unreferenced image for the rest of the launch, as an open form may hold it', async () => {
     const services = await createDevice({ document: createDocument(), images });
 
-    await (await launchAndIdle(services)).runIdleTasks();
+    await (await launchAndRunIdleTasks(services)).runIdleTasks();
 
     expect(readImages(services)).toEqual(images);
   });
@@ -96,7 +96,7 @@ describe('image cleanup', () => {
 
   test('keeps an image of a snapshot', async () => {
     const services = await createDevice({ document: documentWithLogo, images });
-    const { commit } = await launchAndIdle(services);
+    const { commit } = await launchAndRunIdleTasks(services);
     await commit(updateProfile, { logoUri: null });
     await commit(updateProfile, { name: 'Renamed' });
 

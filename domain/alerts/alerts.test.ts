@@ -20,7 +20,7 @@ function getKinds(collections) {
   return getAlerts(collections).map(({ kind }) => kind);
 }
 
-test('finds nothing in an empty document', () => {
+test('finds no alert in an empty document', () => {
   expect(getAlerts({})).toEqual([]);
 });
 
@@ -60,7 +60,7 @@ test.each([
   ).toEqual(expectedKinds);
 });
 
-test('asks for no crew when the business has no crew members', () => {
+test('does not require a crew when crewMembers is empty', () => {
   expect(getKinds({ trucks: [createTruck()], jobs: [createJob({ truckId: 'truck-1' })] })).toEqual(
     [],
   );

@@ -9,7 +9,7 @@ import {
 
 const invoices = [
   createInvoice({ id: 'due-today', number: 'INV-0001', dueDate: '2027-03-23', poNumber: 'PO-77' }),
-  createInvoice({ id: 'late', number: 'INV-0002', dueDate: '2027-03-22', status: 'partial' }),
+  createInvoice({ id: 'overdue', number: 'INV-0002', dueDate: '2027-03-22', status: 'partial' }),
   createInvoice({ id: 'paid', number: 'INV-0003', status: 'paid', customerId: 'customer-2' }),
   createInvoice({ id: 'void', number: 'INV-0004', dueDate: '2027-03-01', status: 'void' }),
   createInvoice({
@@ -22,16 +22,16 @@ const invoices = [
 const getIds = (records) => records.map(({ id }) => id);
 
 test.each([
-  ['unpaid', ['late', 'due-today']],
-  ['overdue', ['late']],
+  ['unpaid', ['overdue', 'due-today']],
+  ['overdue', ['overdue']],
   ['paid', ['paid']],
-  ['all', ['written-off', 'void', 'paid', 'late', 'due-today']],
+  ['all', ['written-off', 'void', 'paid', 'overdue', 'due-today']],
 ])('the %s filter lists %j', (filter, expectedIds) => {
   expect(getIds(filterInvoices(invoices, filter, '2027-03-23'))).toEqual(expectedIds);
 });
 
 test.each([
-  ['0002', ['late']],
+  ['0002', ['overdue']],
   ['nunez', ['paid']],
   ['po-77', ['due-today']],
   ['zz', []],

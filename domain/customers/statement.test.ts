@@ -12,7 +12,7 @@ import { calculateStatement, summarizeStatement } from './statement';
 const FEBRUARY = { from: '2027-02-01', to: '2027-02-28' };
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
 
-function calculateFor(records, range = MARCH) {
+function calculateCustomerStatement(records, range = MARCH) {
   return calculateStatement(
     createDocument({ customers: [createCustomer()], ...records }),
     'customer-1',
@@ -26,7 +26,7 @@ function listEntries({ entries }) {
 
 describe('calculateStatement', () => {
   test('carries earlier activity in the opening balance', () => {
-    const statement = calculateFor({
+    const statement = calculateCustomerStatement({
       invoices: [createInvoice({ issueDate: '2027-02-10', status: 'partial' })],
       payments: [
         createPayment({ date: '2027-02-28' }),
@@ -39,7 +39,7 @@ describe('calculateStatement', () => {
   });
 
   test('ignores activity after the range', () => {
-    const statement = calculateFor({ invoices: [createInvoice()] }, FEBRUARY);
+    const statement = calculateCustomerStatement({ invoices: [createInvoice()] }, FEBRUARY);
 
     expect(statement).toEqual({
       openingBalance: 0,
@@ -49,8 +49,8 @@ describe('calculateStatement', () => {
     });
   });
 
-  test('lists a refund as a credit and money out, and leaves the tip out', () => {
-    const statement = calculateFor({
+  test('lists the refund of a tipped payment as a credit and a refund entry', () => {
+    const statement = calculateCustomerStatement({
       invoices: [createInvoice({ status: 'paid' })],
       payments: [createPayment({ amount: 33000, tip: 2000 })],
       refunds: [createRefund()],
@@ -67,7 +67,7 @@ describe('calculateStatement', () => {
   test('clears the balance on the date of a write-off', () => {
     const writeOff = { amount: 33000, date: '2027-03-22' };
 
-    const statement = calculateFor({ invoices: [createInvoice({ writeOff })] });
+    const statement = calculateCustomerStatement({ invoices: [createInvoice({ writeOff })] });
 
     expect(listEntries(statement).at(-1)).toEqual(['2027-03-22', 'writeOff', -33000, 0]);
   });
@@ -78,7 +78,7 @@ describe('calculateStatement', () => {
       createInvoice({ id: 'invoice-2', customerId: 'customer-2' }),
     ];
 
-    expect(calculateFor({ invoices }).entries).toEqual([]);
+    expect(calculateCustomerStatement({ invoices }).entries).toEqual([]);
   });
 });
 
@@ -91,11 +91,14 @@ describe('a deposit of 100.00 with 20.00 refunded in February, invoiced in March
   };
 
   test('is held outside the balance in February', () => {
-    expect(calculateFor(records, FEBRUARY)).toMatchObject({ closingBalance: 0, heldDeposit: 8000 });
+    expect(calculateCustomerStatement(records, FEBRUARY)).toMatchObject({
+      closingBalance: 0,
+      heldDeposit: 8000,
+    });
   });
 
   test('is applied on the issue date', () => {
-    const statement = calculateFor(records);
+    const statement = calculateCustomerStatement(records);
 
     expect(statement.heldDeposit).toBe(0);
     expect(listEntries(statement)).toEqual([
@@ -106,13 +109,13 @@ describe('a deposit of 100.00 with 20.00 refunded in February, invoiced in March
   });
 
   test('closes at the customer balance', () => {
-    expect(calculateFor(records).closingBalance).toBe(25000);
+    expect(calculateCustomerStatement(records).closingBalance).toBe(25000);
     expect(calculateCustomerBalance(createDocument(records), 'customer-1')).toBe(25000);
   });
 });
 
 test('the summary separates invoices from the other entries', () => {
-  const statement = calculateFor({
+  const statement = calculateCustomerStatement({
     invoices: [createInvoice({ status: 'partial' })],
     payments: [createPayment()],
     refunds: [createRefund()],

@@ -18,7 +18,7 @@ test.each([
   [null, 'sold', ['sofa']],
   ['resale', 'unsold', ['desk']],
   ['donate', 'all', []],
-] as const)('fate %s and sale %s match %j', (fate, sale, expectedIds) => {
+])('fate %s and sale %s match %j', (fate, sale, expectedIds) => {
   expect(filterItems(items, { fate, sale }).map(({ id }) => id)).toEqual(expectedIds);
 });
 

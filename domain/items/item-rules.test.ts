@@ -1,10 +1,10 @@
+import { createErrorMatcher } from '@/test/helpers/error-matcher';
 import {
   createDocument,
   createHaulItem,
   createJob,
   createRuleContext,
 } from '@/test/helpers/factories';
-
 import { getNewItemInput, markItemSold, markItemUnsold, saveItem } from './item-rules';
 
 const context = createRuleContext();
@@ -14,14 +14,10 @@ const ITEM_INPUT = {
   ...getNewItemInput('item-1', 'job-1'),
   description: 'Couch',
   fate: 'resale',
-} as const;
+};
 
 function createItemDocument(itemOverrides = {}) {
   return createDocument({ jobs: [createJob()], haulItems: [createHaulItem(itemOverrides)] });
-}
-
-function expectErrorCode(applyRule, code) {
-  expect(applyRule).toThrow(expect.objectContaining({ code }));
 }
 
 test('adds one unsold item when the same input is saved twice', () => {
@@ -33,7 +29,9 @@ test('adds one unsold item when the same input is saved twice', () => {
 });
 
 test('rejects an item whose job does not exist', () => {
-  expectErrorCode(() => saveItem(createDocument(), ITEM_INPUT, context), 'recordNotFound');
+  expect(() => saveItem(createDocument(), ITEM_INPUT, context)).toThrow(
+    createErrorMatcher('recordNotFound'),
+  );
 });
 
 test('keeps the sale of an edited item', () => {
@@ -43,10 +41,9 @@ test('keeps the sale of an edited item', () => {
 });
 
 test('rejects changing the fate of a sold item to disposal', () => {
-  expectErrorCode(
-    () => saveItem(createItemDocument(SOLD_FIELDS), { ...ITEM_INPUT, fate: 'disposal' }, context),
-    'itemAlreadySold',
-  );
+  expect(() =>
+    saveItem(createItemDocument(SOLD_FIELDS), { ...ITEM_INPUT, fate: 'disposal' }, context),
+  ).toThrow(createErrorMatcher('itemAlreadySold'));
 });
 
 test.each(['resale', 'recycle'])('records the sale of a %s item', (fate) => {
@@ -56,17 +53,15 @@ test.each(['resale', 'recycle'])('records the sale of a %s item', (fate) => {
 });
 
 test.each(['disposal', 'donate'])('rejects the sale of a %s item', (fate) => {
-  expectErrorCode(
-    () => markItemSold(createItemDocument({ fate }), SALE, context),
-    'itemNotSellable',
+  expect(() => markItemSold(createItemDocument({ fate }), SALE, context)).toThrow(
+    createErrorMatcher('itemNotSellable'),
   );
 });
 
 test('rejects a sale dated tomorrow', () => {
-  expectErrorCode(
-    () => markItemSold(createItemDocument(), { ...SALE, saleDate: '2027-03-24' }, context),
-    'dateInFuture',
-  );
+  expect(() =>
+    markItemSold(createItemDocument(), { ...SALE, saleDate: '2027-03-24' }, context),
+  ).toThrow(createErrorMatcher('dateInFuture'));
 });
 
 test('clears the price and date of an item that is marked unsold', () => {

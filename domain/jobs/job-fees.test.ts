@@ -1,11 +1,11 @@
+import { createDeposit } from '@/test/helpers/billing-factories';
+import { createErrorMatcher } from '@/test/helpers/error-matcher';
 import {
   createDocument,
   createJob,
   createLineItem,
-  createPayment,
   createRuleContext,
 } from '@/test/helpers/factories';
-
 import { calculateFeeTotals, chargeJobFee, suggestFeeAmount, undoJobFee } from './job-fees';
 
 const context = createRuleContext();
@@ -33,7 +33,7 @@ test('a fee is rejected once the job is invoiced', () => {
   const jobs = [createJob({ status: 'completed', invoiceId: 'invoice-1' })];
 
   expect(() => chargeJobFee(createDocument({ jobs }), FEE, context)).toThrow(
-    expect.objectContaining({ code: 'jobLockedByInvoice' }),
+    createErrorMatcher('jobLockedByInvoice'),
   );
 });
 
@@ -46,14 +46,14 @@ test('the suggested trip fee is the last one charged', () => {
 });
 
 test('the suggested cancellation fee plus tax equals the deposit', () => {
-  const payments = [createPayment({ invoiceId: null, jobId: 'job-1', amount: 10000 })];
+  const payments = [createDeposit({ amount: 10000 })];
 
   expect(suggestFeeAmount(createDocument({ payments }), job, 'cancellation')).toBe(9091);
 });
 
 test('the suggested cancellation fee leaves nothing owed when no fee equals the deposit', () => {
   // At 10%, 45.45 totals 50.00 and 45.44 totals 49.98.
-  const payments = [createPayment({ invoiceId: null, jobId: 'job-1', amount: 4999 })];
+  const payments = [createDeposit({ amount: 4999 })];
 
   expect(suggestFeeAmount(createDocument({ payments }), job, 'cancellation')).toBe(4544);
 });

@@ -1,5 +1,5 @@
+import { createErrorMatcher } from '@/test/helpers/error-matcher';
 import { createDocument, createJob, createRuleContext } from '@/test/helpers/factories';
-
 import { saveJobPhoto } from './job-photos';
 
 const photos = Array.from({ length: 20 }, (_, index) => ({
@@ -11,7 +11,7 @@ const savePhoto = (photo) => saveJobPhoto(document, { jobId: 'job-1', photo }, c
 
 test('rejects a 21st photo', () => {
   expect(() => savePhoto({ imageUri: 'photo-20.jpg', stage: 'after' })).toThrow(
-    expect.objectContaining({ code: 'tooManyJobPhotos' }),
+    createErrorMatcher('tooManyJobPhotos'),
   );
 });
 

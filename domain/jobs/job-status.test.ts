@@ -1,11 +1,6 @@
-import {
-  createDocument,
-  createJob,
-  createPayment,
-  createRefund,
-  createRuleContext,
-} from '@/test/helpers/factories';
-
+import { createDeposit, createDepositRefund } from '@/test/helpers/billing-factories';
+import { createErrorMatcher } from '@/test/helpers/error-matcher';
+import { createDocument, createJob, createRuleContext } from '@/test/helpers/factories';
 import { cancelJob, completeJob, reopenJobs, startAndCompleteJob, startJob } from './job-status';
 
 const context = createRuleContext();
@@ -14,7 +9,6 @@ const RULES = { startJob, completeJob, startAndCompleteJob, cancelJob };
 
 const createJobDocument = (overrides) => createDocument({ jobs: [createJob(overrides)] });
 const getStatuses = ({ jobs }) => jobs.map(({ status }) => status);
-const withCode = (code) => expect.objectContaining({ code });
 
 test.each([
   ['startJob', 'scheduled', 'in_progress'],
@@ -37,7 +31,7 @@ test.each([
   ['cancelJob', 'completed'],
 ])('%s rejects a %s job', (ruleName, status) => {
   expect(() => RULES[ruleName](createJobDocument({ status }), INPUT, context)).toThrow(
-    withCode('jobStatusConflict'),
+    createErrorMatcher('jobStatusConflict'),
   );
 });
 
@@ -55,10 +49,14 @@ describe('cancelJob', () => {
   const jobs = [
     createJob({ id: 'earlier', seriesId: 'series-1', start: '2027-03-16T10:30' }),
     createJob({ seriesId: 'series-1' }),
-    createJob({ id: 'done', seriesId: 'series-1', start: '2027-03-30T10:30', status: 'completed' }),
+    createJob({
+      id: 'completed',
+      seriesId: 'series-1',
+      start: '2027-03-30T10:30',
+      status: 'completed',
+    }),
     createJob({ id: 'later', seriesId: 'series-1', start: '2027-04-06T10:30' }),
   ];
-  const createDeposit = (jobId) => createPayment({ invoiceId: null, jobId, amount: 5000 });
   const SERIES_INPUT = { jobId: 'job-1', scope: 'following' };
 
   test('cancels the later scheduled visits of a series', () => {
@@ -71,13 +69,18 @@ describe('cancelJob', () => {
   });
 
   test('rejects a job that holds a deposit', () => {
-    const document = createDocument({ jobs, payments: [createDeposit('job-1')] });
+    const document = createDocument({ jobs, payments: [createDeposit({ amount: 5000 })] });
 
-    expect(() => cancelJob(document, INPUT, context)).toThrow(withCode('jobHoldsDeposit'));
+    expect(() => cancelJob(document, INPUT, context)).toThrow(
+      createErrorMatcher('jobHoldsDeposit'),
+    );
   });
 
   test('rejects a series whose later visit holds a deposit', () => {
-    const document = createDocument({ jobs, payments: [createDeposit('later')] });
+    const document = createDocument({
+      jobs,
+      payments: [createDeposit({ jobId: 'later', amount: 5000 })],
+    });
 
     expect(() => cancelJob(document, SERIES_INPUT, context)).toThrow(
       expect.objectContaining({ details: { amount: 5000, date: '2027-04-06' } }),
@@ -85,8 +88,8 @@ describe('cancelJob', () => {
   });
 
   test('accepts a job whose deposit was refunded in full', () => {
-    const refunds = [createRefund({ invoiceId: null, jobId: 'job-1', amount: 5000 })];
-    const document = createDocument({ jobs, payments: [createDeposit('job-1')], refunds });
+    const refunds = [createDepositRefund({ amount: 5000 })];
+    const document = createDocument({ jobs, payments: [createDeposit({ amount: 5000 })], refunds });
 
     expect(cancelJob(document, INPUT, context).jobs[1].status).toBe('cancelled');
   });
@@ -104,6 +107,8 @@ describe('reopenJobs', () => {
   test('rejects an invoiced job', () => {
     const document = createJobDocument({ status: 'completed', invoiceId: 'invoice-1' });
 
-    expect(() => reopenJobs(document, targets, context)).toThrow(withCode('jobLockedByInvoice'));
+    expect(() => reopenJobs(document, targets, context)).toThrow(
+      createErrorMatcher('jobLockedByInvoice'),
+    );
   });
 });

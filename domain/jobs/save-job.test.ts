@@ -1,14 +1,14 @@
+import { createDeposit } from '@/test/helpers/billing-factories';
+import { createErrorMatcher } from '@/test/helpers/error-matcher';
 import {
   createCustomer,
   createDocument,
   createJob,
   createLineItem,
-  createPayment,
   createQuote,
   createRuleContext,
 } from '@/test/helpers/factories';
 import { setTimeZone } from '@/test/helpers/time-zone';
-
 import { toJobInput } from './job-input';
 import { saveJob } from './save-job';
 
@@ -25,7 +25,6 @@ function editJob(document, index, overrides) {
 }
 
 const getStarts = ({ jobs }) => jobs.map(({ start }) => start);
-const withCode = (code) => expect.objectContaining({ code });
 
 describe('a new job', () => {
   test('is scheduled at its date and time', () => {
@@ -49,7 +48,7 @@ describe('a new job', () => {
 
   test('is rejected for a draft quote', () => {
     expect(() => saveNewJob({ quoteId: 'quote-1' }, { quotes: [createQuote()] })).toThrow(
-      withCode('quoteNotConvertible'),
+      createErrorMatcher('quoteNotConvertible'),
     );
   });
 
@@ -57,16 +56,20 @@ describe('a new job', () => {
     const quotes = [createQuote({ status: 'accepted', customerId: 'customer-2' })];
 
     expect(() => saveNewJob({ quoteId: 'quote-1' }, { quotes })).toThrow(
-      withCode('jobCustomerLocked'),
+      createErrorMatcher('jobCustomerLocked'),
     );
   });
 
   test('is rejected for an unknown customer', () => {
-    expect(() => saveNewJob({ customerId: 'missing' })).toThrow(withCode('recordNotFound'));
+    expect(() => saveNewJob({ customerId: 'missing' })).toThrow(
+      createErrorMatcher('recordNotFound'),
+    );
   });
 
   test('is rejected when the discount exceeds the subtotal', () => {
-    expect(() => saveNewJob({ discount: 33001 })).toThrow(withCode('discountExceedsSubtotal'));
+    expect(() => saveNewJob({ discount: 33001 })).toThrow(
+      createErrorMatcher('discountExceedsSubtotal'),
+    );
   });
 });
 
@@ -195,7 +198,7 @@ describe('editing a job', () => {
 
   test('rejects a price change once it is invoiced', () => {
     expect(() => editJob(invoicedDocument, 0, { discount: 100 })).toThrow(
-      withCode('jobLockedByInvoice'),
+      createErrorMatcher('jobLockedByInvoice'),
     );
   });
 
@@ -206,11 +209,11 @@ describe('editing a job', () => {
   });
 
   test('rejects another customer while it has a deposit', () => {
-    const payments = [createPayment({ invoiceId: null, jobId: 'job-1' })];
+    const payments = [createDeposit()];
     const document = createDocument({ customers, jobs: [createJob()], payments });
 
     expect(() => editJob(document, 0, { customerId: 'customer-2' })).toThrow(
-      withCode('jobCustomerLocked'),
+      createErrorMatcher('jobCustomerLocked'),
     );
   });
 });

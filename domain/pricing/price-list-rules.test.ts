@@ -1,5 +1,5 @@
+import { createErrorMatcher } from '@/test/helpers/error-matcher';
 import { createDocument, createProfile, createQuote } from '@/test/helpers/factories';
-
 import { priceListSchema } from '../schemas/price-list';
 import {
   acceptSuggestedPrices,
@@ -55,7 +55,7 @@ test('orders a new load step by its fraction', () => {
 
 test('rejects a name that another extra has in any letter case', () => {
   expect(() => saveExtra(createDocument(), createExtra({ name: 'MATTRESS' }))).toThrow(
-    expect.objectContaining({ code: 'priceNameTaken' }),
+    createErrorMatcher('priceNameTaken'),
   );
 });
 

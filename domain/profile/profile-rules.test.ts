@@ -1,3 +1,4 @@
+import { createErrorMatcher } from '@/test/helpers/error-matcher';
 import {
   createDocument,
   createExpense,
@@ -6,7 +7,6 @@ import {
   createQuote,
   createRuleContext,
 } from '@/test/helpers/factories';
-
 import { getProfileChanges, updateProfile } from './profile-rules';
 
 const context = createRuleContext();
@@ -67,7 +67,7 @@ test.each([
   `example.com/${'a'.repeat(485)}`,
 ])('rejects the payment link %j', (paymentLink) => {
   expect(() => updateProfile(createDocument(), { paymentLink }, context)).toThrow(
-    expect.objectContaining({ code: 'invalidPaymentLink' }),
+    createErrorMatcher('invalidPaymentLink'),
   );
 });
 

@@ -1,9 +1,9 @@
+import { createErrorMatcher } from '@/test/helpers/error-matcher';
 import { createDocument, createQuote, createRuleContext } from '@/test/helpers/factories';
-
 import { getQuoteStatus, markQuoteConverted, markQuoteSent, setQuoteStatus } from './quote-status';
 
 const context = createRuleContext();
-const createBusiness = (quote) => createDocument({ quotes: [createQuote(quote)] });
+const createQuoteDocument = (quote) => createDocument({ quotes: [createQuote(quote)] });
 
 describe('getQuoteStatus', () => {
   test('is not expired on the last valid day', () => {
@@ -23,11 +23,11 @@ describe('getQuoteStatus', () => {
 
 describe('markQuoteSent', () => {
   test('marks a draft as sent', () => {
-    expect(markQuoteSent(createBusiness({}), 'quote-1').quotes[0].status).toBe('sent');
+    expect(markQuoteSent(createQuoteDocument({}), 'quote-1').quotes[0].status).toBe('sent');
   });
 
   test('leaves an accepted quote unchanged', () => {
-    const document = createBusiness({ status: 'accepted' });
+    const document = createQuoteDocument({ status: 'accepted' });
 
     expect(markQuoteSent(document, 'quote-1')).toBe(document);
   });
@@ -40,8 +40,8 @@ describe('setQuoteStatus', () => {
   ])('rejects acceptance with %s', (code, quote) => {
     const input = { quoteId: 'quote-1', status: 'accepted' };
 
-    expect(() => setQuoteStatus(createBusiness(quote), input, context)).toThrow(
-      expect.objectContaining({ code }),
+    expect(() => setQuoteStatus(createQuoteDocument(quote), input, context)).toThrow(
+      createErrorMatcher(code),
     );
   });
 });
@@ -50,7 +50,7 @@ describe('markQuoteConverted', () => {
   const input = { quoteId: 'quote-1', jobId: 'job-1' };
 
   test.each(['sent', 'accepted'])('links a %s quote to its job', (status) => {
-    const { quotes } = markQuoteConverted(createBusiness({ status }), input, context);
+    const { quotes } = markQuoteConverted(createQuoteDocument({ status }), input, context);
 
     expect(quotes).toMatchObject([{ status: 'converted', jobId: 'job-1' }]);
   });
@@ -60,22 +60,22 @@ describe('markQuoteConverted', () => {
     ['declined', { status: 'declined' }],
     ['expired', { status: 'sent', validUntil: '2027-03-22' }],
   ])('rejects a quote that is %s', (_status, quote) => {
-    expect(() => markQuoteConverted(createBusiness(quote), input, context)).toThrow(
-      expect.objectContaining({ code: 'quoteNotConvertible' }),
+    expect(() => markQuoteConverted(createQuoteDocument(quote), input, context)).toThrow(
+      createErrorMatcher('quoteNotConvertible'),
     );
   });
 
   test('returns the same document for a repeated jobId', () => {
-    const document = createBusiness({ status: 'converted', jobId: 'job-1' });
+    const document = createQuoteDocument({ status: 'converted', jobId: 'job-1' });
 
     expect(markQuoteConverted(document, input, context)).toBe(document);
   });
 
   test('rejects a second job', () => {
-    const document = createBusiness({ status: 'converted', jobId: 'job-0' });
+    const document = createQuoteDocument({ status: 'converted', jobId: 'job-0' });
 
     expect(() => markQuoteConverted(document, input, context)).toThrow(
-      expect.objectContaining({ code: 'quoteConverted' }),
+      createErrorMatcher('quoteConverted'),
     );
   });
 });

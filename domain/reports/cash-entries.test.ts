@@ -1,3 +1,4 @@
+import { createDeposit } from '@/test/helpers/billing-factories';
 import {
   createDocument,
   createInvoice,
@@ -6,7 +7,6 @@ import {
   createPayment,
   createRefund,
 } from '@/test/helpers/factories';
-
 import { listCashEntries } from './cash-entries';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
@@ -47,7 +47,7 @@ test('returns all of the tax with a full refund', () => {
 
 test('uses the job’s totals for a deposit without an invoice', () => {
   const jobs = [createJob({ ...PRICING, taxRatePct: 25 })];
-  const payments = [createPayment({ invoiceId: null, jobId: 'job-1', amount: 500 })];
+  const payments = [createDeposit({ amount: 500 })];
 
   expect(getTaxes({ jobs, payments })).toEqual([100]);
 });
@@ -67,7 +67,7 @@ test('uses the invoice’s totals for a deposit and its refund once the job is i
 
 test('finds no tax in a deposit on a job whose price was removed', () => {
   const jobs = [createJob({ lines: [], taxRatePct: 10 })];
-  const payments = [createPayment({ invoiceId: null, jobId: 'job-1' })];
+  const payments = [createDeposit()];
 
   expect(getTaxes({ jobs, payments })).toEqual([0]);
 });

@@ -24,7 +24,7 @@ test.each([
   ['month', 1, '2027-02-01', '2027-02-28'],
   ['quarter', -1, '2026-10-01', '2026-12-31'],
   ['year', 1, '2028-01-01', '2028-12-31'],
-])('shifts the %s of January 31 by %i to %s', (kind, direction, from, to) => {
+])('shifts the %s of January 31 by %i to the range %s to %s', (kind, direction, from, to) => {
   expect(shiftPeriod(createPeriod(kind, '2027-01-31'), direction).range).toEqual({ from, to });
 });
 
@@ -59,7 +59,7 @@ test.each([
   [createPeriod('quarter', '2027-11-23'), 'Q4 2027'],
   [createPeriod('year', '2027-03-23'), '2027'],
   [CUSTOM_PERIOD, 'Mar 5, 2027 – Mar 20, 2027'],
-])('formats period %# by its kind', (period, expectedText) => {
+])('formats %j as %s', (period, expectedText) => {
   const formatter = createFormatter({ currency: 'USD', locale: 'en-US' });
 
   expect(formatPeriod(period, formatter)).toBe(expectedText);

@@ -30,7 +30,7 @@ const mutatedFileArbitrary = fc
     return new Uint8Array(bytes);
   });
 
-test('a mutated file is refused with a cause, or imports valid customers exactly once', async () => {
+test('a mutated file is rejected with a cause, or imports valid customers exactly once', async () => {
   await fc.assert(
     fc.asyncProperty(mutatedFileArbitrary, async (bytes) => {
       const result = await parseCustomerCsv(bytes).catch((error) => error);

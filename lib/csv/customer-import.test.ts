@@ -34,7 +34,10 @@ describe('file syntax', () => {
     ['CR line ends', CLEAN_TEXT.replaceAll('\n', '\r')],
     ['empty rows', CLEAN_TEXT.replaceAll('\n', '\n,,\n\n')],
     ['invisible direction marks', CLEAN_TEXT.replace('555-010-0162', '\u202A555-010-0162\u202C')],
-    ['a letterhead', `Company:,Haul Co,Phone:,555-010-0100,Email:,hi@example.com\n${CLEAN_TEXT}`],
+    [
+      'business details above the header',
+      `Company:,Haul Co,Phone:,555-010-0100,Email:,hi@example.com\n${CLEAN_TEXT}`,
+    ],
     ['a stray NUL', CLEAN_TEXT.replace('Birch', 'Bir\0ch')],
     ['UTF-8 with a byte order mark', `\uFEFF${CLEAN_TEXT}`],
     ['UTF-16', Buffer.from(`\uFEFF${CLEAN_TEXT}`, 'utf16le')],
@@ -55,7 +58,7 @@ describe('file syntax', () => {
   });
 });
 
-describe('typed sheets', () => {
+describe('header and cell variants', () => {
   test.each([
     ['Client #,Client\n17,Ray Okafor', { name: 'Ray Okafor' }],
     ['Name,Surname\nRay,Okafor', { name: 'Ray Okafor' }],

@@ -16,7 +16,7 @@ const QUOTE = { kind: 'quote', quoteId: 'quote-1' };
 const INVOICE = { kind: 'invoice', invoiceId: 'invoice-1' };
 const RECEIPT = { kind: 'receipt', paymentId: 'payment-1' };
 
-async function render(source, records, options = {}) {
+async function renderRecords(source, records, options = {}) {
   const document = createDocument({ customers: [createCustomer()], ...records });
   const pdf = await renderPdfHtml(document, source, options);
   return { ...pdf, text: getHtmlText(pdf.html) };
@@ -31,7 +31,7 @@ describe('quote', () => {
       terms: 'No paint.',
     };
 
-    const { text, html } = await render(
+    const { text, html } = await renderRecords(
       QUOTE,
       {
         profile: createProfile({ quoteTerms: 'New terms.' }),
@@ -45,7 +45,7 @@ describe('quote', () => {
   });
 
   test('rejects when the quote no longer exists', async () => {
-    await expect(render(QUOTE, {})).rejects.toMatchObject({ code: 'recordNotFound' });
+    await expect(renderRecords(QUOTE, {})).rejects.toMatchObject({ code: 'recordNotFound' });
   });
 });
 
@@ -59,7 +59,7 @@ describe('invoice', () => {
   const invoices = [createInvoice({ jobId: 'job-1' })];
 
   test('lists deposits, payments, refunds and the write-off down to the balance', async () => {
-    const { text } = await render(INVOICE, {
+    const { text } = await renderRecords(INVOICE, {
       jobs: [job],
       invoices: [
         createInvoice({
@@ -88,7 +88,7 @@ describe('invoice', () => {
   });
 
   test('prints the tax id, the PO number and the exemption', async () => {
-    const { text } = await render(INVOICE, {
+    const { text } = await renderRecords(INVOICE, {
       profile: createProfile({ taxId: '12-3456789' }),
       invoices: [createInvoice({ poNumber: 'PO-8812', taxExempt: true })],
     });
@@ -97,7 +97,7 @@ describe('invoice', () => {
   });
 
   test('keeps the bill-to name as issued', async () => {
-    const { text } = await render(INVOICE, {
+    const { text } = await renderRecords(INVOICE, {
       invoices: [createInvoice({ billToName: 'Dana Marsh' })],
     });
 
@@ -105,7 +105,9 @@ describe('invoice', () => {
   });
 
   test('never prints the notes of the job', async () => {
-    expect((await render(INVOICE, { jobs: [job], invoices })).html).not.toContain('Gate code');
+    expect((await renderRecords(INVOICE, { jobs: [job], invoices })).html).not.toContain(
+      'Gate code',
+    );
   });
 
   test.each([
@@ -114,13 +116,13 @@ describe('invoice', () => {
   ])('with printsPhotos %s has %i photos', async (printsPhotos, expectedCount) => {
     const records = { jobs: [{ ...job, printsPhotos }], invoices };
 
-    const { html } = await render(INVOICE, records, { imageNames: ['photo.jpg'] });
+    const { html } = await renderRecords(INVOICE, records, { imageNames: ['photo.jpg'] });
 
     expect(html.match(/data:image\/jpeg/g) ?? []).toHaveLength(expectedCount);
   });
 
   test('does not ask for payment when it is void', async () => {
-    const { text } = await render(INVOICE, {
+    const { text } = await renderRecords(INVOICE, {
       profile: createProfile({ paymentLink: 'https://pay.example.com/haul' }),
       invoices: [createInvoice({ status: 'void' })],
     });
@@ -129,19 +131,22 @@ describe('invoice', () => {
     expect(text).not.toContain('How to pay');
   });
 
-  test('prints a number with slashes and names its file with hyphens', async () => {
-    const { text, fileName } = await render(INVOICE, {
-      invoices: [createInvoice({ number: 'HC/27/0001' })],
+  describe('whose number has slashes', () => {
+    const records = { invoices: [createInvoice({ number: 'HC/27/0001' })] };
+
+    test('prints the number unchanged', async () => {
+      expect((await renderRecords(INVOICE, records)).text).toContain('HC/27/0001');
     });
 
-    expect(text).toContain('HC/27/0001');
-    expect(fileName).toBe('HC-27-0001.pdf');
+    test('has hyphens in its file name', async () => {
+      expect((await renderRecords(INVOICE, records)).fileName).toBe('HC-27-0001.pdf');
+    });
   });
 
   test('escapes every text that the user typed', async () => {
     const text = '<oak>';
 
-    const { html } = await render(INVOICE, {
+    const { html } = await renderRecords(INVOICE, {
       profile: createProfile({
         name: text,
         address: text,
@@ -168,7 +173,7 @@ describe('receipt', () => {
   test('describes a deposit by its pickup', async () => {
     const payments = [createPayment({ invoiceId: null, jobId: 'job-1' })];
 
-    const { text } = await render(RECEIPT, { jobs: [createJob()], payments });
+    const { text } = await renderRecords(RECEIPT, { jobs: [createJob()], payments });
 
     expect(text).toMatch(/Deposit for pickup on Mar 23, 2027 .* Total received \$100\.00$/);
   });
@@ -176,7 +181,7 @@ describe('receipt', () => {
 
 describe('truck schedule', () => {
   test('prints the notes for the crew and no prices', async () => {
-    const { text } = await render(
+    const { text } = await renderRecords(
       { kind: 'truckSchedule', truckId: 'truck-1', date: '2027-03-23' },
       {
         trucks: [createTruck()],

@@ -121,13 +121,20 @@ test('cancels the reminder when the job moves so that its reminder time has just
   expect(sync.getDocument().jobs[0].notificationId).toBeNull();
 });
 
-test('cancels the reminder of a paid invoice and restores it when the invoice reopens', async () => {
+test('cancels the reminder of a paid invoice', async () => {
   const sync = await startSync({ records: { invoices: [createInvoice()] } });
 
   await sync.changeRecord('invoices', 'invoice-1', { status: 'paid' });
+
   expect(sync.listPendingTimes()).toEqual([]);
+});
+
+test('schedules a cancelled reminder again when its invoice reopens', async () => {
+  const sync = await startSync({ records: { invoices: [createInvoice()] } });
+  await sync.changeRecord('invoices', 'invoice-1', { status: 'paid' });
 
   await sync.changeRecord('invoices', 'invoice-1', { status: 'unpaid' });
+
   expect(sync.listPendingTimes()).toEqual(['2027-04-01T09:00']);
 });
 

@@ -66,7 +66,7 @@ describe('loading', () => {
     await expect(loadAfterRestart(store)).rejects.toThrow('key manifest is missing');
   });
 
-  test('refuses a newer version', async () => {
+  test('rejects a newer version', async () => {
     const store = createFakeKeyValueStore();
     store.values.set('manifest', '{"version":2}');
 

@@ -17,8 +17,14 @@ describe.each([
     expect(await directory.listFiles()).toEqual([]);
   });
 
-  test('replaces a file, or appends to it', async () => {
+  test('replaces the content of a file', async () => {
     await directory.writeText('a.txt', 'discarded');
+    await directory.writeText('a.txt', 'caf');
+
+    expect(await directory.readText('a.txt')).toBe('caf');
+  });
+
+  test('appends to a file', async () => {
     await directory.writeText('a.txt', 'caf');
     await directory.writeText('a.txt', 'é', { append: true });
 

@@ -1,4 +1,4 @@
-/** The ways in which a write can go wrong: it alone fails, or the process stops at it. */
+/** The failure modes of a write: that write alone fails, or it and every later one do. */
 export const FAULT_METHODS = ['failAtWrite', 'stopAtWrite'];
 
 /**

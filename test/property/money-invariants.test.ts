@@ -18,7 +18,7 @@ import { OPERATIONS } from './operations';
 const RUN_OPTIONS = { seed: 20270323, numRuns: 100 };
 const EARLIEST_DATE = '2026-01-01';
 
-/** Checks the final state of random histories. early and late divide wholeRange in two. */
+/** Checks the final state of random histories. earlyRange and lateRange divide wholeRange. */
 function assertInvariant(checkState) {
   const property = fc.property(stepsArbitrary, (steps) => {
     const { document, today } = applySteps(steps);

@@ -16,39 +16,40 @@ export const parametersArbitrary = fc.record({
   otherIndex: fc.nat(999),
   amount: fc.integer({ min: 1, max: 90_000 }),
   percent: fc.constantFrom(7, 33, 50, 100, 100, 120),
-  daysAgo: fc.constantFrom(0, 0, 0, 1, 20),
+  ageDayCount: fc.constantFrom(0, 0, 0, 1, 20),
   qty: fc.constantFrom(1, 1, 2, 0.5, 2.375),
   taxRatePct: fc.constantFrom(0, 4.35, 8.25, 10),
-  flag: fc.boolean(),
+  isVariant: fc.boolean(),
 });
 
 /** Thrown when the document has no record for an operation to act on. */
 export class NoTargetError extends Error {}
 
-export function pick(records, index) {
+export function pickItem(records, index) {
   if (records.length === 0) throw new NoTargetError('records is empty');
   return records[index % records.length];
 }
 
 export const pickJob = ({ jobs }, { index }) =>
-  pick(
+  pickItem(
     jobs.filter((job) => !job.invoiceId),
     index,
   );
-export const pickInvoice = ({ invoices }, { index }) => pick(invoices, index);
-export const getDate = ({ daysAgo }, { now }) => addDays(toDateString(now), -daysAgo);
-const getPart = (whole, { percent }) => Math.max(1, Math.floor((whole * percent) / 100));
+export const pickInvoice = ({ invoices }, { index }) => pickItem(invoices, index);
+export const getDate = ({ ageDayCount }, { now }) => addDays(toDateString(now), -ageDayCount);
+const calculatePercentage = (amount, { percent }) =>
+  Math.max(1, Math.floor((amount * percent) / 100));
 
-export function createPricing({ amount, qty, taxRatePct, flag }) {
+export function createPricing({ amount, qty, taxRatePct, isVariant }) {
   const lines = [createLineItem({ qty, unitPrice: amount })];
-  return { lines, discount: flag ? Math.floor(amount / 7) : 0, taxRatePct };
+  return { lines, discount: isVariant ? Math.floor(amount / 7) : 0, taxRatePct };
 }
 
 function createCashFields(limit, parameters, context) {
   return {
-    amount: getPart(limit, parameters),
+    amount: calculatePercentage(limit, parameters),
     date: getDate(parameters, context),
-    method: pick(PAYMENT_METHODS, parameters.otherIndex),
+    method: pickItem(PAYMENT_METHODS, parameters.otherIndex),
     note: '',
   };
 }
@@ -64,7 +65,7 @@ export function createPaymentInput(
   return {
     ...target,
     ...createCashFields(limit, parameters, context),
-    tip: parameters.flag ? 1001 : 0,
+    tip: parameters.isVariant ? 1001 : 0,
   };
 }
 
@@ -82,7 +83,7 @@ export function createRefundInput(
 export function createJobInput(document, parameters, context) {
   const { index, otherIndex } = parameters;
   const prefill = {
-    customerId: pick(document.customers, index).id,
+    customerId: pickItem(document.customers, index).id,
     date: getDate(parameters, context),
   };
   const { lines, discount } = createPricing(parameters);
@@ -90,7 +91,7 @@ export function createJobInput(document, parameters, context) {
     ...getNewJobInput(document, context.createId(), prefill, toDateTimeString(context.now)),
     lines,
     discount,
-    truckId: pick([...document.trucks, { id: null }], otherIndex).id,
+    truckId: pickItem([...document.trucks, { id: null }], otherIndex).id,
     crewIds: document.crewMembers.slice(otherIndex % 4).map(({ id }) => id),
   };
 }
@@ -112,26 +113,26 @@ export function createBatchInput(document, parameters, context) {
 
 export function createInvoiceInput(document, parameters, context) {
   const input = toInvoiceInput(document, pickInvoice(document, parameters));
-  const customerId = pick(document.customers, parameters.otherIndex).id;
+  const customerId = pickItem(document.customers, parameters.otherIndex).id;
   const changes = [
     createPricing(parameters),
     { customerId },
     { issueDate: getDate(parameters, context) },
   ];
-  return { ...input, ...pick(changes, parameters.amount) };
+  return { ...input, ...pickItem(changes, parameters.amount) };
 }
 
 export function createExpenseInput(document, parameters, context) {
-  const { amount, index, otherIndex, flag } = parameters;
+  const { amount, index, otherIndex, isVariant } = parameters;
   return {
     ...getNewExpenseInput(document, {
       id: context.createId(),
       today: getDate(parameters, context),
     }),
     amount,
-    category: pick(['disposal', 'disposal', 'fuel'], index),
-    truckId: pick([...document.trucks, { id: null }], otherIndex).id,
+    category: pickItem(['disposal', 'disposal', 'fuel'], index),
+    truckId: pickItem([...document.trucks, { id: null }], otherIndex).id,
     jobIds: document.jobs.slice(-1 - (index % 7)).map(({ id }) => id),
-    includesItemFees: flag,
+    includesItemFees: isVariant,
   };
 }

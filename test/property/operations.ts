@@ -27,7 +27,7 @@ import {
   createPricing,
   createRefundInput,
   getDate,
-  pick,
+  pickItem,
   pickInvoice,
   pickJob,
 } from './operation-inputs';
@@ -49,8 +49,8 @@ export const OPERATIONS = {
     1,
     saveJob,
     (document, parameters) => ({
-      ...toJobInput(pick(document.jobs, parameters.index)),
-      customerId: pick(document.customers, parameters.otherIndex).id,
+      ...toJobInput(pickItem(document.jobs, parameters.index)),
+      customerId: pickItem(document.customers, parameters.otherIndex).id,
     }),
   ],
   priceJob: [
@@ -70,7 +70,7 @@ export const OPERATIONS = {
   reopenJob: [
     1,
     reopenJobs,
-    ({ jobs }, { index }) => [{ id: pick(jobs, index).id, status: 'scheduled' }],
+    ({ jobs }, { index }) => [{ id: pickItem(jobs, index).id, status: 'scheduled' }],
   ],
   chargeFee: [
     1,
@@ -86,7 +86,7 @@ export const OPERATIONS = {
     createInvoice,
     (document, parameters) => ({
       ...getJobTarget(document, parameters),
-      excessSettlement: parameters.flag ? 'tip' : 'refund',
+      excessSettlement: parameters.isVariant ? 'tip' : 'refund',
     }),
   ],
   editInvoice: [3, editInvoice, createInvoiceInput],
@@ -99,54 +99,54 @@ export const OPERATIONS = {
   editPayment: [
     2,
     recordPayment,
-    bindTarget(createPaymentInput, ({ payments }, { index }) => pick(payments, index)),
+    bindTarget(createPaymentInput, ({ payments }, { index }) => pickItem(payments, index)),
   ],
   addBatchPayment: [2, recordBatchPayment, createBatchInput],
   deletePayment: [
     1,
     deletePayment,
-    ({ payments }, { index }) => ({ paymentId: pick(payments, index).id }),
+    ({ payments }, { index }) => ({ paymentId: pickItem(payments, index).id }),
   ],
   refundInvoice: [3, saveRefund, bindTarget(createRefundInput, getInvoiceTarget)],
   refundDeposit: [2, saveRefund, bindTarget(createRefundInput, getJobTarget)],
   editRefund: [
     1,
     saveRefund,
-    bindTarget(createRefundInput, ({ refunds }, { index }) => pick(refunds, index)),
+    bindTarget(createRefundInput, ({ refunds }, { index }) => pickItem(refunds, index)),
   ],
   deleteRefund: [
     1,
     deleteRefund,
-    ({ refunds }, { index }) => ({ refundId: pick(refunds, index).id }),
+    ({ refunds }, { index }) => ({ refundId: pickItem(refunds, index).id }),
   ],
   addItem: [
     2,
     saveItem,
-    ({ jobs }, { index, flag }, { createId }) => ({
-      ...getNewItemInput(createId(), pick(jobs, index).id),
+    ({ jobs }, { index, isVariant }, { createId }) => ({
+      ...getNewItemInput(createId(), pickItem(jobs, index).id),
       description: 'Sofa',
       fate: 'recycle',
-      disposalFee: flag ? 1500 : null,
+      disposalFee: isVariant ? 1500 : null,
     }),
   ],
   sellItem: [
     1,
     markItemSold,
     ({ haulItems }, parameters, context) => ({
-      itemId: pick(haulItems, parameters.index).id,
+      itemId: pickItem(haulItems, parameters.index).id,
       salePrice: parameters.amount,
       saleDate: getDate(parameters, context),
     }),
   ],
   addExpense: [2, saveExpense, createExpenseInput],
-  deleteExpense: [1, deleteExpense, ({ expenses }, { index }) => pick(expenses, index).id],
+  deleteExpense: [1, deleteExpense, ({ expenses }, { index }) => pickItem(expenses, index).id],
   // `A1` with counter 1 and `A` with counter 10001 format to the same number.
   changeNumbering: [
     1,
     updateProfile,
-    ({ profile }, { flag }) => ({
-      invoicePrefix: flag ? 'A1' : 'A',
-      nextInvoiceNo: flag ? profile.nextInvoiceNo : Math.max(profile.nextInvoiceNo, 10_001),
+    ({ profile }, { isVariant }) => ({
+      invoicePrefix: isVariant ? 'A1' : 'A',
+      nextInvoiceNo: isVariant ? profile.nextInvoiceNo : Math.max(profile.nextInvoiceNo, 10_001),
     }),
   ],
 };

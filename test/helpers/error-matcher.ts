@@ -1,0 +1,4 @@
+/** An argument for toThrow that matches a DomainError by its code. */
+export function createErrorMatcher(code) {
+  return expect.objectContaining({ code });
+}
