@@ -2,6 +2,7 @@ import { createEmptyDocument } from '@/domain/empty-document';
 import { getPriceList } from '@/domain/pricing/suggested-price-list';
 import type { BusinessDocument } from '@/domain/schemas/document';
 import { compareByDate } from '@/domain/sorting';
+
 import { addFleet, createSampleProfile } from './sample-data/business';
 import { createSampleContext } from './sample-data/context';
 import { addExpenses } from './sample-data/expenses';

@@ -1,5 +1,7 @@
 import Big from 'big.js';
+
 import { MAX_AMOUNT } from '@/constants/limits';
+
 import { getCurrencyDecimalCount } from './currencies';
 import { memoizeByKey } from './memoize';
 import {

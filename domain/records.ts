@@ -8,7 +8,7 @@ export interface Identified {
 /** Building an index costs about as much as this many scans. */
 const MAX_SCAN_COUNT = 4;
 
-/** A commit or a detail screen reads few records, so the index is built only for a larger demand. */
+/** Most callers read few records, so the index is built only after MAX_SCAN_COUNT scans. */
 const getIdLookup = memoizeByIdentity((records: readonly Identified[]) => {
   const recordsById = new Map<string, Identified | undefined>();
   let isIndexed = false;

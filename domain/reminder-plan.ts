@@ -1,4 +1,5 @@
 import { MAX_SCHEDULED_REMINDER_COUNT } from '@/constants/limits';
+
 import { calculateInvoiceBalance, getOpenInvoices } from './billing/balances';
 import { completeDocument, type CoreDocument } from './core-document';
 import { addDays, toDateString } from './dates';

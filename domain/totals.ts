@@ -1,5 +1,7 @@
 import Big from 'big.js';
+
 import { MAX_AMOUNT, MAX_LINE_COUNT } from '@/constants/limits';
+
 import { sumBy } from './aggregation';
 import { DomainError } from './errors/domain-error';
 import type { LineItem, Pricing } from './schemas/fields';

@@ -1,6 +1,7 @@
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+
 import { MonthButton } from '@/components/schedule/MonthButton';
 import { ScheduleContent } from '@/components/schedule/ScheduleContent';
 import { ScheduleFilterChips } from '@/components/schedule/ScheduleFilterChips';

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
@@ -13,6 +14,7 @@ import { joinDetails } from '@/domain/formatter';
 import { getInvoiceRefunds } from '@/domain/indexes';
 import type { Invoice } from '@/domain/schemas/invoice';
 import { useDocumentValue } from '@/hooks/useDocument';
+
 import { getInvoiceBadge } from './invoice-badge';
 import { PaidMark } from './PaidMark';
 

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { getInvoicePayments } from '@/domain/indexes';
 import type { Invoice } from '@/domain/schemas/invoice';

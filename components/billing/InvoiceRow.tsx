@@ -1,4 +1,5 @@
 import { memo } from 'react';
+
 import { CardRow } from '@/components/ui/Row';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
@@ -13,6 +14,7 @@ import type { Invoice } from '@/domain/schemas/invoice';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentValue } from '@/hooks/useDocument';
 import { useCustomerName } from '@/hooks/useRecord';
+
 import { getInvoiceBadge } from './invoice-badge';
 
 interface InvoiceRowProps {

@@ -10,6 +10,7 @@ import { calculateTargetBalance } from '@/domain/billing/payment-rules';
 import type { Job } from '@/domain/schemas/job';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocument } from '@/hooks/useDocument';
+
 import { LedgerRows } from './LedgerRows';
 
 /** Renders nothing once the job is invoiced, because the invoice then lists its deposits. */

@@ -1,6 +1,7 @@
 import { DividedRows } from '@/components/ui/Divider';
 import type { Ledger } from '@/domain/billing/ledger';
 import { listLedgerEntries } from '@/domain/billing/payment-lists';
+
 import { PaymentRow } from './PaymentRow';
 
 export function LedgerRows({ ledger }: { ledger: Ledger }) {

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+
 import type { BadgeProps } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+
 import { Avatar } from '@/components/ui/Avatar';
 import { CardRow } from '@/components/ui/Row';
 import { useFormatter } from '@/context/FormatterProvider';

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/ClockProvider';

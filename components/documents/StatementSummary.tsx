@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';

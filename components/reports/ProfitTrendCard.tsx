@@ -6,6 +6,7 @@ import type { DateRange } from '@/domain/dates';
 import type { Formatter } from '@/domain/formatter';
 import { calculateTrend, type TrendInterval } from '@/domain/reports/profit-trend';
 import { formatCompactAmount } from '@/domain/text/compact-amount';
+
 import type { ReportCardProps } from './report-card-props';
 
 /** With more bars than this, only short axis labels fit on a narrow phone. */

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState, NoMatchState } from '@/components/ui/EmptyState';
 import { isJobBooked } from '@/domain/jobs/job-status';
@@ -8,6 +9,7 @@ import { createScheduleTimeline } from '@/domain/schedule/schedule-timeline';
 import type { Job } from '@/domain/schemas/job';
 import { useDocumentValue } from '@/hooks/useDocument';
 import { useRecord } from '@/hooks/useRecord';
+
 import { JobsByDateList } from './JobsByDateList';
 import { ScheduleTimelineView } from './ScheduleTimelineView';
 

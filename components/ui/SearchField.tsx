@@ -1,5 +1,7 @@
 import { View } from 'react-native';
+
 import { buildSearchIndexes } from '@/domain/text/text-search';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';

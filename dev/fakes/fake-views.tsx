@@ -1,11 +1,13 @@
 import { useEffect, useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
+
 import type {
   DeviceViews,
   HtmlPreviewProps,
   InlineDateTimePickerProps,
   SignaturePadProps,
 } from '@/services/device-views';
+
 import { FAKE_IMAGE_BASE64 } from './fake-pickers';
 import type { FakePlatform } from './fake-platform';
 

@@ -3,6 +3,7 @@ import { getDatePart } from '@/domain/dates';
 import { createEvenShares } from '@/domain/expenses/shares';
 import type { Expense } from '@/domain/schemas/expense';
 import type { Job } from '@/domain/schemas/job';
+
 import type { SampleContext } from './context';
 import { FACILITY_NAMES } from './names';
 

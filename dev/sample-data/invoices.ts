@@ -4,6 +4,7 @@ import type { Customer } from '@/domain/schemas/customer';
 import type { Invoice } from '@/domain/schemas/invoice';
 import type { Job } from '@/domain/schemas/job';
 import { calculateTotals } from '@/domain/totals';
+
 import type { SampleContext } from './context';
 import type { JobOutcome } from './outcomes';
 import { addPayment, addRefund } from './payments';

@@ -2,6 +2,7 @@ import { groupBy } from '@/domain/aggregation';
 import { addMonths, getMonthPart, getMonthRange } from '@/domain/dates';
 import type { Invoice } from '@/domain/schemas/invoice';
 import type { Payment, PaymentMethod, Refund } from '@/domain/schemas/payment';
+
 import type { SampleContext } from './context';
 
 /** Repeats each method in proportion to its use. */

@@ -4,6 +4,7 @@ import { getPriceList } from '@/domain/pricing/suggested-price-list';
 import { LOAD_UNIT } from '@/domain/pricing/units';
 import type { Customer } from '@/domain/schemas/customer';
 import type { LineItem, Pricing } from '@/domain/schemas/fields';
+
 import type { SampleContext } from './context';
 import { getCyclicItem } from './random';
 

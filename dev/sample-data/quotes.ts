@@ -3,6 +3,7 @@ import { formatDocumentNumber, QUOTE_PREFIX } from '@/domain/numbering';
 import type { Job } from '@/domain/schemas/job';
 import type { Quote, QuoteStatus } from '@/domain/schemas/quote';
 import { compareStrings } from '@/domain/sorting';
+
 import type { SampleContext } from './context';
 import { addCustomer } from './customers';
 import { createPricing } from './pricing';

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+
 import { sumAmounts, sumBy } from '../aggregation';
 import { DomainError } from '../errors/domain-error';
 import { getCustomerInvoices } from '../indexes';

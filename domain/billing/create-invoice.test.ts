@@ -10,6 +10,7 @@ import {
   createProfile,
   createRuleContext,
 } from '@/test/helpers/factories';
+
 import { calculateInvoiceBalance } from './balances';
 import { createInvoice } from './create-invoice';
 

@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+
 import { isExemptSale } from '../customers/customer-terms';
 import { DomainError } from '../errors/domain-error';
 import { mergeChanges } from '../record-changes';

@@ -1,5 +1,6 @@
 import { createInvoicedDocument } from '@/test/helpers/billing-factories';
 import { createPayment, createRuleContext, NOW } from '@/test/helpers/factories';
+
 import { calculateOutstandingBalance } from './balances';
 import { getInvoiceDisplayStatus } from './invoice-status';
 import {

@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+
 import { DomainError } from '../errors/domain-error';
 import { assertNotInvoiced } from '../jobs/job-locks';
 import { mergeChanges } from '../record-changes';

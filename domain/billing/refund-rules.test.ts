@@ -5,6 +5,7 @@ import {
   createUninvoicedDocument,
 } from '@/test/helpers/billing-factories';
 import { createPayment, createRefund, createRuleContext } from '@/test/helpers/factories';
+
 import { calculateNetDeposit, calculateOutstandingBalance } from './balances';
 import { deleteRefund, saveRefund } from './refund-rules';
 import { calculateRevenue } from './revenue';

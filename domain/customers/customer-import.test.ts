@@ -4,6 +4,7 @@ import {
   createQuote,
   createRuleContext,
 } from '@/test/helpers/factories';
+
 import { importCustomers, undoCustomerImport } from './customer-import';
 
 function createCandidate(overrides = {}) {

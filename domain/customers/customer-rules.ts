@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+
 import { DomainError } from '../errors/domain-error';
 import { getCustomerInvoices, getCustomerJobs } from '../indexes';
 import { findRecord, removeRecord, updateRecord, upsertRecord } from '../records';

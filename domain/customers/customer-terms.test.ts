@@ -1,4 +1,5 @@
 import { createCustomer, createProfile } from '@/test/helpers/factories';
+
 import { getTaxChanges } from './customer-terms';
 
 test.each([

@@ -6,6 +6,7 @@ import {
   createPayment,
   createRefund,
 } from '@/test/helpers/factories';
+
 import { calculateCustomerBalance } from '../billing/balances';
 import { calculateStatement, summarizeStatement } from './statement';
 

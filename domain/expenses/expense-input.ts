@@ -1,4 +1,5 @@
 import * as z from 'zod';
+
 import { getDatePart } from '../dates';
 import { findOnlyActiveId } from '../fleet/resources';
 import { findRecord } from '../records';

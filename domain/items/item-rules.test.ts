@@ -5,6 +5,7 @@ import {
   createJob,
   createRuleContext,
 } from '@/test/helpers/factories';
+
 import { getNewItemInput, markItemSold, markItemUnsold, saveItem } from './item-rules';
 
 const context = createRuleContext();

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+
 import { assertNotFutureDate } from '../billing/date-checks';
 import { DomainError } from '../errors/domain-error';
 import {

@@ -6,6 +6,7 @@ import {
   createLineItem,
   createRuleContext,
 } from '@/test/helpers/factories';
+
 import { calculateFeeTotals, chargeJobFee, suggestFeeAmount, undoJobFee } from './job-fees';
 
 const context = createRuleContext();

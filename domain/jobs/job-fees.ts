@@ -1,4 +1,5 @@
 import Big from 'big.js';
+
 import { calculateNetDeposit } from '../billing/balances';
 import { getRecord } from '../records';
 import type { Rule } from '../rule';

@@ -1,5 +1,6 @@
 import { createErrorMatcher } from '@/test/helpers/error-matcher';
 import { createDocument, createJob, createRuleContext } from '@/test/helpers/factories';
+
 import { saveJobPhoto } from './job-photos';
 
 const photos = Array.from({ length: 20 }, (_, index) => ({

@@ -1,6 +1,7 @@
 import { createDeposit, createDepositRefund } from '@/test/helpers/billing-factories';
 import { createErrorMatcher } from '@/test/helpers/error-matcher';
 import { createDocument, createJob, createRuleContext } from '@/test/helpers/factories';
+
 import { cancelJob, completeJob, reopenJobs, startAndCompleteJob, startJob } from './job-status';
 
 const context = createRuleContext();

@@ -1,4 +1,5 @@
 import { DEFAULT_JOB_DURATION_MIN } from '@/constants/defaults';
+
 import { getDefaultTax } from '../customers/customer-terms';
 import { addDays, addMinutes, getDatePart, getTimePart } from '../dates';
 import { findOnlyActiveId, isResourceActive } from '../fleet/resources';

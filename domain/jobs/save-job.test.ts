@@ -9,6 +9,7 @@ import {
   createRuleContext,
 } from '@/test/helpers/factories';
 import { setTimeZone } from '@/test/helpers/time-zone';
+
 import { toJobInput } from './job-input';
 import { saveJob } from './save-job';
 

@@ -1,5 +1,6 @@
 import { createErrorMatcher } from '@/test/helpers/error-matcher';
 import { createDocument, createProfile, createQuote } from '@/test/helpers/factories';
+
 import { priceListSchema } from '../schemas/price-list';
 import {
   acceptSuggestedPrices,

@@ -7,6 +7,7 @@ import {
   createQuote,
   createRuleContext,
 } from '@/test/helpers/factories';
+
 import { getProfileChanges, updateProfile } from './profile-rules';
 
 const context = createRuleContext();

@@ -1,5 +1,7 @@
 import type * as z from 'zod';
+
 import { DEFAULT_QUOTE_VALIDITY_DAYS } from '@/constants/defaults';
+
 import { getDefaultTax } from '../customers/customer-terms';
 import { addDays } from '../dates';
 import { DomainError } from '../errors/domain-error';

@@ -8,6 +8,7 @@ import {
   createRuleContext,
 } from '@/test/helpers/factories';
 import { setTimeZone } from '@/test/helpers/time-zone';
+
 import { calculateTotals } from '../totals';
 import { getNewQuoteInput, toQuoteInput } from './quote-input';
 import { deleteQuote, duplicateQuote, saveQuote } from './quote-rules';

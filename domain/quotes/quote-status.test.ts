@@ -1,5 +1,6 @@
 import { createErrorMatcher } from '@/test/helpers/error-matcher';
 import { createDocument, createQuote, createRuleContext } from '@/test/helpers/factories';
+
 import { getQuoteStatus, markQuoteConverted, markQuoteSent, setQuoteStatus } from './quote-status';
 
 const context = createRuleContext();

@@ -7,6 +7,7 @@ import {
   createPayment,
   createRefund,
 } from '@/test/helpers/factories';
+
 import { listCashEntries } from './cash-entries';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };

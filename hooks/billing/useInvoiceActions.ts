@@ -16,6 +16,7 @@ import { getRecord } from '@/domain/records';
 import type { Invoice } from '@/domain/schemas/invoice';
 import { billingMessages } from '@/lib/error-messages/billing-messages';
 import { createPaymentReminderMessage } from '@/lib/links/message-templates';
+
 import { useContactActions } from '../contact/useContactActions';
 import { useCommit } from '../useCommit';
 import { useDocumentGetter } from '../useDocument';

@@ -3,6 +3,7 @@ import { createInvoice } from '@/domain/billing/create-invoice';
 import { calculateExcessDeposit, type ExcessSettlement } from '@/domain/billing/excess-deposit';
 import { findTargetInvoice } from '@/domain/billing/payment-targets';
 import { getRecord } from '@/domain/records';
+
 import { useAppNavigation } from '../useAppNavigation';
 import { useCommit } from '../useCommit';
 import { useDocumentGetter } from '../useDocument';

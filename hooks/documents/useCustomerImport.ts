@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { useServices } from '@/context/services-context';
 import { importCustomers, undoCustomerImport } from '@/domain/customers/customer-import';
 import {
@@ -9,6 +10,7 @@ import {
 import { assertCsvSize, type CsvTable, readCsvTable } from '@/lib/csv/import/csv-table';
 import { createImportPreview, type ImportPreview } from '@/lib/csv/import/import-preview';
 import { yieldToUi } from '@/lib/yield-to-ui';
+
 import { useCommit } from '../useCommit';
 import { useDocumentGetter } from '../useDocument';
 import { useFeedback } from '../useFeedback';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { useToday } from '@/context/ClockProvider';
 import { useServices } from '@/context/services-context';
 import { getTaxChanges } from '@/domain/customers/customer-terms';
@@ -13,6 +14,7 @@ import { saveQuote } from '@/domain/quotes/quote-rules';
 import { invalidatesSignature } from '@/domain/quotes/quote-signature';
 import { findRecord } from '@/domain/records';
 import type { Customer } from '@/domain/schemas/customer';
+
 import { PRICING_ERROR_FIELDS } from '../pricing/pricing-error-fields';
 import { useAppNavigation } from '../useAppNavigation';
 import { useCommit } from '../useCommit';

@@ -1,5 +1,7 @@
 import { StackActions } from '@react-navigation/native';
+
 import { parseReminderId } from '@/domain/reminders/reminder-id';
+
 import { useAppNavigation } from '../useAppNavigation';
 import { useSheet } from '../useSheet';
 

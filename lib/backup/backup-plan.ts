@@ -4,6 +4,7 @@ import { getImageReferences, type ImageReference } from '@/domain/backup/image-r
 import type { BusinessDocument } from '@/domain/schemas/document';
 import { compareStrings } from '@/domain/sorting';
 import type { FileEntry } from '@/services/files';
+
 import { type BackupHistory, RECORDS_FILE_ID } from './backup-history';
 
 /** Upper bounds, in bytes, of the JSON around one image and around a photo file's images. */

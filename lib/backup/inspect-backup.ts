@@ -1,5 +1,5 @@
-import { createRecordChecker } from '@/domain/backup/record-checker';
 import { findMissingImageMonths, getImageReferences } from '@/domain/backup/image-references';
+import { createRecordChecker } from '@/domain/backup/record-checker';
 import { DomainError } from '@/domain/errors/domain-error';
 import type { BusinessDocument } from '@/domain/schemas/document';
 import type { FileDirectory } from '@/services/files';

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+
 import { createFakeFiles } from '@/dev/fakes/fake-files';
 import { createSampleDocument } from '@/dev/sample-data';
 import { sumBy } from '@/domain/aggregation';
@@ -13,6 +14,7 @@ import {
   createRefund,
   NOW,
 } from '@/test/helpers/factories';
+
 import { listCsvExports } from './csv-export';
 import { parseCustomerCsv } from './customer-import';
 import { writeCsvFile } from './export/write-csv-file';

@@ -1,9 +1,11 @@
 import fc from 'fast-check';
+
 import { importCustomers } from '@/domain/customers/customer-import';
 import { DomainError } from '@/domain/errors/domain-error';
 import { documentSchema } from '@/domain/schemas/document';
 import { CUSTOMER_CSV_NAMES, readCustomerCsv } from '@/test/helpers/customer-csv';
 import { createDocument, createRuleContext } from '@/test/helpers/factories';
+
 import { parseCustomerCsv } from './customer-import';
 
 const SYNTAX_TOKENS = ['"', '""', ',', ';', '\t', '\n', '\r', ' ', '=', ':::', '@', '\0', 'é'];

@@ -1,6 +1,7 @@
 import type { ImportedCustomer } from '@/domain/customers/customer-import';
 import { DomainError } from '@/domain/errors/domain-error';
 import { type ProgressListener, scaleProgress } from '@/lib/yield-to-ui';
+
 import { processItems } from '../batches';
 import { type ColumnMapping, detectColumnMapping, hasNameColumn } from './import/column-mapping';
 import { type CsvTable, readCsvTable } from './import/csv-table';

@@ -1,6 +1,7 @@
 import { MAX_BACKUP_FILE_BYTES } from '@/constants/limits';
 import type { CollectionName } from '@/domain/backup/collections';
 import type { BackupErrors, RecordProblem } from '@/domain/errors/backup-errors';
+
 import { formatByteCount } from '../byte-count';
 import type { MessageTable } from './message-table';
 

@@ -1,5 +1,6 @@
 import { MAX_CSV_BYTES, MAX_CSV_ROW_COUNT } from '@/constants/limits';
 import type { CsvErrors } from '@/domain/errors/csv-errors';
+
 import { formatByteCount } from '../byte-count';
 import type { MessageTable } from './message-table';
 

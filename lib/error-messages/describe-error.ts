@@ -1,5 +1,6 @@
 import { DomainError, type ErrorCode, type ErrorDetails } from '@/domain/errors/domain-error';
 import type { Formatter } from '@/domain/formatter';
+
 import { backupMessages } from './backup-messages';
 import { billingMessages } from './billing-messages';
 import { commonMessages } from './common-messages';

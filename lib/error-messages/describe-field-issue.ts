@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+
 import { formatCount } from '@/domain/formatter';
 import type { NumberTextProblem } from '@/domain/text/number-text';
 

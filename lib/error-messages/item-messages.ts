@@ -1,4 +1,5 @@
 import type { ItemErrors } from '@/domain/errors/item-errors';
+
 import type { MessageTable } from './message-table';
 
 export const itemMessages: MessageTable<ItemErrors> = {

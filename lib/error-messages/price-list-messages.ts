@@ -1,4 +1,5 @@
 import type { PriceListErrors } from '@/domain/errors/price-list-errors';
+
 import type { MessageTable } from './message-table';
 
 export const priceListMessages: MessageTable<PriceListErrors> = {

@@ -12,6 +12,7 @@ import { findRecord, getRecord } from '@/domain/records';
 import type { Invoice } from '@/domain/schemas/invoice';
 import type { JobPhoto } from '@/domain/schemas/job';
 import { compareStrings } from '@/domain/sorting';
+
 import { readImageDataUri } from './image-data-uri';
 import { markup } from './markup';
 import type { PageBadge, PageContent } from './page';

@@ -8,7 +8,7 @@ import { markup } from './markup';
 import type { PageContent } from './page';
 import type { PdfContext } from './pdf-context';
 import { renderLines, renderPricingAmounts } from './pricing-sections';
-import { renderAmount, renderFieldPanel, renderTextSection, renderSummary } from './sections';
+import { renderAmount, renderFieldPanel, renderSummary, renderTextSection } from './sections';
 
 async function renderSignature(signature: Signature, { images, formatter }: PdfContext) {
   const imageUri = await readImageDataUri(images, signature.imageUri);

@@ -5,6 +5,7 @@ import { getDatePart } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatter';
 import { findRecord, getRecord } from '@/domain/records';
 import type { Payment } from '@/domain/schemas/payment';
+
 import { markup } from './markup';
 import type { PageContent } from './page';
 import type { PdfContext } from './pdf-context';

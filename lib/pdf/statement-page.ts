@@ -4,6 +4,7 @@ import type { DateRange } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatter';
 import { getRecord } from '@/domain/records';
 import { createPeriodFromRange, formatPeriod } from '@/domain/reports/period';
+
 import { markup } from './markup';
 import type { PageContent } from './page';
 import { renderPaymentOptions } from './payment-options';

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { createFakeDialogs } from '@/dev/fakes/fake-dialogs';
 import { createFakeReminders } from '@/dev/fakes/fake-reminders';
 import { createFakeClock, createFakeLifecycle } from '@/dev/fakes/fake-system';
@@ -12,7 +14,6 @@ import {
   NOW,
 } from '@/test/helpers/factories';
 import { setTimeZone } from '@/test/helpers/time-zone';
-import { createStore } from 'zustand/vanilla';
 
 import { startReminderSync } from './reminder-sync';
 

@@ -4,6 +4,7 @@ import { type NotificationIds, setNotificationIds } from '@/domain/reminders/not
 import type { Rule } from '@/domain/rule';
 import type { BusinessDocument } from '@/domain/schemas/document';
 import type { Services } from '@/services/services';
+
 import { createTaskQueue } from '../task-queue';
 import { getPermissionStore, refreshPermission } from './reminder-permission';
 import { createReminderScheduler } from './reminder-scheduler';

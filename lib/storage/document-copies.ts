@@ -1,10 +1,12 @@
 import * as z from 'zod';
+
 import { getImageReferences } from '@/domain/backup/image-references';
 import type { BusinessDocument } from '@/domain/schemas/document';
 import { instantSchema } from '@/domain/schemas/fields';
 import { profileSchema } from '@/domain/schemas/profile';
 import { compareStrings } from '@/domain/sorting';
 import type { Services } from '@/services/services';
+
 import type { ProgressListener } from '../yield-to-ui';
 import { createJsonFileWriter, writeDocumentJson } from './json-file-writer';
 import { parseOptionalJson } from './optional-json';

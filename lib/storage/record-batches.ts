@@ -1,6 +1,7 @@
 import { sumBy } from '@/domain/aggregation';
 import { type CollectionName, getCollectionNames } from '@/domain/backup/collections';
 import type { BusinessDocument } from '@/domain/schemas/document';
+
 import { processBatches } from '../batches';
 import type { ProgressListener } from '../yield-to-ui';
 

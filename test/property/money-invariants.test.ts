@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { sumAmounts, sumBy } from '@/domain/aggregation';
 import {
   calculateCustomerBalance,
@@ -12,6 +13,7 @@ import { getFigure, sumValues } from '@/domain/reports/figures';
 import { calculateReport } from '@/domain/reports/report';
 import { calculateTotals } from '@/domain/totals';
 import { assertImportable } from '@/test/helpers/assert-importable';
+
 import { applySteps, FIRST_DATE, stepsArbitrary } from './histories';
 import { OPERATIONS } from './operations';
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { sumAmounts } from '@/domain/aggregation';
 import { allocateAmount, getPayableInvoices } from '@/domain/billing/batch-payment';
 import { toInvoiceInput } from '@/domain/billing/edit-invoice';

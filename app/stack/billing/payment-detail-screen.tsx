@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { PaymentSummaryCard } from '@/components/billing/PaymentSummaryCard';
 import { PaymentTargetRow } from '@/components/billing/PaymentTargetRow';
 import { CustomerCard } from '@/components/customers/CustomerCard';

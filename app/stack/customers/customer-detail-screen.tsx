@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+
 import { CustomerHistoryRow } from '@/components/customers/CustomerHistoryRow';
 import { CustomerSummary } from '@/components/customers/CustomerSummary';
 import { Banner } from '@/components/ui/Banner';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+
 import { StatementEntryRow } from '@/components/documents/StatementEntryRow';
 import { StatementSummary } from '@/components/documents/StatementSummary';
 import { PeriodSelector } from '@/components/reports/PeriodSelector';

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { ReportEntryRow } from '@/components/reports/ReportEntryRow';
 import {
   formatSectionValue,

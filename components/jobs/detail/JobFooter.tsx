@@ -6,6 +6,7 @@ import type { Job } from '@/domain/schemas/job';
 import { useInvoiceJob } from '@/hooks/billing/useInvoiceJob';
 import { useJobStatusActions } from '@/hooks/jobs/useJobStatusActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+
 import { RestoreJobButton } from './RestoreJobButton';
 
 /** The next step of the job. */

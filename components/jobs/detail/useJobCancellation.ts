@@ -8,6 +8,7 @@ import { useJobStatusActions } from '@/hooks/jobs/useJobStatusActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocumentGetter } from '@/hooks/useDocument';
 import { useScreenRequest } from '@/hooks/useScreenResult';
+
 import { getSeriesScopeItems } from '../series-scope-items';
 
 /** Returns a function that asks about the deposit, the series or confirmation, and then cancels. */

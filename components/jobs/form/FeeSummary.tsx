@@ -1,4 +1,5 @@
 import { type Control, useWatch } from 'react-hook-form';
+
 import { Card } from '@/components/ui/Card';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useFormatter } from '@/context/FormatterProvider';

@@ -7,6 +7,7 @@ import type { JobInput } from '@/domain/jobs/job-input';
 import type { Customer } from '@/domain/schemas/customer';
 import { useDocumentGetter } from '@/hooks/useDocument';
 import type { RecordForm } from '@/hooks/useRecordForm';
+
 import { AddressChips } from './AddressChips';
 
 interface JobCustomerFieldsProps {

@@ -1,9 +1,11 @@
 import type { FieldValues } from 'react-hook-form';
+
 import { MAX_AMOUNT } from '@/constants/limits';
 import { useFormatter } from '@/context/FormatterProvider';
 import { getCurrencyDecimalCount } from '@/domain/currencies';
 import { getCurrencySymbol, parseAmountText, toDecimalString } from '@/domain/money';
 import { localizeDecimalMark } from '@/domain/text/number-text';
+
 import { NumericField, type NumericFieldProps } from './NumericField';
 
 /** The form value is integer minor units. */

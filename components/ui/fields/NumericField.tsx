@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Platform } from 'react-native';
+
 import type { NumberTextResult } from '@/domain/text/number-text';
 import { describeNumberProblem } from '@/lib/error-messages/describe-field-issue';
+
 import { FieldFrame } from './FieldFrame';
 import { InputBox } from './InputBox';
 import { type FieldProps, useField } from './useField';

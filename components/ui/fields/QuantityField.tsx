@@ -1,7 +1,9 @@
 import type { FieldValues } from 'react-hook-form';
+
 import { QUANTITY_DECIMAL_COUNT } from '@/constants/limits';
 import { useFormatter } from '@/context/FormatterProvider';
 import { parseDecimalText } from '@/domain/text/number-text';
+
 import { NumericField, type NumericFieldProps } from './NumericField';
 
 interface QuantityFieldProps<Values extends FieldValues> extends NumericFieldProps<Values> {

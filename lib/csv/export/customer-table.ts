@@ -5,6 +5,7 @@ import { sumValues } from '@/domain/reports/figures';
 import { listInvoicedEntries } from '@/domain/reports/sales-tax';
 import type { Customer } from '@/domain/schemas/customer';
 import { sortByName } from '@/domain/sorting';
+
 import { createExportTable, type ExportQuery } from './export-table';
 
 /** Calls listEntries for the first cell, because the export screen only counts the rows. */

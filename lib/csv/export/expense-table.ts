@@ -2,6 +2,7 @@ import { isInRange } from '@/domain/dates';
 import { EXPENSE_CATEGORY_LABELS } from '@/domain/expenses/expense-labels';
 import { findRecord } from '@/domain/records';
 import { compareByDate } from '@/domain/sorting';
+
 import { createExportTable, type ExportQuery } from './export-table';
 
 export function createExpenseTable({ document, range }: ExportQuery) {

@@ -6,6 +6,7 @@ import { getTaxClass } from '@/domain/reports/sale-totals';
 import { listInvoicedEntries } from '@/domain/reports/sales-tax';
 import type { Invoice } from '@/domain/schemas/invoice';
 import { compareByDate } from '@/domain/sorting';
+
 import { createExportTable, type ExportCell, type ExportQuery } from './export-table';
 
 interface InvoiceRow {

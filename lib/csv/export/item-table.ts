@@ -2,6 +2,7 @@ import { ITEM_FATE_LABELS } from '@/domain/items/item-text';
 import { getRecord } from '@/domain/records';
 import { getCountedFee, listItemEntries } from '@/domain/reports/item-entries';
 import { compareByDate } from '@/domain/sorting';
+
 import { createExportTable, type ExportQuery } from './export-table';
 
 /** A sale is its own row, because it can fall in a later period than the job. */

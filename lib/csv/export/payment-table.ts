@@ -3,6 +3,7 @@ import { PAYMENT_METHOD_LABELS } from '@/domain/billing/payment-methods';
 import { findRecord, getRecord } from '@/domain/records';
 import { type CashEntry, listCashEntries, listCashRecords } from '@/domain/reports/cash-entries';
 import { isInvoice } from '@/domain/reports/sale-totals';
+
 import { createExportTable, type ExportQuery } from './export-table';
 
 function getTypeLabel({ type, record }: CashEntry): string {

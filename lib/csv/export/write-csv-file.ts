@@ -1,8 +1,10 @@
 import Papa from 'papaparse';
+
 import { type MoneyFormat, toDecimalString } from '@/domain/money';
 import { getNumberSymbols, localizeDecimalMark } from '@/domain/text/number-text';
 import type { ProgressListener } from '@/lib/yield-to-ui';
 import type { FileDirectory } from '@/services/files';
+
 import { processItems } from '../../batches';
 import type { ExportCell, ExportTable } from './export-table';
 

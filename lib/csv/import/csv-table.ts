@@ -1,9 +1,11 @@
 import Papa from 'papaparse';
+
 import { MAX_CSV_BYTES, MAX_CSV_ROW_COUNT } from '@/constants/limits';
 import { DomainError } from '@/domain/errors/domain-error';
 import { removeInvisibleMarks } from '@/domain/text/invisible-marks';
 import { decodeText } from '@/lib/decode-text';
 import { type ProgressListener, yieldToUi } from '@/lib/yield-to-ui';
+
 import { normalizeCsvSyntax } from './csv-syntax';
 import { findHeaderIndex, HEADER_SEARCH_ROW_COUNT } from './header-row';
 

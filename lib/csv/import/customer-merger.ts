@@ -5,6 +5,7 @@ import {
 } from '@/domain/customers/customer-import';
 import { getPhoneKey } from '@/domain/text/phone-number';
 import { normalizeText } from '@/domain/text/text-search';
+
 import type { RowValues } from './row-reader';
 
 export interface CustomerRow extends RowValues {

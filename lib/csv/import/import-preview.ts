@@ -1,6 +1,7 @@
 import { type ImportedCustomer, isExistingCustomer } from '@/domain/customers/customer-import';
 import type { Customer } from '@/domain/schemas/customer';
 import { type ProgressListener, scaleProgress } from '@/lib/yield-to-ui';
+
 import { processItems } from '../../batches';
 import { extractCustomers, type MergedRow, type SkippedRow } from '../customer-import';
 import type { ColumnMapping } from './column-mapping';

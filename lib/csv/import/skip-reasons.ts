@@ -1,5 +1,6 @@
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/constants/limits';
 import type { ImportedCustomer } from '@/domain/customers/customer-import';
+
 import type { RowValues } from './row-reader';
 
 export type SkipReason =
