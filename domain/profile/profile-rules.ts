@@ -39,16 +39,6 @@ function assertCurrencyChangeAllowed(document: BusinessDocument, currency: strin
   }
 }
 
-/** Omits equal fields, so that a form cannot revert a counter that advanced while it was open. */
-export function getProfileChanges(
-  before: BusinessProfile,
-  after: BusinessProfile,
-): Partial<BusinessProfile> {
-  return Object.fromEntries(
-    Object.entries(after).filter(([key, value]) => value !== before[key as keyof BusinessProfile]),
-  );
-}
-
 const COUNTER_ERROR_CODES = [
   ['nextInvoiceNo', 'invoiceCounterLowered'],
   ['nextQuoteNo', 'quoteCounterLowered'],

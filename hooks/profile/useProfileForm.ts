@@ -1,4 +1,5 @@
-import { getProfileChanges, updateProfile } from '@/domain/profile/profile-rules';
+import { updateProfile } from '@/domain/profile/profile-rules';
+import { getChangedFields } from '@/domain/record-changes';
 import { profileSchema } from '@/domain/schemas/profile';
 
 import { useAppNavigation } from '../useAppNavigation';
@@ -23,7 +24,8 @@ export function useProfileForm() {
   });
 
   const saveProfile = () =>
-    form.submit((profile) => commit(updateProfile, getProfileChanges(initialProfile, profile)), {
+    // Equal fields are omitted, so that the form cannot revert a counter that has advanced.
+    form.submit((profile) => commit(updateProfile, getChangedFields(initialProfile, profile)), {
       successMessage: 'Settings saved',
       onSaved: () => navigation.goBack(),
     });
