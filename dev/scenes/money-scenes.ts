@@ -39,9 +39,11 @@ export const MONEY_SCENES: Scene[] = [
   {
     name: 'payment-batch',
     steps: [
-      'Customers',
-      fillInput('Search by name or phone', 'Springfield Housing'),
-      /^Springfield Housing/,
+      'Reports',
+      /^Who owes what/,
+      /^\D+2 invoices/,
+      /INV-\d+/,
+      /^\D+ (Trust|Sales|Realty|Builders|Group)\b/,
       'Record payment',
     ],
     expectedText: 'Save payment',
