@@ -26,27 +26,33 @@ export function getCountedFee({ expenses }: BusinessDocument, item: HaulItem): n
   return item.disposalFee && !areItemFeesIncluded(expenses, item.jobId) ? item.disposalFee : 0;
 }
 
-function createEntry(type: EntryType, item: HaulItem, job: Job, date: string, value: number) {
-  return { type, recordId: item.id, date, value, item, job };
+/** An item that was sold without a saleDate counts on the date of its job. */
+export function findItemsInRange({ jobs, haulItems }: BusinessDocument, range: DateRange) {
+  const jobIds = new Set(getJobsStartingInRange(jobs, range).map(({ id }) => id));
+  return {
+    hauledItems: haulItems.filter(({ jobId }) => jobIds.has(jobId)),
+    soldItems: haulItems.filter(
+      ({ sold, saleDate, jobId }) =>
+        sold && (saleDate ? isInRange(saleDate, range) : jobIds.has(jobId)),
+    ),
+  };
 }
 
 export function listItemEntries(document: BusinessDocument, range: DateRange): ItemEntries {
-  const entries: ItemEntries = { hauled: [], sales: [], fees: [] };
-  const jobIds = new Set(getJobsStartingInRange(document.jobs, range).map(({ id }) => id));
-  const items = document.haulItems.filter(
-    ({ jobId, saleDate }) => jobIds.has(jobId) || (saleDate && isInRange(saleDate, range)),
-  );
-  for (const item of items) {
+  const { hauledItems, soldItems } = findItemsInRange(document, range);
+
+  function createEntry(type: EntryType, item: HaulItem, value: number, date?: string | null) {
     const job = getRecord(document.jobs, item.jobId);
-    const jobDate = getDatePart(job.start);
-    const saleDate = item.saleDate ?? jobDate;
-    if (item.sold && isInRange(saleDate, range)) {
-      entries.sales.push(createEntry('itemSale', item, job, saleDate, item.salePrice ?? 0));
-    }
-    if (!isInRange(jobDate, range)) continue;
-    entries.hauled.push(createEntry('item', item, job, jobDate, item.qty));
-    const fee = getCountedFee(document, item);
-    if (fee > 0) entries.fees.push(createEntry('itemFee', item, job, jobDate, -fee));
+    return { type, recordId: item.id, date: date ?? getDatePart(job.start), value, item, job };
   }
-  return entries;
+
+  return {
+    hauled: hauledItems.map((item) => createEntry('item', item, item.qty)),
+    sales: soldItems.map((item) =>
+      createEntry('itemSale', item, item.salePrice ?? 0, item.saleDate),
+    ),
+    fees: hauledItems
+      .filter((item) => getCountedFee(document, item) > 0)
+      .map((item) => createEntry('itemFee', item, -getCountedFee(document, item))),
+  };
 }

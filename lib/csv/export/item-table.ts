@@ -1,14 +1,19 @@
 import { ITEM_FATE_LABELS } from '@/domain/items/item-text';
 import { getRecord } from '@/domain/records';
-import { getCountedFee, listItemEntries } from '@/domain/reports/item-entries';
+import { findItemsInRange, getCountedFee, listItemEntries } from '@/domain/reports/item-entries';
 import { compareByDate } from '@/domain/sorting';
 
 import { createExportTable, type ExportQuery } from './export-table';
 
 /** A sale is its own row, because it can fall in a later period than the job. */
 export function createItemTable({ document, range }: ExportQuery) {
-  const { hauled, sales } = listItemEntries(document, range);
-  const rows = [...hauled, ...sales].sort(compareByDate);
+  function listRows() {
+    const { hauled, sales } = listItemEntries(document, range);
+    return [...hauled, ...sales].sort(compareByDate);
+  }
+
+  const { hauledItems, soldItems } = findItemsInRange(document, range);
+  const rows = { length: hauledItems.length + soldItems.length, listRows };
   return createExportTable(rows, {
     Date: ({ date }) => date,
     Type: ({ type }) => (type === 'item' ? 'Hauled' : 'Sold'),
