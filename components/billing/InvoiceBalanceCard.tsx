@@ -7,11 +7,13 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/ClockProvider';
 import { useFormatter } from '@/context/FormatterProvider';
-import { sumAmounts } from '@/domain/aggregation';
-import { calculateInvoiceBalance, calculatePaidAmount } from '@/domain/billing/balances';
+import {
+  calculateInvoiceBalance,
+  calculatePaidAmount,
+  calculateRefundedAmount,
+} from '@/domain/billing/balances';
 import { getInvoiceDisplayStatus } from '@/domain/billing/invoice-status';
 import { joinDetails } from '@/domain/formatter';
-import { getInvoiceRefunds } from '@/domain/indexes';
 import type { Invoice } from '@/domain/schemas/invoice';
 import { useDocumentValue } from '@/hooks/useDocument';
 
@@ -23,9 +25,7 @@ export function InvoiceBalanceCard({ invoice }: { invoice: Invoice }) {
   const today = useToday();
   const balance = useDocumentValue((document) => calculateInvoiceBalance(document, invoice));
   const paidAmount = useDocumentValue((document) => calculatePaidAmount(document, invoice));
-  const refundedAmount = useDocumentValue(({ refunds }) =>
-    sumAmounts(getInvoiceRefunds(refunds, invoice.id)),
-  );
+  const refundedAmount = useDocumentValue((document) => calculateRefundedAmount(document, invoice));
   const { total, writeOff } = invoice;
   const status = getInvoiceDisplayStatus(invoice, today);
   const dueText = `${status === 'overdue' ? 'was due' : 'due'} ${formatShortDate(invoice.dueDate, today)}`;

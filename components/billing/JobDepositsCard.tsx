@@ -6,7 +6,7 @@ import { ValueRow } from '@/components/ui/ValueRow';
 import { useFormatter } from '@/context/FormatterProvider';
 import { calculateNetDeposit } from '@/domain/billing/balances';
 import { getDepositLedger } from '@/domain/billing/ledger';
-import { calculateTargetBalance } from '@/domain/billing/payment-rules';
+import { calculateTargetBalance, canAcceptDeposit } from '@/domain/billing/payment-rules';
 import type { Job } from '@/domain/schemas/job';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDocument } from '@/hooks/useDocument';
@@ -24,7 +24,7 @@ export function JobDepositsCard({ job }: { job: Job }) {
   const ledger = getDepositLedger(document, jobId);
   const netDeposit = calculateNetDeposit(document, jobId);
   const balance = calculateTargetBalance(document, { invoiceId: null, jobId });
-  const acceptsDeposit = job.status !== 'cancelled' && balance > 0;
+  const acceptsDeposit = canAcceptDeposit(document, job);
   const addAction = {
     label: 'Add',
     accessibilityLabel: 'Record deposit',

@@ -1,5 +1,10 @@
 import { sumAmounts, sumBy } from '../aggregation';
-import { getCustomerInvoices, getInvoicePayments, getJobDepositRefunds } from '../indexes';
+import {
+  getCustomerInvoices,
+  getInvoicePayments,
+  getInvoiceRefunds,
+  getJobDepositRefunds,
+} from '../indexes';
 import { memoizeByIdentity } from '../memoize';
 import type { BusinessDocument } from '../schemas/document';
 import type { Invoice } from '../schemas/invoice';
@@ -14,6 +19,11 @@ export function calculateNetDeposit(document: BusinessDocument, jobId: string): 
 export function calculatePaidAmount(document: BusinessDocument, invoice: Invoice): number {
   const depositRefunds = invoice.jobId ? getJobDepositRefunds(document.refunds, invoice.jobId) : [];
   return sumAmounts(getInvoicePayments(document.payments, invoice.id)) - sumAmounts(depositRefunds);
+}
+
+/** Excludes the refunds of a deposit, which calculatePaidAmount subtracts. */
+export function calculateRefundedAmount({ refunds }: BusinessDocument, invoice: Invoice): number {
+  return sumAmounts(getInvoiceRefunds(refunds, invoice.id));
 }
 
 /** True while the invoice has a balance to collect. */

@@ -7,7 +7,7 @@ import {
 import { createPayment, createRefund, createRuleContext } from '@/test/helpers/factories';
 
 import { calculateNetDeposit, calculateOutstandingBalance } from './balances';
-import { deletePayment, moveExcessToTip, recordPayment } from './payment-rules';
+import { canAcceptDeposit, deletePayment, moveExcessToTip, recordPayment } from './payment-rules';
 import { calculateRevenue } from './revenue';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
@@ -186,4 +186,14 @@ test.each([
   [{ amount: 30000, tip: NaN }, 23000, null],
 ])('moveExcessToTip(%j, %i) returns %j', (payment, limit, expectedOffer) => {
   expect(moveExcessToTip(payment, limit)).toEqual(expectedOffer);
+});
+
+test.each([
+  ['a balance', 'scheduled', [], true],
+  ['no balance', 'scheduled', [createDeposit({ amount: 33000 })], false],
+  ['the cancelled status', 'cancelled', [], false],
+])('whether a job with %s accepts a deposit', (_description, status, deposits, expected) => {
+  const document = createUninvoicedDocument({ job: { status }, payments: deposits });
+
+  expect(canAcceptDeposit(document, document.jobs[0])).toBe(expected);
 });

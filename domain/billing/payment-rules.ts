@@ -6,6 +6,7 @@ import { mergeChanges } from '../record-changes';
 import { findRecord, getRecord, upsertRecord } from '../records';
 import type { Rule } from '../rule';
 import type { BusinessDocument } from '../schemas/document';
+import type { Job } from '../schemas/job';
 import { paymentSchema } from '../schemas/payment';
 import { calculateTotals } from '../totals';
 import { calculateInvoiceBalance, calculateNetDeposit } from './balances';
@@ -24,6 +25,12 @@ export function calculateTargetBalance(document: BusinessDocument, target: Payme
   if (invoice) return calculateInvoiceBalance(document, invoice);
   const job = findRecord(document.jobs, target.jobId);
   return job ? Math.max(0, calculateTotals(job).total - calculateNetDeposit(document, job.id)) : 0;
+}
+
+/** job must have no invoice. */
+export function canAcceptDeposit(document: BusinessDocument, job: Job): boolean {
+  const balance = calculateTargetBalance(document, { invoiceId: null, jobId: job.id });
+  return job.status !== 'cancelled' && balance > 0;
 }
 
 /** The largest amount that the payment with this id can have, whether it is stored or new. */

@@ -1,6 +1,7 @@
 import { sumAmounts, sumBy } from '../aggregation';
+import { calculateRefundedAmount } from '../billing/balances';
 import { getJobDisposalShares } from '../expenses/disposal-costs';
-import { getInvoiceRefunds, getJobItems } from '../indexes';
+import { getJobItems } from '../indexes';
 import { calculateItemTotals } from '../items/item-log';
 import { findRecord } from '../records';
 import type { BusinessDocument } from '../schemas/document';
@@ -16,7 +17,7 @@ function calculateSaleParts(document: BusinessDocument, job: Job) {
   }
   const totals = getSaleTotals(invoice ?? job);
   const removeTax = (amount: number) => amount - calculateTaxWithin(amount, totals);
-  const refunded = invoice ? sumAmounts(getInvoiceRefunds(document.refunds, invoice.id)) : 0;
+  const refunded = invoice ? calculateRefundedAmount(document, invoice) : 0;
 
   const price = removeTax(totals.total);
   const afterRefunds = removeTax(totals.total - refunded);
