@@ -9,7 +9,7 @@ import {
   createQuote,
 } from '@/test/helpers/factories';
 import { renderApp, renderWithCustomer } from '@/test/helpers/render-app';
-import { openTab, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
+import { openTab, pressControl, pressMenuItem, typeText } from '@/test/helpers/screen-actions';
 
 const ELODIE = createCustomer({ id: 'customer-2', name: 'Élodie Núñez', phone: '(555) 010-0142' });
 const PARTLY_PAID = {
@@ -50,12 +50,12 @@ describe('list', () => {
 
   test('shows an edited name after going back', async () => {
     await renderCustomers();
-    await tap('Dana Whitfield');
+    await pressControl('Dana Whitfield');
 
-    await tapMenuItem('Edit');
+    await pressMenuItem('Edit');
     await typeText('Name', 'Łucja 王 Коваль 🚚');
-    await tap('Save customer');
-    await tap('Back');
+    await pressControl('Save customer');
+    await pressControl('Back');
 
     expect(screen.getByText('Łucja 王 Коваль 🚚')).toBeOnTheScreen();
   });
@@ -64,7 +64,7 @@ describe('list', () => {
 describe('form', () => {
   async function renderNewCustomer() {
     const app = await renderCustomers();
-    await tap('New customer');
+    await pressControl('New customer');
     await typeText('Name', 'Ray Okafor');
     return app;
   }
@@ -81,7 +81,7 @@ describe('form', () => {
     const { readSavedDocument } = await renderNewCustomer();
 
     await typeText('Phone', '555.010.0142');
-    await tap('Save customer');
+    await pressControl('Save customer');
 
     expect((await readSavedDocument()).customers).toHaveLength(3);
   });
@@ -90,7 +90,7 @@ describe('form', () => {
     await renderNewCustomer();
 
     await typeText('Name', 'x'.repeat(201));
-    await tap('Save customer');
+    await pressControl('Save customer');
 
     expect(screen.getByText('Keep this to 200 characters or fewer.')).toBeOnTheScreen();
   });
@@ -99,7 +99,7 @@ describe('form', () => {
     const { services } = await renderNewCustomer();
     services.keyValueStore.faults.isWriteFailing = true;
 
-    await tap('Save customer');
+    await pressControl('Save customer');
 
     expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ray Okafor');
@@ -109,7 +109,7 @@ describe('form', () => {
     const { services } = await renderNewCustomer();
     services.dialogs.queueAnswer(false);
 
-    await tap('Back');
+    await pressControl('Back');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ray Okafor');
   });
@@ -117,7 +117,7 @@ describe('form', () => {
   test('does not ask about discarding after a save', async () => {
     const { services } = await renderNewCustomer();
 
-    await tap('Save customer');
+    await pressControl('Save customer');
 
     expect(screen.getByRole('heading', { name: 'Ray Okafor' })).toBeOnTheScreen();
     expect(services.dialogs.confirmations).toEqual([]);
@@ -125,13 +125,13 @@ describe('form', () => {
 
   test('adds a customer from inside the picker without losing the job form', async () => {
     await renderWithCustomer();
-    await tap('New job');
+    await pressControl('New job');
     await typeText('PO number', 'PO-7');
 
-    await tap('Customer, Choose a customer');
+    await pressControl('Customer, Choose a customer');
     await typeText('Search by name or phone', 'Ray Okafor');
-    await tap('New customer');
-    await tap('Save customer');
+    await pressControl('New customer');
+    await pressControl('Save customer');
 
     expect(screen.getByRole('button', { name: 'Customer, Ray Okafor' })).toBeOnTheScreen();
     expect(screen.getByLabelText('PO number')).toHaveDisplayValue('PO-7');
@@ -142,16 +142,16 @@ describe('detail', () => {
   test('lists each job with its date, status and total', async () => {
     await renderCustomers({ jobs: [createJob()] });
 
-    await tap('Dana Whitfield');
+    await pressControl('Dana Whitfield');
 
     expect(screen.getByRole('button', { name: 'Mar 23' })).toHaveTextContent(/\$330\.00Scheduled/);
   });
 
   test('lists each payment with its method, date and amount', async () => {
     await renderCustomers(PARTLY_PAID);
-    await tap('Dana Whitfield');
+    await pressControl('Dana Whitfield');
 
-    await tap('Payments');
+    await pressControl('Payments');
 
     expect(screen.getByRole('button', { name: 'Cash' })).toHaveTextContent(/Mar 15.*\$100\.00/);
   });
@@ -160,9 +160,9 @@ describe('detail', () => {
     const { services } = await renderCustomers({
       quotes: [createQuote(), createQuote({ id: 'quote-2', number: 'Q-0002' })],
     });
-    await tap('Dana Whitfield');
+    await pressControl('Dana Whitfield');
 
-    await tapMenuItem('Delete');
+    await pressMenuItem('Delete');
 
     expect(services.dialogs.confirmations[0].message).toMatch(
       'Their 2 quotes will be deleted too.',
@@ -171,9 +171,9 @@ describe('detail', () => {
 
   test('returns to the list without the deleted customer', async () => {
     await renderCustomers();
-    await tap('Dana Whitfield');
+    await pressControl('Dana Whitfield');
 
-    await tapMenuItem('Delete');
+    await pressMenuItem('Delete');
 
     expect(screen.getAllByText(/Dana|Élodie/)).toEqual([screen.getByText('Élodie Núñez')]);
   });
@@ -182,10 +182,10 @@ describe('detail', () => {
     const { readSavedDocument } = await renderCustomers({
       customers: [createCustomer({ archived: true })],
     });
-    await tap('Archived');
-    await tap('Dana Whitfield');
+    await pressControl('Archived');
+    await pressControl('Dana Whitfield');
 
-    await tap('Restore customer');
+    await pressControl('Restore customer');
 
     expect((await readSavedDocument()).customers[0].archived).toBe(false);
   });
@@ -195,10 +195,10 @@ describe('editing', () => {
   async function saveCustomerEdit(label, text, { isConfirmed = true, jobs = [] } = {}) {
     const app = await renderCustomers({ jobs });
     app.services.dialogs.queueAnswer(isConfirmed);
-    await tap('Dana Whitfield');
-    await tapMenuItem('Edit');
+    await pressControl('Dana Whitfield');
+    await pressMenuItem('Edit');
     await typeText(label, text);
-    await tap('Save customer');
+    await pressControl('Save customer');
     return app;
   }
 

@@ -4,11 +4,11 @@ import { createCrewMember, createDocument, createJob, createTruck } from '@/test
 import { renderJobDetail } from '@/test/helpers/job-screens';
 import { renderApp } from '@/test/helpers/render-app';
 import { createScheduleDocument } from '@/test/helpers/schedule-screens';
-import { tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
+import { pressControl, pressMenuItem, typeText } from '@/test/helpers/screen-actions';
 
 async function renderTeam(document = createScheduleDocument()) {
   const app = await renderApp({ document });
-  await tap('Team & Trucks');
+  await pressControl('Team & Trucks');
   return app;
 }
 
@@ -16,33 +16,33 @@ async function renderNewJobForm(documentOverrides = {}) {
   const app = await renderApp({
     document: createScheduleDocument({ jobs: [], ...documentOverrides }),
   });
-  await tap('New job');
-  await tap('Dana Whitfield');
+  await pressControl('New job');
+  await pressControl('Dana Whitfield');
   return app;
 }
 
 test('adds the first crew member from the empty state', async () => {
   await renderTeam(createDocument());
 
-  await tap('Add a crew member');
+  await pressControl('Add a crew member');
   await typeText('Name', 'Jess');
   await typeText('Role', 'Driver');
   await typeText('Phone', '555 0100');
-  await tap('Save crew member');
+  await pressControl('Save crew member');
 
   expect(screen.getByRole('button', { name: 'Jess' })).toHaveTextContent(/Driver · 555 0100/);
 });
 
 test('adds a truck with its plate, capacity and renewal date', async () => {
   const { pickDateTime, readSavedDocument } = await renderTeam(createDocument());
-  await tap('Trucks');
+  await pressControl('Trucks');
 
-  await tap('Add a truck');
+  await pressControl('Add a truck');
   await typeText('Name', 'Big Green');
   await typeText('Plate', '7HX 204');
   await typeText('Capacity', '12,5');
   await pickDateTime('Registration due', new Date(2027, 8, 1, 12));
-  await tap('Save truck');
+  await pressControl('Save truck');
 
   expect((await readSavedDocument()).trucks).toMatchObject([
     {
@@ -58,30 +58,30 @@ test('adds a truck with its plate, capacity and renewal date', async () => {
 test('requires a name', async () => {
   await renderTeam();
 
-  await tap('New crew member');
-  await tap('Save crew member');
+  await pressControl('New crew member');
+  await pressControl('Save crew member');
 
   expect(screen.getByText('Please fill this in.')).toBeOnTheScreen();
 });
 
 test('edits a crew member', async () => {
   await renderTeam();
-  await tap('Marcus');
+  await pressControl('Marcus');
 
-  await tap('Edit crew member');
+  await pressControl('Edit crew member');
   await typeText('Name', 'Marcus Hill');
-  await tap('Save crew member');
+  await pressControl('Save crew member');
 
   expect(screen.getByRole('heading', { name: 'Marcus Hill' })).toBeOnTheScreen();
 });
 
 test('deactivating a truck lists its upcoming jobs and can be declined', async () => {
   const { services, readSavedDocument } = await renderTeam();
-  await tap('Trucks');
-  await tap('Truck 1');
+  await pressControl('Trucks');
+  await pressControl('Truck 1');
   services.dialogs.queueAnswer(false);
 
-  await tapMenuItem('Deactivate');
+  await pressMenuItem('Deactivate');
 
   expect(services.dialogs.confirmations[0].message).toMatch(
     /2 upcoming jobs.*\n\nToday, 10:30\sAM · Dana Whitfield\nMar 25, 8:00\sAM · Sam Ito$/,
@@ -93,10 +93,10 @@ test('deactivates a crew member without upcoming jobs with no confirmation', asy
   const { services } = await renderTeam(
     createScheduleDocument({ jobs: [createJob({ crewIds: ['crew-1'], status: 'completed' })] }),
   );
-  await tap('Marcus');
+  await pressControl('Marcus');
 
-  await tapMenuItem('Deactivate');
-  await tap('Back');
+  await pressMenuItem('Deactivate');
+  await pressControl('Back');
 
   expect(services.dialogs.confirmations).toEqual([]);
   expect(screen.getByRole('button', { name: 'Marcus' })).toHaveTextContent(/Inactive/);
@@ -106,9 +106,9 @@ test('reactivates a crew member', async () => {
   const { readSavedDocument } = await renderTeam(
     createDocument({ crewMembers: [createCrewMember({ active: false })] }),
   );
-  await tap('Marcus');
+  await pressControl('Marcus');
 
-  await tap('Reactivate');
+  await pressControl('Reactivate');
 
   expect((await readSavedDocument()).crewMembers[0].active).toBe(true);
 });
@@ -124,9 +124,9 @@ test('a new job offers only active trucks and crew members', async () => {
 
 test('an inactive truck stays selectable on the job that has it', async () => {
   await renderJobDetail({ truckId: 'truck-1' }, { trucks: [createTruck({ active: false })] });
-  await tapMenuItem(/^Edit/);
+  await pressMenuItem(/^Edit/);
 
-  await tap('Truck 1 (inactive)');
+  await pressControl('Truck 1 (inactive)');
 
   expect(screen.getByRole('checkbox', { name: 'Truck 1 (inactive)' })).not.toBeChecked();
 });
@@ -134,15 +134,15 @@ test('an inactive truck stays selectable on the job that has it', async () => {
 test('a truck and a crew member added inside the job form are assigned, and the form is kept', async () => {
   const { readSavedDocument } = await renderNewJobForm();
   await typeText('Notes for the crew', 'Side gate');
-  await tap('Marcus');
+  await pressControl('Marcus');
 
-  await tap('New truck');
+  await pressControl('New truck');
   await typeText('Name', 'Trailer');
-  await tap('Save truck');
-  await tap('New crew member');
+  await pressControl('Save truck');
+  await pressControl('New crew member');
   await typeText('Name', 'Jess');
-  await tap('Save crew member');
-  await tap('Save job');
+  await pressControl('Save crew member');
+  await pressControl('Save job');
 
   const { jobs, trucks, crewMembers } = await readSavedDocument();
   expect(jobs).toMatchObject([
@@ -157,7 +157,7 @@ test('the job form collapses a large fleet until Show all is tapped', async () =
   await renderNewJobForm({ trucks });
   expect(screen.getAllByRole('checkbox', { name: /^Truck / })).toHaveLength(8);
 
-  await tap('Show all 20');
+  await pressControl('Show all 20');
 
   expect(screen.getAllByRole('checkbox', { name: /^Truck / })).toHaveLength(20);
 });

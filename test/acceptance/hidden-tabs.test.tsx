@@ -1,7 +1,7 @@
 import { listQuotes } from '@/domain/quotes/quote-list';
 import { createQuote } from '@/test/helpers/factories';
 import { renderWithCustomer } from '@/test/helpers/render-app';
-import { tap, typeText } from '@/test/helpers/screen-actions';
+import { pressControl, typeText } from '@/test/helpers/screen-actions';
 
 // The Quotes tab calls listQuotes when it renders with changed quotes or customers.
 jest.mock('@/domain/quotes/quote-list', () => {
@@ -11,13 +11,13 @@ jest.mock('@/domain/quotes/quote-list', () => {
 
 async function addCustomerWhileQuotesIsHidden() {
   await renderWithCustomer({ quotes: [createQuote()] });
-  await tap('Quotes');
-  await tap('Customers');
-  await tap('New customer');
+  await pressControl('Quotes');
+  await pressControl('Customers');
+  await pressControl('New customer');
   await typeText('Name', 'Nora Quill');
   listQuotes.mockClear();
-  await tap('Save customer');
-  await tap('Back');
+  await pressControl('Save customer');
+  await pressControl('Back');
 }
 
 test('a commit does not re-render a hidden tab', async () => {
@@ -29,7 +29,7 @@ test('a commit does not re-render a hidden tab', async () => {
 test('a hidden tab renders the commit when it is shown again', async () => {
   await addCustomerWhileQuotesIsHidden();
 
-  await tap('Quotes');
+  await pressControl('Quotes');
 
   expect(listQuotes.mock.lastCall[0].customers).toHaveLength(2);
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createHaulItem, createJob } from '@/test/helpers/factories';
 import { renderWithCustomer } from '@/test/helpers/render-app';
-import { openTab, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
+import { openTab, pressControl, pressMenuItem, typeText } from '@/test/helpers/screen-actions';
 
 const ITEMS = [
   createHaulItem({ sold: true, salePrice: 8000, saleDate: '2027-03-22' }),
@@ -12,14 +12,14 @@ const ITEMS = [
 
 async function renderItems(haulItems = ITEMS) {
   const app = await renderWithCustomer({ jobs: [createJob()], haulItems });
-  await tap('Items');
+  await pressControl('Items');
   return { ...app, readSavedItems: async () => (await app.readSavedDocument()).haulItems };
 }
 
 async function renderNewItemForm() {
   const app = await renderItems([]);
-  await tap('Log an item');
-  await tap('Dana Whitfield');
+  await pressControl('Log an item');
+  await pressControl('Dana Whitfield');
   await typeText('Description', 'Mattress');
   return app;
 }
@@ -33,9 +33,9 @@ test('logs an item with a fee and a photo on the job chosen from the empty state
 
   await typeText('Quantity', '2');
   await typeText('Disposal fee', '30');
-  await tap('Add photo');
-  await tap('Take a photo');
-  await tap('Save item');
+  await pressControl('Add photo');
+  await pressControl('Take a photo');
+  await pressControl('Save item');
 
   expect(screen.getByText('Mattress × 2')).toBeOnTheScreen();
   expect(await readSavedItems()).toMatchObject([
@@ -51,10 +51,10 @@ test('logs an item with a fee and a photo on the job chosen from the empty state
 test('Add another saves the item and opens a blank form', async () => {
   const { readSavedItems } = await renderNewItemForm();
 
-  await tap('Save and add another');
+  await pressControl('Save and add another');
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('');
   await typeText('Description', 'Fridge');
-  await tap('Save item');
+  await pressControl('Save item');
 
   expect(await readSavedItems()).toMatchObject([
     { description: 'Mattress' },
@@ -66,8 +66,8 @@ test('denied camera access offers the system settings', async () => {
   const { services } = await renderNewItemForm();
   services.imagePicker.queueResult({ status: 'denied' });
 
-  await tap('Add photo');
-  await tap('Take a photo');
+  await pressControl('Add photo');
+  await pressControl('Take a photo');
 
   expect(services.dialogs.confirmations[0].title).toBe('Camera access is off');
   expect(services.links.settingsOpenCount).toBe(1);
@@ -77,8 +77,8 @@ test('offers the photo that was taken while Android closed the app', async () =>
   const { services } = await renderNewItemForm();
   services.imagePicker.pendingPhoto = { base64: 'AAAA', extension: 'jpg' };
 
-  await tap('Add photo');
-  await tap('Use your last photo');
+  await pressControl('Add photo');
+  await pressControl('Use your last photo');
 
   expect(screen.getByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
 });
@@ -87,7 +87,7 @@ test('a failed save keeps the typed item', async () => {
   const { services } = await renderNewItemForm();
   services.keyValueStore.faults.isWriteFailing = true;
 
-  await tap('Save item');
+  await pressControl('Save item');
 
   expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('Mattress');
@@ -111,31 +111,31 @@ test('filters without matches are named and can be cleared', async () => {
   await openTab('Sold');
   expect(screen.getByText('No sold items were recycled.')).toBeOnTheScreen();
 
-  await tap('Clear filters');
+  await pressControl('Clear filters');
 
   expect(screen.getByText('6 items')).toBeOnTheScreen();
 });
 
 test('rejects a sale date in the future', async () => {
   const { pickDateTime } = await renderItems();
-  await tap('Desk');
-  await tap('Mark sold');
+  await pressControl('Desk');
+  await pressControl('Mark sold');
 
   await typeText('Sale price', '45');
   await pickDateTime('Sale date', new Date(2027, 2, 24, 12));
-  await tap('Save sale');
+  await pressControl('Save sale');
 
   expect(screen.getByText('Choose today or an earlier date.')).toBeOnTheScreen();
 });
 
 test('marks an item unsold, and Undo restores its sale', async () => {
   const { readSavedItems } = await renderItems();
-  await tap('Sofa');
+  await pressControl('Sofa');
 
-  await tapMenuItem('Mark as unsold');
+  await pressMenuItem('Mark as unsold');
   expect((await readSavedItems())[0]).toMatchObject({ sold: false, salePrice: null });
 
-  await tap('Undo');
+  await pressControl('Undo');
   expect((await readSavedItems())[0]).toMatchObject({
     sold: true,
     salePrice: 8000,
@@ -145,21 +145,21 @@ test('marks an item unsold, and Undo restores its sale', async () => {
 
 test('edits the fate of an item', async () => {
   await renderItems();
-  await tap('Desk');
+  await pressControl('Desk');
 
-  await tap('Edit item');
-  await tap('Donate');
-  await tap('Save item');
-  await tap('Back');
+  await pressControl('Edit item');
+  await pressControl('Donate');
+  await pressControl('Save item');
+  await pressControl('Back');
 
   expect(screen.getByRole('button', { name: 'Desk' })).toHaveTextContent(/Donate/);
 });
 
 test('deletes an item after a confirmation', async () => {
   const { services, readSavedItems } = await renderItems();
-  await tap('Desk');
+  await pressControl('Desk');
 
-  await tapMenuItem('Delete item');
+  await pressMenuItem('Delete item');
 
   expect(services.dialogs.confirmations[0].title).toBe('Delete this item?');
   expect(await readSavedItems()).toMatchObject([{ id: 'item-1' }, { id: 'item-3' }]);

@@ -3,34 +3,34 @@ import { screen } from '@testing-library/react-native';
 import { submitPayment } from '@/test/helpers/billing-screens';
 import { addLine } from '@/test/helpers/quote-screens';
 import { renderApp } from '@/test/helpers/render-app';
-import { tap, typeText } from '@/test/helpers/screen-actions';
+import { pressControl, typeText } from '@/test/helpers/screen-actions';
 
 test('the flow from setup to a partial payment persists across a restart', async () => {
   const { services, restartApp } = await renderApp({ document: null });
   await typeText('Business name', 'Haul Co');
-  await tap('Add your logo');
+  await pressControl('Add your logo');
   await typeText('Tax rate', '10');
-  await tap('Save');
+  await pressControl('Save');
 
-  await tap('Add your first customer');
+  await pressControl('Add your first customer');
   await typeText('Name', 'Ray Okafor');
   await typeText('Address', '66 Linden Way');
-  await tap('Save customer');
+  await pressControl('Save customer');
 
-  await tap('New quote');
+  await pressControl('New quote');
   await addLine('Garage load', '2', '150.00');
   await addLine('Long carry', '1', '50.00');
   await typeText('Discount', '50.00');
-  await tap('Send');
+  await pressControl('Send');
   expect(services.shareSheet.sharedFiles).toMatchObject([
     { name: 'Q-0001.pdf', text: expect.stringMatching(/data:image\/png;base64.*Haul Co.*Q-0001/s) },
   ]);
 
-  await tap('Convert to job');
-  await tap('Save job');
-  await tap('Start job');
-  await tap('Complete job');
-  await tap('Create invoice');
+  await pressControl('Convert to job');
+  await pressControl('Save job');
+  await pressControl('Start job');
+  await pressControl('Complete job');
+  await pressControl('Create invoice');
   expect(screen.getByRole('heading', { name: 'INV-0001' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Total $330.00')).toBeOnTheScreen();
 

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 
 import { createProfile } from '@/test/helpers/factories';
 import { openJobDetail, renderJobDetail } from '@/test/helpers/job-screens';
-import { tap } from '@/test/helpers/screen-actions';
+import { pressControl } from '@/test/helpers/screen-actions';
 
 async function restartInMovedContainer() {
   const { services, restartApp } = await renderJobDetail(
@@ -21,7 +21,7 @@ function getImageUris() {
 test('the logo loads from the current path of the document directory', async () => {
   await restartInMovedContainer();
 
-  await tap('Settings');
+  await pressControl('Settings');
 
   expect(getImageUris()).toContain('file:///container-2/Documents/images/logo.png');
 });

@@ -4,17 +4,23 @@ import { createCustomer, createDocument, createJob } from '@/test/helpers/factor
 import { renderJobDetail } from '@/test/helpers/job-screens';
 import { renderSavedQuote } from '@/test/helpers/quote-screens';
 import { renderApp } from '@/test/helpers/render-app';
-import { doubleTap, flushUpdates, openTab, tap, typeText } from '@/test/helpers/screen-actions';
+import {
+  flushUpdates,
+  openTab,
+  pressControl,
+  pressControlTwice,
+  typeText,
+} from '@/test/helpers/screen-actions';
 
 const document = createDocument({ customers: [createCustomer()], jobs: [createJob()] });
 
 test('a row tapped twice opens its screen once', async () => {
   await renderApp({ document });
   await openTab('Customers');
-  await tap(/Dana Whitfield/);
+  await pressControl(/Dana Whitfield/);
 
-  await doubleTap(/^Mar 23/);
-  await tap('Back');
+  await pressControlTwice(/^Mar 23/);
+  await pressControl('Back');
 
   expect(screen.getByRole('button', { name: 'New quote' })).toBeOnTheScreen();
 });
@@ -22,18 +28,18 @@ test('a row tapped twice opens its screen once', async () => {
 test('Back tapped twice closes one screen', async () => {
   await renderJobDetail();
 
-  await doubleTap('Back');
+  await pressControlTwice('Back');
 
   expect(screen.getByRole('button', { name: 'New quote' })).toBeOnTheScreen();
 });
 
 test('a picker opened by a double tap still returns its result', async () => {
   await renderApp({ document });
-  await tap('New job');
+  await pressControl('New job');
 
-  await doubleTap('New customer');
+  await pressControlTwice('New customer');
   await typeText('Name', 'Sam Ortiz');
-  await tap('Save customer');
+  await pressControl('Save customer');
 
   expect(screen.getByRole('button', { name: /^Customer, Sam Ortiz/ })).toBeOnTheScreen();
 });
@@ -55,9 +61,9 @@ test('the second tap on Start job does not complete the job', async () => {
 
 test('a menu item tapped twice runs once', async () => {
   const { readSavedDocument } = await renderSavedQuote();
-  await tap('More actions');
+  await pressControl('More actions');
 
-  await doubleTap('Duplicate');
+  await pressControlTwice('Duplicate');
 
   expect((await readSavedDocument()).quotes).toHaveLength(2);
 });

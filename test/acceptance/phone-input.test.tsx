@@ -4,11 +4,11 @@ import { AccessibilityInfo, Dimensions, Platform, TextInput } from 'react-native
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { renderApp } from '@/test/helpers/render-app';
-import { tap, typeText } from '@/test/helpers/screen-actions';
+import { pressControl, typeText } from '@/test/helpers/screen-actions';
 
 async function renderCustomerForm() {
   await renderApp();
-  await tap('Add your first customer');
+  await pressControl('Add your first customer');
 }
 
 test('the return key of an input that another follows moves the focus', async () => {
@@ -48,7 +48,7 @@ test('a switch is named by the prop that a phone reads', async () => {
 test('a field error is announced', async () => {
   await renderCustomerForm();
 
-  await tap('Save customer');
+  await pressControl('Save customer');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     'Please fill this in.',
@@ -70,9 +70,9 @@ test.each([
 
 test('a sheet that was closed before its first layout closes again once it opens', async () => {
   await renderApp();
-  await tap('Schedule');
-  await tap('Truck, All trucks');
-  await tap('Close');
+  await pressControl('Schedule');
+  await pressControl('Truck, All trucks');
+  await pressControl('Close');
   const forceClose = jest.spyOn(BottomSheet.prototype, 'forceClose');
 
   act(() => screen.UNSAFE_getByType(BottomSheet).props.onChange(0));
@@ -84,10 +84,10 @@ test('the time picker opens on a date of the current year', async () => {
   const { services } = await renderApp();
   const { dateTimePicker } = services.views;
   const openDialog = dateTimePicker.open && jest.spyOn(dateTimePicker, 'open');
-  await tap('Schedule');
-  await tap('New job');
+  await pressControl('Schedule');
+  await pressControl('New job');
 
-  await tap(/^Start time, /);
+  await pressControl(/^Start time, /);
 
   const request =
     openDialog?.mock.calls[0][0] ?? screen.UNSAFE_getByType(dateTimePicker.View).props;

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createDocument, createProfile } from '@/test/helpers/factories';
 import { enablePhoneStyles } from '@/test/helpers/phone-styles';
 import { renderApp, renderWithCustomer } from '@/test/helpers/render-app';
-import { tap } from '@/test/helpers/screen-actions';
+import { pressControl } from '@/test/helpers/screen-actions';
 
 enablePhoneStyles();
 
@@ -21,9 +21,9 @@ test.each([
 test('a mounted card follows a change of appearance', async () => {
   await renderApp();
 
-  await tap('Settings');
-  await tap('Dark');
-  await tap('Back');
+  await pressControl('Settings');
+  await pressControl('Dark');
+  await pressControl('Back');
 
   expect(getOverdueTile()).toHaveStyle({ backgroundColor: '#182229' });
 });

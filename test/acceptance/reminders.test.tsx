@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { createCustomer, createDocument, createInvoice, createJob } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
-import { chooseOption, flushUpdates, tap, typeText } from '@/test/helpers/screen-actions';
+import { chooseOption, flushUpdates, pressControl, typeText } from '@/test/helpers/screen-actions';
 
 function renderWithReminders(
   reminderState = {},
@@ -21,8 +21,8 @@ async function tapReminder(services, id) {
 }
 
 async function openReminderSettings() {
-  await tap('Settings');
-  await tap(/^Reminders/);
+  await pressControl('Settings');
+  await pressControl(/^Reminders/);
 }
 
 const listPendingIds = (services) => services.reminders.getPending().map(({ id }) => id);
@@ -35,7 +35,7 @@ describe('permission', () => {
     });
 
     expect(screen.getByText('Reminders are off')).toBeOnTheScreen();
-    await tap('Open settings');
+    await pressControl('Open settings');
 
     expect(services.links.settingsOpenCount).toBe(1);
   });
@@ -56,7 +56,7 @@ describe('permission', () => {
     const { services } = await renderWithReminders({ permissionStatus: 'undetermined' }, {});
     await openReminderSettings();
 
-    await tap(/^Turn on reminders/);
+    await pressControl(/^Turn on reminders/);
 
     expect(screen.getByText('Reminders are on')).toBeOnTheScreen();
     expect(services.reminders.exactAlarmSettingsOpenCount).toBe(Platform.OS === 'android' ? 1 : 0);
@@ -68,11 +68,11 @@ test('a failed schedule leaves the job saved with a null notification id', async
     { isScheduleFailing: true },
     {},
   );
-  await tap('New job');
-  await tap('Dana Whitfield');
+  await pressControl('New job');
+  await pressControl('Dana Whitfield');
   await pickDateTime('Start time', new Date(2027, 2, 23, 15, 0));
 
-  await tap('Save job');
+  await pressControl('Save job');
 
   expect(services.reminders.scheduleCallCount).toBe(1);
   expect((await readSavedDocument()).jobs).toMatchObject([
@@ -96,7 +96,7 @@ describe('a tapped reminder', () => {
     });
 
     expect(screen.getByRole('heading', { name: /INV-0001/ })).toBeOnTheScreen();
-    await tap('Back');
+    await pressControl('Back');
     expect(screen.getByRole('button', { name: 'New job' })).toBeOnTheScreen();
   });
 
@@ -110,11 +110,11 @@ describe('a tapped reminder', () => {
 
   test('keeps the input of an open form', async () => {
     const { services } = await renderWithReminders();
-    await tap('New job');
+    await pressControl('New job');
     await typeText('Notes for the crew', 'Gate code 1234');
 
     await tapReminder(services, 'pickup:job-1');
-    await tap('Back');
+    await pressControl('Back');
 
     expect(screen.getByLabelText('Notes for the crew')).toHaveDisplayValue('Gate code 1234');
   });
@@ -135,7 +135,7 @@ describe('Reminder settings', () => {
     await openReminderSettings();
 
     await typeText('Overdue reminder', '7');
-    await tap('Save');
+    await pressControl('Save');
 
     expect(services.reminders.getPending()).toMatchObject([
       { fireAt: new Date(2027, 3, 5, 9, 0), title: 'INV-0001 is 7 days overdue' },
@@ -147,7 +147,7 @@ describe('Reminder settings', () => {
     await openReminderSettings();
 
     await chooseOption('Pickup reminder', 1440);
-    await tap('Save');
+    await pressControl('Save');
 
     expect(await readSavedDocument()).toMatchObject({
       profile: { defaultReminderLeadMin: 1440 },
@@ -160,7 +160,7 @@ describe('Reminder settings', () => {
     await openReminderSettings();
 
     await typeText('Overdue reminder', '366');
-    await tap('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Enter 365 or less.')).toBeOnTheScreen();
   });

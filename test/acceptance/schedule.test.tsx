@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderSchedule } from '@/test/helpers/schedule-screens';
-import { openTab, tap } from '@/test/helpers/screen-actions';
+import { openTab, pressControl } from '@/test/helpers/screen-actions';
 
 function getVisibleCustomerNames() {
   return screen
@@ -42,7 +42,7 @@ test('the week starts on the first weekday of the region', async () => {
 test('selecting a day shows only its jobs', async () => {
   await renderSchedule();
 
-  await tap(/^Thursday, March 25/);
+  await pressControl(/^Thursday, March 25/);
 
   expect(getVisibleCustomerNames()).toEqual(['Sam Ito']);
 });
@@ -50,7 +50,7 @@ test('selecting a day shows only its jobs', async () => {
 test('the week view groups jobs under their dates', async () => {
   await renderSchedule();
 
-  await tap('Week');
+  await pressControl('Week');
 
   expect(
     screen.getAllByRole('heading', { name: /March/ }).map(({ props }) => props.children),
@@ -61,10 +61,10 @@ test('the week view groups jobs under their dates', async () => {
 test('Next week keeps the weekday, and Today returns', async () => {
   await renderSchedule();
 
-  await tap('Next week');
+  await pressControl('Next week');
   expectSelectedDay(/^Tuesday, March 30/);
 
-  await tap('Back to today');
+  await pressControl('Back to today');
   expectSelectedDay(/^Tuesday, March 23/);
 });
 
@@ -87,10 +87,10 @@ test('the selection follows today past midnight', async () => {
 
 test('the Dashboard’s pickups tile selects today', async () => {
   await renderSchedule();
-  await tap('Next week');
+  await pressControl('Next week');
 
   await openTab('Dashboard');
-  await tap(/^Today’s pickups/);
+  await pressControl(/^Today’s pickups/);
 
   expectSelectedDay(/^Tuesday, March 23/);
 });
@@ -100,31 +100,31 @@ test.each([
   ['Crew, All crew', 'Teo', ['Rita Okafor', 'Sam Ito']],
 ])('the filter "%s" set to %s shows %j', async (chipName, optionName, expectedNames) => {
   await renderSchedule();
-  await tap('Week');
+  await pressControl('Week');
 
-  await tap(chipName);
-  await tap(optionName);
+  await pressControl(chipName);
+  await pressControl(optionName);
 
   expect(getVisibleCustomerNames()).toEqual(expectedNames);
 });
 
 test('a filter without matches is named and can be cleared', async () => {
   await renderSchedule();
-  await tap(/^Thursday, March 25/);
-  await tap('Crew, All crew');
-  await tap('Marcus');
+  await pressControl(/^Thursday, March 25/);
+  await pressControl('Crew, All crew');
+  await pressControl('Marcus');
   expect(screen.getByText('No jobs for Marcus on this day.')).toBeOnTheScreen();
 
-  await tap('Clear filters');
+  await pressControl('Clear filters');
 
   expect(getVisibleCustomerNames()).toEqual(['Sam Ito']);
 });
 
 test('the add button books a job on the selected date', async () => {
   await renderSchedule();
-  await tap(/^Friday, March 26/);
+  await pressControl(/^Friday, March 26/);
 
-  await tap('New job');
+  await pressControl('New job');
 
   expect(screen.getByRole('button', { name: 'Date, Mar 26' })).toBeOnTheScreen();
 });
@@ -132,7 +132,7 @@ test('the add button books a job on the selected date', async () => {
 test('an empty schedule offers to book a job', async () => {
   await renderSchedule({ jobs: [], trucks: [] });
 
-  await tap('Book a job');
+  await pressControl('Book a job');
 
   expect(screen.getByRole('heading', { name: 'New job' })).toBeOnTheScreen();
 });

@@ -7,18 +7,18 @@ import {
   createQuote,
 } from '@/test/helpers/factories';
 import { renderApp, renderWithCustomer } from '@/test/helpers/render-app';
-import { chooseOption, tap, typeText } from '@/test/helpers/screen-actions';
+import { chooseOption, pressControl, typeText } from '@/test/helpers/screen-actions';
 
 async function openSetting(name) {
-  await tap('Settings');
-  await tap(name);
+  await pressControl('Settings');
+  await pressControl(name);
 }
 
 describe('Setup', () => {
   test('requires a business name', async () => {
     await renderApp({ document: null });
 
-    await tap('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Please fill this in.')).toBeOnTheScreen();
   });
@@ -27,7 +27,7 @@ describe('Setup', () => {
     const { readSavedDocument } = await renderApp({ document: null, region: { currency: 'GBP' } });
 
     await typeText('Business name', 'Haul Co');
-    await tap('Save');
+    await pressControl('Save');
 
     expect((await readSavedDocument()).profile.currency).toBe('GBP');
   });
@@ -36,7 +36,7 @@ describe('Setup', () => {
     await renderApp({ document: null });
 
     await typeText('Tax rate', '101');
-    await tap('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Enter 100 or less.')).toBeOnTheScreen();
   });
@@ -48,7 +48,7 @@ describe('Setup', () => {
     const { services } = await renderApp({ document: null });
     services.imagePicker.queueResult({ status });
 
-    await tap('Add your logo');
+    await pressControl('Add your logo');
 
     expect(screen.queryAllByText('Logo skipped — add later in Settings')).toHaveLength(
       expectedCount,
@@ -62,8 +62,8 @@ describe('Settings', () => {
     await openSetting('Haul Co');
 
     await typeText('Business name', 'Big Haul');
-    await tap('Save');
-    await tap('Back');
+    await pressControl('Save');
+    await pressControl('Back');
 
     expect(screen.getByRole('heading', { name: 'Big Haul' })).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ describe('Settings', () => {
     await openSetting('Haul Co');
 
     await chooseOption('Currency', 'JPY');
-    await tap('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/same number of decimals/)).toBeOnTheScreen();
   });
@@ -91,7 +91,7 @@ describe('Settings', () => {
     await openSetting('Numbering');
 
     await typeText('Next invoice number', '500');
-    await tap('Save');
+    await pressControl('Save');
 
     expect((await readSavedDocument()).profile.nextInvoiceNo).toBe(500);
   });
@@ -101,7 +101,7 @@ describe('Settings', () => {
     await openSetting('Numbering');
 
     await typeText('Next invoice number', '3');
-    await tap('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Enter 8 or more, so that no number is used twice.')).toBeOnTheScreen();
   });
@@ -111,7 +111,7 @@ describe('Settings', () => {
     await openSetting(/^Quotes & invoices/);
 
     await typeText('Payment link', 'pay@example.com');
-    await tap('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/^Enter a web link/)).toBeOnTheScreen();
   });

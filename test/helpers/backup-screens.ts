@@ -1,21 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { tap } from './screen-actions';
+import { pressControl } from './screen-actions';
 
 export async function openBackupScreen() {
-  await tap('Settings');
-  await tap('Backup');
+  await pressControl('Settings');
+  await pressControl('Backup');
 }
 
 /** Picks files on the import screen. */
 export async function chooseBackupFiles(services, ...files) {
   services.filePicker.queueFiles(...files);
-  await tap('Choose backup files');
+  await pressControl('Choose backup files');
 }
 
 /** Resolves to the shared file, in the form that chooseBackupFiles takes. */
 export async function shareBackup(services) {
-  await tap('Export backup');
+  await pressControl('Export backup');
   await screen.findByText('Backup exported');
   const { name, bytes } = services.shareSheet.sharedFiles.at(-1);
   return { name, content: bytes };

@@ -1,5 +1,5 @@
 import { renderApp } from './render-app';
-import { openTab, tap, typeText } from './screen-actions';
+import { openTab, pressControl, typeText } from './screen-actions';
 
 export async function renderInvoiceList(document, options = {}) {
   const app = await renderApp({ document, ...options });
@@ -11,7 +11,7 @@ export async function renderInvoiceList(document, options = {}) {
 export async function renderInvoiceDetail(document, options = {}) {
   const app = await renderInvoiceList(document, options);
   await openTab('All');
-  await tap(/INV-0001/);
+  await pressControl(/INV-0001/);
   return app;
 }
 
@@ -19,13 +19,13 @@ export async function renderInvoiceDetail(document, options = {}) {
 export async function renderCustomerDetail(document) {
   const app = await renderApp({ document });
   await openTab('Customers');
-  await tap(new RegExp(document.customers[0].name));
+  await pressControl(new RegExp(document.customers[0].name));
   return app;
 }
 
 /** Records a payment from the detail screen of an invoice. */
 export async function submitPayment(amountText) {
-  await tap('Record payment');
+  await pressControl('Record payment');
   await typeText('Amount', amountText);
-  await tap('Save payment');
+  await pressControl('Save payment');
 }

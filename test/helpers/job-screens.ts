@@ -1,12 +1,12 @@
 import { createJob } from './factories';
 import { renderWithCustomer } from './render-app';
-import { openTab, tap } from './screen-actions';
+import { openTab, pressControl } from './screen-actions';
 
 /** Opens the job of Mar 23 from its customer, whose history lists jobs of every status. */
 export async function openJobDetail() {
   await openTab('Customers');
-  await tap(/Dana Whitfield/);
-  await tap(/^Mar 23/);
+  await pressControl(/Dana Whitfield/);
+  await pressControl(/^Mar 23/);
 }
 
 /** Launches the app with one customer and one job, and opens that job. */

@@ -1,12 +1,12 @@
 import { createCustomer, createDocument, createProfile, createQuote } from './factories';
 import { renderApp, renderWithCustomer } from './render-app';
-import { openTab, tap, typeText } from './screen-actions';
+import { openTab, pressControl, typeText } from './screen-actions';
 
 /** Launches the app and opens a new quote for Dana Whitfield. overrides apply to the document. */
 export async function renderNewQuote(overrides = {}) {
   const app = await renderWithCustomer(overrides);
-  await tap('New quote');
-  await tap('Dana Whitfield');
+  await pressControl('New quote');
+  await pressControl('Dana Whitfield');
   return app;
 }
 
@@ -19,15 +19,15 @@ export async function renderSavedQuote(quoteOverrides = {}, profileOverrides = {
   });
   const app = await renderApp({ document });
   await openTab('Quotes');
-  await tap(/Q-0001/);
+  await pressControl(/Q-0001/);
   return app;
 }
 
 /** Adds a line in the PricingEditor on the screen. quantity and unitPrice are typed text. */
 export async function addLine(description, quantity, unitPrice) {
-  await tap('Add line');
+  await pressControl('Add line');
   await typeText('Description', description);
   await typeText('Quantity', quantity);
   await typeText('Unit price', unitPrice);
-  await tap('Save line');
+  await pressControl('Save line');
 }

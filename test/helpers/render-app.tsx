@@ -6,7 +6,7 @@ import { createFakeServices } from '@/dev/fakes/fake-services';
 import { createDocumentStorage } from '@/lib/storage/document-storage';
 
 import { createCustomer, createDocument, NOW } from './factories';
-import { flushUpdates, TAB_TRANSITION_MS, tap } from './screen-actions';
+import { flushUpdates, pressControl, TAB_TRANSITION_MS } from './screen-actions';
 
 async function launchApp(services) {
   const hideSplashScreen = jest.spyOn(services.systemUi, 'hideSplashScreen').mockClear();
@@ -47,9 +47,9 @@ export async function renderApp({
 
     /** Opens the DateField or TimeField with this label and selects value, a Date. */
     async pickDateTime(label, value) {
-      await tap(new RegExp(`^${label}, `));
+      await pressControl(new RegExp(`^${label}, `));
       await act(async () => services.views.selectDateTime(value));
-      if (Platform.OS === 'ios') await tap('Done');
+      if (Platform.OS === 'ios') await pressControl('Done');
     },
   };
 }

@@ -7,7 +7,7 @@ const PRESSABLE_ROLES = /^(button|tab|radio|checkbox)$/;
 /** The tab navigator sets state in a timer shortly after it mounts or changes tab. */
 export const TAB_TRANSITION_MS = 40;
 
-let tapCount = 0;
+let pressCount = 0;
 
 /** Lets pending promises and the renders that follow them finish. */
 export async function flushUpdates(delayMs = 0) {
@@ -15,31 +15,31 @@ export async function flushUpdates(delayMs = 0) {
 }
 
 /** Presses the one visible button, tab or chip whose accessible name or text matches name. */
-export async function tap(name) {
+export async function pressControl(name) {
   const element = await screen.findByRole(PRESSABLE_ROLES, { name });
-  tapCount++;
+  pressCount++;
   fireEvent.press(element);
   await flushUpdates();
 }
 
 /** Presses a button twice before any promise of the first press settles. */
-export async function doubleTap(name) {
+export async function pressControlTwice(name) {
   const button = await screen.findByRole('button', { name });
   fireEvent.press(button);
   fireEvent.press(button);
   await flushUpdates();
 }
 
-/** Returns the number of calls to tap that performFlow made. */
-export async function countTaps(performFlow) {
-  const initialTapCount = tapCount;
+/** Returns the number of calls to pressControl that performFlow made. */
+export async function countPresses(performFlow) {
+  const initialPressCount = pressCount;
   await performFlow();
-  return tapCount - initialTapCount;
+  return pressCount - initialPressCount;
 }
 
-export async function tapMenuItem(name) {
-  await tap('More actions');
-  await tap(name);
+export async function pressMenuItem(name) {
+  await pressControl('More actions');
+  await pressControl(name);
 }
 
 export async function openTab(name) {
@@ -61,12 +61,12 @@ export async function toggleSwitch(label) {
 
 /** Selects an option of a ChoiceField by the option's value. */
 export async function chooseOption(label, value) {
-  if (Platform.OS === 'ios') await tap(new RegExp(`^${label}, `));
+  if (Platform.OS === 'ios') await pressControl(new RegExp(`^${label}, `));
   const picker = screen
     .UNSAFE_getAllByProps(Platform.OS === 'ios' ? { accessibilityLabel: label } : { prompt: label })
     .findLast(({ props }) => props.onValueChange && Array.isArray(props.children));
   const index = picker.props.children.findIndex((item) => item.props.value === value);
   if (index === -1) throw new Error(`${label} has no option with value ${value}`);
   await act(async () => picker.props.onValueChange(value, index));
-  if (Platform.OS === 'ios') await tap('Done');
+  if (Platform.OS === 'ios') await pressControl('Done');
 }

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { openBackupScreen, shareBackup } from '@/test/helpers/backup-screens';
 import { createCustomer, createDocument, createJob } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
-import { tap } from '@/test/helpers/screen-actions';
+import { pressControl } from '@/test/helpers/screen-actions';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -56,7 +56,7 @@ test('a full disk shows an error and does not count as a backup', async () => {
   await openBackupScreen();
   services.files.faults.isWriteFailing = true;
 
-  await tap('Export backup');
+  await pressControl('Export backup');
 
   expect(await screen.findByText(/^Could not export the backup/)).toBeOnTheScreen();
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
@@ -67,7 +67,7 @@ test('cancelling the directory picker exports nothing', async () => {
   await openBackupScreen();
   services.filePicker.isDirectoryPickCancelled = true;
 
-  await tap('Save to a folder');
+  await pressControl('Save to a folder');
 
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 });
@@ -75,7 +75,7 @@ test('cancelling the directory picker exports nothing', async () => {
 test('saves the records and every month of photos to a directory in one action', async () => {
   const { services } = await renderWithLargePhotos();
 
-  await tap('Save 3 files to a folder');
+  await pressControl('Save 3 files to a folder');
   await screen.findByText('3 backup files saved');
 
   expect([...services.filePicker.copiedFiles.keys()]).toEqual([
@@ -88,7 +88,7 @@ test('saves the records and every month of photos to a directory in one action',
 test('a month that was exported is no longer preselected', async () => {
   await renderWithLargePhotos();
 
-  await tap('Share January 2027');
+  await pressControl('Share January 2027');
   await screen.findByText('Backup exported');
 
   expect(
@@ -103,7 +103,7 @@ test('does not share a file above the size limit of an import', async () => {
   const entry = { name: 'Clearload-backup-2027-03-23-0941.json', byteCount: 161 * MEGABYTE };
   jest.spyOn(services.files.cache, 'listFiles').mockResolvedValue([entry]);
 
-  await tap('Export backup');
+  await pressControl('Export backup');
 
   expect(await screen.findByText(/larger than the 160 MB/)).toBeOnTheScreen();
   expect(services.shareSheet.sharedFiles).toEqual([]);

@@ -2,17 +2,17 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { loadDrafts } from '@/lib/storage/form-drafts';
 import { renderWithCustomer } from '@/test/helpers/render-app';
-import { tap, typeText } from '@/test/helpers/screen-actions';
+import { pressControl, typeText } from '@/test/helpers/screen-actions';
 
 const PROMPT_TITLE = 'You have unsaved work';
 
 /** Fills part of a new quote or job and moves the app to the background. */
 async function renderUnsavedForm(openLabel) {
   const app = await renderWithCustomer();
-  await tap(openLabel);
-  await tap('1/2 truck load');
+  await pressControl(openLabel);
+  await pressControl('1/2 truck load');
   await typeText('Discount', '12.50');
-  await tap('Dana Whitfield');
+  await pressControl('Dana Whitfield');
   await act(async () => app.services.lifecycle.setState('background'));
   return app;
 }
@@ -26,9 +26,9 @@ test.each([
     const { restartApp, readSavedDocument } = await renderUnsavedForm(`New ${kind}`);
     await restartApp();
 
-    await tap(`Continue the ${kind}`);
+    await pressControl(`Continue the ${kind}`);
     expect(screen.getByDisplayValue('12.50')).toBeOnTheScreen();
-    await tap(saveLabel);
+    await pressControl(saveLabel);
 
     expect((await readSavedDocument())[collectionName]).toMatchObject([
       { customerId: 'customer-1', lines: [{ unitPrice: 35000 }], discount: 1250 },
@@ -55,7 +55,7 @@ test.each([
 ])('%s removes the draft', async (_action, openLabel, closeLabel) => {
   const { restartApp } = await renderUnsavedForm(openLabel);
 
-  await tap(closeLabel);
+  await pressControl(closeLabel);
   await restartApp();
 
   expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
@@ -64,9 +64,9 @@ test.each([
 test('a continued draft asks before it is discarded', async () => {
   const { services, restartApp } = await renderUnsavedForm('New job');
   await restartApp();
-  await tap('Continue the job');
+  await pressControl('Continue the job');
 
-  await tap('Back');
+  await pressControl('Back');
 
   expect(services.dialogs.confirmations).toMatchObject([{ title: 'Discard changes?' }]);
 });
@@ -78,7 +78,7 @@ test.each([
   const { restartApp } = await renderUnsavedForm('New quote');
   await restartApp();
 
-  await tap(label);
+  await pressControl(label);
   await restartApp();
 
   expect(screen.queryAllByText(PROMPT_TITLE)).toHaveLength(expectedCount);

@@ -5,7 +5,7 @@ import { createBackupFile, createMutatedFile, FIXTURE_TEXT } from '@/test/helper
 import { chooseBackupFiles, openBackupScreen } from '@/test/helpers/backup-screens';
 import { createCustomer, createDocument, createJob, createProfile } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
-import { tap } from '@/test/helpers/screen-actions';
+import { pressControl } from '@/test/helpers/screen-actions';
 
 const currentDocument = createDocument({
   profile: createProfile({ name: 'Current Co', nextInvoiceNo: 8, nextQuoteNo: 8 }),
@@ -15,14 +15,14 @@ const currentDocument = createDocument({
 async function renderImportPreview(document, ...files) {
   const app = await renderApp({ document });
   await openBackupScreen();
-  await tap('Import a backup');
+  await pressControl('Import a backup');
   await chooseBackupFiles(app.services, ...files);
   return app;
 }
 
 async function importFixture(document = currentDocument) {
   const app = await renderImportPreview(document, createBackupFile());
-  await tap('Replace all data');
+  await pressControl('Replace all data');
   await screen.findByRole('heading', { name: 'Haul Co' });
   return app;
 }
@@ -42,7 +42,7 @@ test('declining the confirmation changes nothing', async () => {
   );
   services.dialogs.queueAnswer(false);
 
-  await tap('Replace all data');
+  await pressControl('Replace all data');
 
   expect(await readSavedDocument()).toEqual(currentDocument);
 });
@@ -72,7 +72,7 @@ test('a failed save shows "Could not save" and keeps the current data', async ()
   );
   services.keyValueStore.faults.isWriteFailing = true;
 
-  await tap('Replace all data');
+  await pressControl('Replace all data');
 
   expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
   expect(await readSavedDocument()).toEqual(currentDocument);
@@ -94,7 +94,7 @@ test('replaces the reminders with those of the backup', async () => {
 test('Undo on the confirmation restores the replaced data', async () => {
   const { readSavedDocument } = await importFixture();
 
-  await tap('Undo');
+  await pressControl('Undo');
 
   expect(await screen.findByRole('heading', { name: 'Current Co' })).toBeOnTheScreen();
   expect(await readSavedDocument()).toEqual(currentDocument);
@@ -105,7 +105,7 @@ test('an import can be undone after a restart', async () => {
   await restartApp();
   await openBackupScreen();
 
-  await tap('Undo the last import');
+  await pressControl('Undo the last import');
 
   expect(await screen.findByRole('heading', { name: 'Current Co' })).toBeOnTheScreen();
 });
@@ -123,7 +123,7 @@ test('a photo file imported later adds the missing photos', async () => {
   const photoFile = createMutatedFile((backup) => (backup.document = null));
   const { services } = await renderImportPreview(JSON.parse(FIXTURE_TEXT).document, photoFile);
 
-  await tap('Import photos');
+  await pressControl('Import photos');
 
   expect(await screen.findByText('5 photos imported')).toBeOnTheScreen();
   expect(Object.keys(readImages(services))).toHaveLength(5);

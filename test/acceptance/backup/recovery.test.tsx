@@ -5,7 +5,7 @@ import { createBackupFile } from '@/test/helpers/backup-fixture';
 import { chooseBackupFiles, shareBackup } from '@/test/helpers/backup-screens';
 import { createCustomer, createDocument, createProfile } from '@/test/helpers/factories';
 import { renderApp, renderWithCustomer } from '@/test/helpers/render-app';
-import { flushUpdates, tap, typeText } from '@/test/helpers/screen-actions';
+import { flushUpdates, pressControl, typeText } from '@/test/helpers/screen-actions';
 
 const RECOVERY_TITLE = 'Your data couldn’t be opened';
 
@@ -36,7 +36,7 @@ describe('an unreadable store', () => {
     const { services } = await renderWithFailingReads();
     const values = new Map(services.keyValueStore.values);
 
-    await tap('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText(RECOVERY_TITLE)).toBeOnTheScreen();
     expect(screen.getByText('Your data still couldn’t be opened.')).toBeOnTheScreen();
@@ -47,7 +47,7 @@ describe('an unreadable store', () => {
     const { services } = await renderWithFailingReads();
     services.keyValueStore.faults.clearFaults();
 
-    await tap('Try again');
+    await pressControl('Try again');
 
     expect(await findDashboard()).toBeOnTheScreen();
   });
@@ -55,7 +55,7 @@ describe('an unreadable store', () => {
   test('restores the previous save without lowering a counter', async () => {
     const { readSavedDocument } = await renderWithDamagedSave();
 
-    await tap('Use the previous save');
+    await pressControl('Use the previous save');
     await findDashboard();
 
     expect(await readSavedDocument()).toMatchObject({
@@ -67,9 +67,9 @@ describe('an unreadable store', () => {
   test('imports a backup without lowering a counter', async () => {
     const { services, readSavedDocument } = await renderWithDamagedSave();
 
-    await tap('Import a backup');
+    await pressControl('Import a backup');
     await chooseBackupFiles(services, createBackupFile());
-    await tap('Restore this backup');
+    await pressControl('Restore this backup');
     await findDashboard();
 
     expect(await readSavedDocument()).toMatchObject({
@@ -82,14 +82,14 @@ describe('an unreadable store', () => {
     const { services } = await renderWithDamagedSave();
     services.dialogs.queueAnswer(false);
 
-    await tap('Start over');
+    await pressControl('Start over');
 
     expect(screen.getByText(RECOVERY_TITLE)).toBeOnTheScreen();
   });
 
   test('erases nothing after Start over until Setup is saved', async () => {
     const { restartApp } = await renderWithDamagedSave();
-    await tap('Start over');
+    await pressControl('Start over');
     await screen.findByText('Set up your business');
 
     await restartApp();
@@ -121,7 +121,7 @@ test.each([
   app.services.keyValueStore.values.clear();
   await app.restartApp();
 
-  await tap('Use the daily copy');
+  await pressControl('Use the daily copy');
   await findDashboard();
 
   expect(await app.readSavedDocument()).toEqual(document);
@@ -129,11 +129,11 @@ test.each([
 
 test('a failed save shows "Could not save" and keeps the input and the previous document', async () => {
   const { services, readSavedDocument } = await renderApp();
-  await tap('Add your first customer');
+  await pressControl('Add your first customer');
   await typeText('Name', 'Ray Okafor');
   services.keyValueStore.faults.isWriteFailing = true;
 
-  await tap('Save customer');
+  await pressControl('Save customer');
 
   expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Ray Okafor')).toBeOnTheScreen();
@@ -147,7 +147,7 @@ describe('a render error', () => {
     jest.spyOn(app.services, 'createId').mockImplementation(() => {
       throw new Error('injected render error');
     });
-    await tap('New quote');
+    await pressControl('New quote');
     await screen.findByText('Something went wrong');
     return app;
   }
@@ -167,7 +167,7 @@ describe('a render error', () => {
   test('returns to the Dashboard with Try again', async () => {
     await renderWithRenderError();
 
-    await tap('Try again');
+    await pressControl('Try again');
 
     expect(await findDashboard()).toBeOnTheScreen();
   });

@@ -7,7 +7,7 @@ import {
   createPayment,
 } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
-import { tap } from '@/test/helpers/screen-actions';
+import { pressControl } from '@/test/helpers/screen-actions';
 
 async function renderCsvExport() {
   const document = createDocument({
@@ -19,15 +19,15 @@ async function renderCsvExport() {
     ],
   });
   const app = await renderApp({ document });
-  await tap('Settings');
-  await tap(/Export spreadsheets/);
+  await pressControl('Settings');
+  await pressControl(/Export spreadsheets/);
   return app;
 }
 
 test('shares the payments of this year', async () => {
   const { services } = await renderCsvExport();
 
-  await tap('Export payments, 1 row');
+  await pressControl('Export payments, 1 row');
 
   const [file] = services.shareSheet.sharedFiles;
   expect(file).toMatchObject({
@@ -49,8 +49,8 @@ test('does not offer a list that has no rows in the period', async () => {
 test('saves every list of the selected period to a directory', async () => {
   const { services } = await renderCsvExport();
 
-  await tap('Previous year');
-  await tap('Save all to a folder');
+  await pressControl('Previous year');
+  await pressControl('Save all to a folder');
 
   expect(await screen.findByText('3 files saved')).toBeOnTheScreen();
   expect([...services.filePicker.copiedFiles.keys()]).toEqual([
@@ -64,7 +64,7 @@ test('shares nothing when the file cannot be written', async () => {
   const { services } = await renderCsvExport();
   services.files.faults.isWriteFailing = true;
 
-  await tap('Export payments, 1 row');
+  await pressControl('Export payments, 1 row');
 
   expect(await screen.findByText('That didn’t work. Please try again.')).toBeOnTheScreen();
   expect(services.shareSheet.sharedFiles).toEqual([]);

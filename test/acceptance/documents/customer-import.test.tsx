@@ -2,15 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { readCustomerCsv } from '@/test/helpers/customer-csv';
 import { renderApp, renderWithCustomer } from '@/test/helpers/render-app';
-import { flushUpdates, openTab, tap } from '@/test/helpers/screen-actions';
+import { flushUpdates, openTab, pressControl } from '@/test/helpers/screen-actions';
 
 const JOBBER_FILE = { name: 'jobber.csv', content: readCustomerCsv('jobber.csv') };
 
 async function chooseFile({ services }, file) {
   await openTab('Customers');
-  await tap('Import customers');
+  await pressControl('Import customers');
   services.filePicker.queueFiles(file);
-  await tap('Choose CSV file');
+  await pressControl('Choose CSV file');
 }
 
 async function readCustomerNames({ readSavedDocument }) {
@@ -20,8 +20,8 @@ async function readCustomerNames({ readSavedDocument }) {
 test('adds the customers of a file to the list', async () => {
   await chooseFile(await renderApp(), JOBBER_FILE);
 
-  await tap('Import 2 customers');
-  await tap('View customers');
+  await pressControl('Import 2 customers');
+  await pressControl('View customers');
 
   expect(await screen.findByRole('button', { name: /Pinecrest Properties/ })).toBeOnTheScreen();
 });
@@ -29,8 +29,8 @@ test('adds the customers of a file to the list', async () => {
 test('finds nothing new in a file that was imported before', async () => {
   const app = await renderApp();
   await chooseFile(app, JOBBER_FILE);
-  await tap('Import 2 customers');
-  await tap('View customers');
+  await pressControl('Import 2 customers');
+  await pressControl('View customers');
 
   await chooseFile(app, JOBBER_FILE);
 
@@ -40,7 +40,7 @@ test('finds nothing new in a file that was imported before', async () => {
 test('lists duplicates of existing customers and of earlier rows', async () => {
   await chooseFile(await renderWithCustomer(), JOBBER_FILE);
 
-  await tap('2 duplicates');
+  await pressControl('2 duplicates');
 
   expect(screen.getByText('Already a customer · 555-010-0111')).toBeOnTheScreen();
   expect(screen.getByText('Row 4 is combined with row 3')).toBeOnTheScreen();
@@ -52,7 +52,7 @@ test('lists each skipped row with its reason', async () => {
     content: 'Name,Phone\nAl,\n,555-010-0101',
   });
 
-  await tap('1 skipped');
+  await pressControl('1 skipped');
 
   expect(screen.getByText('Row 3: No name')).toBeOnTheScreen();
 });
@@ -61,11 +61,11 @@ test('imports with a changed column mapping', async () => {
   const app = await renderApp();
   await chooseFile(app, { name: 'list.csv', content: 'Name,Gate\nAl,4417' });
 
-  await tap('Match columns');
-  await tap('Gate, Don’t import');
-  await tap('Notes');
-  await tap('Show preview');
-  await tap('Import 1 customer');
+  await pressControl('Match columns');
+  await pressControl('Gate, Don’t import');
+  await pressControl('Notes');
+  await pressControl('Show preview');
+  await pressControl('Import 1 customer');
 
   await screen.findByText('1 customer added');
   expect((await app.readSavedDocument()).customers).toMatchObject([{ name: 'Al', notes: '4417' }]);
@@ -75,9 +75,9 @@ test('asks for the name column when no header names one', async () => {
   await chooseFile(await renderApp(), { name: 'list.csv', content: 'Naam,Phone\nAl,555-010-0101' });
   expect(await screen.findByText('Which column has the names?')).toBeOnTheScreen();
 
-  await tap('Naam, Don’t import');
-  await tap('Name');
-  await tap('Show preview');
+  await pressControl('Naam, Don’t import');
+  await pressControl('Name');
+  await pressControl('Show preview');
   await flushUpdates();
 
   expect(await screen.findByText('Al')).toBeOnTheScreen();
@@ -86,9 +86,9 @@ test('asks for the name column when no header names one', async () => {
 test('undoes an import', async () => {
   const app = await renderWithCustomer();
   await chooseFile(app, JOBBER_FILE);
-  await tap('Import 1 customer');
+  await pressControl('Import 1 customer');
 
-  await tap('Undo import');
+  await pressControl('Undo import');
 
   expect(await readCustomerNames(app)).toEqual(['Dana Whitfield']);
 });
@@ -98,7 +98,7 @@ test('keeps the preview when the save fails', async () => {
   await chooseFile(app, JOBBER_FILE);
   app.services.keyValueStore.faults.isWriteFailing = true;
 
-  await tap('Import 2 customers');
+  await pressControl('Import 2 customers');
 
   expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import 2 customers' })).toBeOnTheScreen();
@@ -120,9 +120,9 @@ test.each([
 
 test('returns to the preview on Back from the column mapping', async () => {
   await chooseFile(await renderApp(), JOBBER_FILE);
-  await tap('Match columns');
+  await pressControl('Match columns');
 
-  await tap('Back');
+  await pressControl('Back');
   await flushUpdates();
 
   expect(await screen.findByRole('button', { name: 'Import 2 customers' })).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import {
   createQuote,
 } from '@/test/helpers/factories';
 import { renderApp, renderWithCustomer } from '@/test/helpers/render-app';
-import { openTab, tap, tapMenuItem } from '@/test/helpers/screen-actions';
+import { openTab, pressControl, pressMenuItem } from '@/test/helpers/screen-actions';
 
 async function renderInvoicePreview(invoiceFields = {}, options = {}) {
   const document = createDocument({
@@ -16,9 +16,9 @@ async function renderInvoicePreview(invoiceFields = {}, options = {}) {
   });
   const app = await renderApp({ document, ...options });
   await openTab('Invoices');
-  await tap('All');
-  await tap(/INV-0001/);
-  await tapMenuItem('Preview PDF');
+  await pressControl('All');
+  await pressControl(/INV-0001/);
+  await pressMenuItem('Preview PDF');
   await screen.findByLabelText('Invoice page');
   return { ...app, readSentAt: async () => (await app.readSavedDocument()).invoices[0].sentAt };
 }
@@ -26,7 +26,7 @@ async function renderInvoicePreview(invoiceFields = {}, options = {}) {
 test('sends the same HTML that the preview shows', async () => {
   const { services } = await renderInvoicePreview();
 
-  await tap('Send');
+  await pressControl('Send');
 
   expect(services.shareSheet.sharedFiles).toMatchObject([
     { name: 'INV-0001.pdf', mimeType: 'application/pdf', text: services.views.previewedHtml[0] },
@@ -36,7 +36,7 @@ test('sends the same HTML that the preview shows', async () => {
 test('prints on the paper size of the region', async () => {
   const { services } = await renderInvoicePreview({}, { region: { paperSize: 'a4' } });
 
-  await tap('Send');
+  await pressControl('Send');
 
   expect(services.pdfPrinter.printed).toMatchObject([
     { paperSize: 'a4', html: expect.stringContaining('size: a4') },
@@ -46,11 +46,11 @@ test('prints on the paper size of the region', async () => {
 test('marks an invoice as sent from the preview, and undoes it', async () => {
   const { readSentAt } = await renderInvoicePreview();
 
-  await tap('Send');
+  await pressControl('Send');
   expect(await screen.findByText('INV-0001 marked as sent')).toBeOnTheScreen();
   expect(await readSentAt()).not.toBeNull();
 
-  await tap('Undo');
+  await pressControl('Undo');
   expect(await readSentAt()).toBeNull();
 });
 
@@ -60,7 +60,7 @@ test.each([
 ])('offers no Undo for an invoice that is %s', async (_description, invoiceFields) => {
   const { services } = await renderInvoicePreview(invoiceFields);
 
-  await tap('Send');
+  await pressControl('Send');
 
   expect(services.shareSheet.sharedFiles).toHaveLength(1);
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
@@ -72,7 +72,7 @@ test.each(['pdfPrinter', 'shareSheet'])(
     const { services, readSentAt } = await renderInvoicePreview();
     services[serviceName].isFailing = true;
 
-    await tap('Send');
+    await pressControl('Send');
 
     expect(await screen.findByText('That didn’t work. Please try again.')).toBeOnTheScreen();
     expect(await readSentAt()).toBeNull();
@@ -82,13 +82,13 @@ test.each(['pdfPrinter', 'shareSheet'])(
 test('marks a draft quote as sent from the preview, and undoes it', async () => {
   const { readSavedDocument } = await renderWithCustomer({ quotes: [createQuote()] });
   await openTab('Quotes');
-  await tap(/Q-0001/);
-  await tapMenuItem('Preview PDF');
+  await pressControl(/Q-0001/);
+  await pressMenuItem('Preview PDF');
   await screen.findByLabelText('Quote page');
 
-  await tap('Send');
+  await pressControl('Send');
   expect((await readSavedDocument()).quotes[0].status).toBe('sent');
 
-  await tap('Undo');
+  await pressControl('Undo');
   expect((await readSavedDocument()).quotes[0].status).toBe('draft');
 });

@@ -8,7 +8,7 @@ import {
   createTruck,
 } from '@/test/helpers/factories';
 import { renderWithCustomer } from '@/test/helpers/render-app';
-import { tap } from '@/test/helpers/screen-actions';
+import { pressControl } from '@/test/helpers/screen-actions';
 
 const SENT_AT = '2027-03-01T12:00:00.000Z';
 
@@ -65,7 +65,7 @@ test.each([
   await renderWithCustomer(collections);
   expect(screen.getByText(detail)).toBeOnTheScreen();
 
-  await tap(title);
+  await pressControl(title);
 
   expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ test('an alert with several records opens their list', async () => {
   });
   expect(screen.getByText('$660.00 · oldest 12 days')).toBeOnTheScreen();
 
-  await tap('2 invoices overdue');
+  await pressControl('2 invoices overdue');
 
   expect(screen.getAllByText(/^INV-/).map(({ props }) => props.children)).toEqual([
     'INV-0002 · 12 days late',
@@ -97,7 +97,7 @@ test('several jobs to invoice can each be invoiced from their list', async () =>
     jobs: ['job-1', 'job-2'].map((id) => createJob({ id, status: 'completed' })),
   });
 
-  await tap('2 jobs to invoice');
+  await pressControl('2 jobs to invoice');
 
   expect(screen.getAllByRole('button', { name: /^Create invoice/ })).toHaveLength(2);
 });
@@ -107,9 +107,9 @@ test('a job in the list without a truck opens its form', async () => {
     trucks: [createTruck()],
     jobs: [createJob(), createJob({ id: 'job-2', start: '2027-03-24T09:00' })],
   });
-  await tap('2 jobs need a truck or crew');
+  await pressControl('2 jobs need a truck or crew');
 
-  await tap(/Tomorrow/);
+  await pressControl(/Tomorrow/);
 
   expect(screen.getByRole('heading', { name: 'Edit job' })).toBeOnTheScreen();
 });
@@ -122,7 +122,7 @@ test('the alerts button counts the alerts and opens those that the Dashboard omi
   });
   expect(screen.queryByText('1 truck renewal due')).toBeNull();
 
-  await tap('Needs attention, 4');
+  await pressControl('Needs attention, 4');
 
   expect(screen.getByText('Truck 1 · Registration 2 days overdue')).toBeOnTheScreen();
 });
@@ -131,11 +131,11 @@ test('an alert disappears once its cause is resolved', async () => {
   const { pickDateTime } = await renderWithCustomer({
     trucks: [createTruck({ insuranceDueDate: '2027-04-02' })],
   });
-  await tap('Needs attention, 1');
+  await pressControl('Needs attention, 1');
 
-  await tap('1 truck renewal due');
+  await pressControl('1 truck renewal due');
   await pickDateTime('Insurance due', new Date(2028, 3, 2, 12));
-  await tap('Save truck');
+  await pressControl('Save truck');
 
   expect(screen.getByText('You’re all caught up')).toBeOnTheScreen();
 });

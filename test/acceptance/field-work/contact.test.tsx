@@ -4,20 +4,20 @@ import { Platform } from 'react-native';
 import { createCustomer, createInvoice, createJob } from '@/test/helpers/factories';
 import { renderJobDetail } from '@/test/helpers/job-screens';
 import { renderWithCustomer } from '@/test/helpers/render-app';
-import { countTaps, tap } from '@/test/helpers/screen-actions';
+import { countPresses, pressControl } from '@/test/helpers/screen-actions';
 
 const readTextBody = ({ links }) => links.composedTexts[0].body;
 
 test('the on-my-way text for the next job is 3 taps from the Dashboard', async () => {
   const { services } = await renderWithCustomer({ jobs: [createJob()] });
 
-  const tapCount = await countTaps(async () => {
-    await tap(/Dana Whitfield/);
-    await tap('Text');
-    await tap(/^On my way/);
+  const pressCount = await countPresses(async () => {
+    await pressControl(/Dana Whitfield/);
+    await pressControl('Text');
+    await pressControl(/^On my way/);
   });
 
-  expect(tapCount).toBe(3);
+  expect(pressCount).toBe(3);
   expect(readTextBody(services)).toBe(
     'Hi Dana Whitfield, this is Haul Co. We’re on our way to 418 Alder St, Springfield. See you soon!',
   );
@@ -26,8 +26,8 @@ test('the on-my-way text for the next job is 3 taps from the Dashboard', async (
 test('a booking confirmation keeps its ampersand, hash and line breaks', async () => {
   const { services } = await renderJobDetail({ address: '5 Oak & Elm #2' });
 
-  await tap('Text');
-  await tap(/^Booking confirmation/);
+  await pressControl('Text');
+  await pressControl(/^Booking confirmation/);
 
   expect(readTextBody(services)).toMatch(
     /\nAddress: 5 Oak & Elm #2\nReply here if anything changes\.$/,
@@ -39,8 +39,8 @@ test('an invoiced job offers a payment reminder', async () => {
   const job = { status: 'completed', invoiceId: 'invoice-1' };
   const { services } = await renderJobDetail(job, { invoices });
 
-  await tap('Text');
-  await tap(/^Payment reminder/);
+  await pressControl('Text');
+  await pressControl(/^Payment reminder/);
 
   expect(readTextBody(services)).toContain('$330.00 on invoice INV-0001 is due Mar 29, 2027');
 });
@@ -48,7 +48,7 @@ test('an invoiced job offers a payment reminder', async () => {
 test('Call dials the customer', async () => {
   const { services } = await renderJobDetail();
 
-  await tap('Call');
+  await pressControl('Call');
 
   expect(services.links.openedUrls).toEqual(['tel:5550100111']);
 });
@@ -56,7 +56,7 @@ test('Call dials the customer', async () => {
 test('Directions passes the whole pickup address to the maps app', async () => {
   const { services } = await renderJobDetail({ address: '5 Oak & Elm #2' });
 
-  await tap('Directions');
+  await pressControl('Directions');
 
   expect(services.links.openedUrls).toEqual([
     Platform.select({
@@ -70,7 +70,7 @@ test('a missing app shows an error', async () => {
   const { services } = await renderJobDetail();
   services.links.unhandledPrefixes.push('tel:');
 
-  await tap('Call');
+  await pressControl('Call');
 
   expect(screen.getByText('There’s no phone app on this device.')).toBeOnTheScreen();
 });
@@ -79,8 +79,8 @@ test('a device that cannot send texts shows an error', async () => {
   const { services } = await renderJobDetail();
   services.links.canSendTexts = false;
 
-  await tap('Text');
-  await tap('Blank message');
+  await pressControl('Text');
+  await pressControl('Blank message');
 
   expect(screen.getByText('There’s no messages app on this device.')).toBeOnTheScreen();
 });
@@ -88,7 +88,7 @@ test('a device that cannot send texts shows an error', async () => {
 test('a missing phone number shows an error', async () => {
   await renderJobDetail({}, { customers: [createCustomer({ phone: '' })] });
 
-  await tap('Text');
+  await pressControl('Text');
 
   expect(screen.getByText('There’s no phone number yet. Add one first.')).toBeOnTheScreen();
 });
@@ -96,7 +96,7 @@ test('a missing phone number shows an error', async () => {
 test('a missing address shows an error', async () => {
   await renderJobDetail({ address: '' });
 
-  await tap('Directions');
+  await pressControl('Directions');
 
   expect(screen.getByText('There’s no address yet. Add one first.')).toBeOnTheScreen();
 });

@@ -3,40 +3,40 @@ import { screen } from '@testing-library/react-native';
 import { createDeposit } from '@/test/helpers/billing-factories';
 import { createLineItem } from '@/test/helpers/factories';
 import { renderJobDetail } from '@/test/helpers/job-screens';
-import { countTaps, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
+import { countPresses, pressControl, pressMenuItem, typeText } from '@/test/helpers/screen-actions';
 
 describe('completing a job', () => {
   test('a job in progress reaches the payment form in 2 taps', async () => {
     await renderJobDetail({ status: 'in_progress' });
 
-    const tapCount = await countTaps(async () => {
-      await tap('Complete job');
-      await tap('Take payment');
+    const pressCount = await countPresses(async () => {
+      await pressControl('Complete job');
+      await pressControl('Take payment');
     });
 
-    expect(tapCount).toBe(2);
+    expect(pressCount).toBe(2);
     expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('330.00');
   });
 
   test('a job in progress is paid in full in 3 taps', async () => {
     const { readSavedDocument } = await renderJobDetail({ status: 'in_progress' });
 
-    const tapCount = await countTaps(async () => {
-      await tap('Complete job');
-      await tap('Take payment');
-      await tap('Save payment');
+    const pressCount = await countPresses(async () => {
+      await pressControl('Complete job');
+      await pressControl('Take payment');
+      await pressControl('Save payment');
     });
 
-    expect(tapCount).toBe(3);
+    expect(pressCount).toBe(3);
     expect((await readSavedDocument()).invoices).toMatchObject([{ total: 33000, status: 'paid' }]);
   });
 
   test('Undo does not reverse Complete once the job is invoiced', async () => {
     const { readSavedJobs } = await renderJobDetail({ status: 'in_progress' });
-    await tap('Complete job');
-    await tap('Take payment');
+    await pressControl('Complete job');
+    await pressControl('Take payment');
 
-    await tap('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByText(/^This job has been invoiced/)).toBeOnTheScreen();
     expect((await readSavedJobs())[0].status).toBe('completed');
@@ -45,9 +45,9 @@ describe('completing a job', () => {
   test('Take payment on a job without lines opens the load picker first', async () => {
     await renderJobDetail({ status: 'completed', lines: [] });
 
-    await tap('Take payment');
-    await tap('1/2 truck load');
-    await tap('Save and take payment');
+    await pressControl('Take payment');
+    await pressControl('1/2 truck load');
+    await pressControl('Save and take payment');
 
     expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('350.00');
   });
@@ -55,8 +55,8 @@ describe('completing a job', () => {
   test('an invoice is not created without a line', async () => {
     await renderJobDetail({ status: 'completed', lines: [] });
 
-    await tap('Create invoice');
-    await tap('Save and create invoice');
+    await pressControl('Create invoice');
+    await pressControl('Save and create invoice');
 
     expect(screen.getByText('Choose a load size or add a line.')).toBeOnTheScreen();
   });
@@ -65,10 +65,10 @@ describe('completing a job', () => {
     const lines = [createLineItem({ unitPrice: 40000 })];
     const app = await renderJobDetail({ status: 'completed', lines, taxRatePct: 10 });
 
-    await tap('Edit price');
+    await pressControl('Edit price');
     await typeText('Discount', '40');
-    await tap('Save price');
-    await tap('Create invoice');
+    await pressControl('Save price');
+    await pressControl('Create invoice');
 
     expect((await app.readSavedDocument()).invoices).toMatchObject([{ total: 39600 }]);
   });
@@ -76,8 +76,8 @@ describe('completing a job', () => {
   test('the time on site can be corrected', async () => {
     const { readSavedJobs } = await renderJobDetail({ status: 'completed' });
 
-    await tap('Less time on site');
-    await tap('Less time on site');
+    await pressControl('Less time on site');
+    await pressControl('Less time on site');
 
     expect((await readSavedJobs())[0].durationMin).toBe(90);
   });
@@ -85,9 +85,9 @@ describe('completing a job', () => {
 
 describe('a trip fee', () => {
   async function chargeTripFee(amountText) {
-    await tapMenuItem(/^Charge a trip fee/);
+    await pressMenuItem(/^Charge a trip fee/);
     await typeText('Fee', amountText);
-    await tap('Charge trip fee');
+    await pressControl('Charge trip fee');
   }
 
   test('completes the job with that one line', async () => {
@@ -104,7 +104,7 @@ describe('a trip fee', () => {
     const { readSavedJobs } = await renderJobDetail();
     await chargeTripFee('75');
 
-    await tap('Undo');
+    await pressControl('Undo');
 
     expect(await readSavedJobs()).toMatchObject([
       { status: 'scheduled', lines: [{ unitPrice: 33000 }] },
@@ -126,9 +126,9 @@ describe('cancelling a job with a deposit', () => {
   test('refunds the deposit and then cancels', async () => {
     const { readSavedDocument } = await renderJobDetail({}, { payments });
 
-    await tapMenuItem('Cancel job');
-    await tap(/^Refund the deposit/);
-    await tap('Save refund');
+    await pressMenuItem('Cancel job');
+    await pressControl(/^Refund the deposit/);
+    await pressControl('Save refund');
 
     expect(await readSavedDocument()).toMatchObject({
       jobs: [{ status: 'cancelled' }],
@@ -139,10 +139,10 @@ describe('cancelling a job with a deposit', () => {
   test('keeps the job when only part of the deposit is refunded', async () => {
     await renderJobDetail({}, { payments });
 
-    await tapMenuItem('Cancel job');
-    await tap(/^Refund the deposit/);
+    await pressMenuItem('Cancel job');
+    await pressControl(/^Refund the deposit/);
     await typeText('Amount', '60');
-    await tap('Save refund');
+    await pressControl('Save refund');
 
     expect(screen.getByText('This job holds a $50.00 deposit')).toBeOnTheScreen();
   });
@@ -150,9 +150,9 @@ describe('cancelling a job with a deposit', () => {
   test('charges a cancellation fee that the deposit pays', async () => {
     const { readSavedDocument } = await renderJobDetail({ taxRatePct: 10 }, { payments });
 
-    await tapMenuItem('Cancel job');
-    await tap(/^Charge a cancellation fee/);
-    await tap('Charge and invoice');
+    await pressMenuItem('Cancel job');
+    await pressControl(/^Charge a cancellation fee/);
+    await pressControl('Charge and invoice');
 
     expect(await readSavedDocument()).toMatchObject({
       jobs: [{ status: 'completed' }],

@@ -13,11 +13,17 @@ import {
 } from '@/test/helpers/factories';
 import { renderJobDetail } from '@/test/helpers/job-screens';
 import { renderWithCustomer } from '@/test/helpers/render-app';
-import { chooseOption, countTaps, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
+import {
+  chooseOption,
+  countPresses,
+  pressControl,
+  pressMenuItem,
+  typeText,
+} from '@/test/helpers/screen-actions';
 
 async function renderNewJob(overrides = {}) {
   const app = await renderWithCustomer(overrides);
-  await tap('New job');
+  await pressControl('New job');
   return { ...app, readLastJob: async () => (await app.readSavedDocument()).jobs.at(-1) };
 }
 
@@ -27,19 +33,19 @@ test('saves every field of a new job', async () => {
     crewMembers: [createCrewMember(), createCrewMember({ id: 'crew-2', name: 'Teo' })],
   });
 
-  await tap('Dana Whitfield');
+  await pressControl('Dana Whitfield');
   await pickDateTime('Date', new Date(2027, 2, 25, 12));
   await pickDateTime('Start time', new Date(2027, 2, 25, 8, 7));
   await chooseOption('Duration', 90);
   await chooseOption('Arrival window', 60);
-  await tap('Truck 2');
-  await tap('Marcus');
-  await tap('Teo');
+  await pressControl('Truck 2');
+  await pressControl('Marcus');
+  await pressControl('Teo');
   await typeText('Notes for the crew', 'Side gate');
-  await tap('1/2 truck load');
+  await pressControl('1/2 truck load');
   await typeText('PO number', 'PO-77');
   await chooseOption('Reminder', 1440);
-  await tap('Save job');
+  await pressControl('Save job');
 
   expect(await readLastJob()).toMatchObject({
     address: '418 Alder St, Springfield',
@@ -58,16 +64,16 @@ test('saves every field of a new job', async () => {
 test('books a job for a new customer in 4 taps', async () => {
   const { readSavedDocument } = await renderWithCustomer();
 
-  const tapCount = await countTaps(async () => {
-    await tap('New job');
-    await tap('New customer');
+  const pressCount = await countPresses(async () => {
+    await pressControl('New job');
+    await pressControl('New customer');
     await typeText('Name', 'Rita Okafor');
     await typeText('Address', '7 Mill Ct');
-    await tap('Save customer');
-    await tap('Save job');
+    await pressControl('Save customer');
+    await pressControl('Save job');
   });
 
-  expect(tapCount).toBe(4);
+  expect(pressCount).toBe(4);
   expect((await readSavedDocument()).jobs).toMatchObject([
     { address: '7 Mill Ct', start: '2027-03-23T10:00' },
   ]);
@@ -76,7 +82,7 @@ test('books a job for a new customer in 4 taps', async () => {
 test('requires a customer', async () => {
   await renderNewJob();
 
-  await tap('Save job');
+  await pressControl('Save job');
 
   expect(screen.getByText('Choose a customer.')).toBeOnTheScreen();
 });
@@ -86,9 +92,9 @@ test('offers the earlier addresses of the customer', async () => {
     jobs: [createJob({ address: '14 Canal St', status: 'completed' })],
   });
 
-  await tap('Dana Whitfield');
-  await tap('14 Canal St');
-  await tap('Save job');
+  await pressControl('Dana Whitfield');
+  await pressControl('14 Canal St');
+  await pressControl('Save job');
 
   expect((await readLastJob()).address).toBe('14 Canal St');
 });
@@ -99,8 +105,8 @@ test('removes the tax when an exempt customer is chosen', async () => {
     customers: [createCustomer({ taxExempt: true })],
   });
 
-  await tap('Dana Whitfield');
-  await tap('Save job');
+  await pressControl('Dana Whitfield');
+  await pressControl('Save job');
 
   expect(await readLastJob()).toMatchObject({ taxRatePct: 0, taxExempt: true });
 });
@@ -111,7 +117,7 @@ test('warns of a double-booked crew member until the time changes', async () => 
     jobs: [createJob({ crewIds: ['crew-1'] })],
   });
 
-  await tap('Marcus');
+  await pressControl('Marcus');
   expect(screen.getByText('Marcus is already booked')).toBeOnTheScreen();
 
   await pickDateTime('Start time', new Date(2027, 2, 23, 12, 30));
@@ -120,11 +126,11 @@ test('warns of a double-booked crew member until the time changes', async () => 
 
 test('keeps the input when the save fails', async () => {
   const { services } = await renderNewJob();
-  await tap('Dana Whitfield');
+  await pressControl('Dana Whitfield');
   await typeText('Notes for the crew', 'Side gate');
   services.keyValueStore.faults.isWriteFailing = true;
 
-  await tap('Save job');
+  await pressControl('Save job');
 
   expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Notes for the crew')).toHaveDisplayValue('Side gate');
@@ -132,7 +138,7 @@ test('keeps the input when the save fails', async () => {
 
 test('typing notes renders neither the form nor the conflict check', async () => {
   await renderJobDetail();
-  await tapMenuItem('Edit or reschedule');
+  await pressMenuItem('Edit or reschedule');
   await typeText('Notes for the crew', 'S');
   const spies = [
     jest.spyOn(jobInput, 'getPlannedDates'),
@@ -147,9 +153,9 @@ test('typing notes renders neither the form nor the conflict check', async () =>
 test('rescheduling shows the new time on the job', async () => {
   const { pickDateTime } = await renderJobDetail();
 
-  await tapMenuItem('Edit or reschedule');
+  await pressMenuItem('Edit or reschedule');
   await pickDateTime('Date', new Date(2027, 2, 24, 12));
-  await tap('Save job');
+  await pressControl('Save job');
 
   expect(screen.getByText('Tomorrow, 10:30 AM – 12:30 PM')).toBeOnTheScreen();
 });
@@ -162,8 +168,8 @@ test('Book again copies the address and the lines to a new job', async () => {
     lines,
   });
 
-  await tapMenuItem('Book again');
-  await tap('Save job');
+  await pressMenuItem('Book again');
+  await pressControl('Save job');
 
   expect(await readSavedJobs()).toMatchObject([
     { status: 'completed' },
@@ -181,16 +187,16 @@ describe('choosing a truck', () => {
   test('selects the crew assigned to it on that date', async () => {
     await renderNewJob(fleet);
 
-    await tap('Truck 2');
+    await pressControl('Truck 2');
 
     expect(screen.getByRole('checkbox', { name: 'Teo' })).toBeChecked();
   });
 
   test('keeps a crew that was already chosen', async () => {
     await renderNewJob(fleet);
-    await tap('Marcus');
+    await pressControl('Marcus');
 
-    await tap('Truck 2');
+    await pressControl('Truck 2');
 
     expect(screen.getByRole('checkbox', { name: 'Teo' })).not.toBeChecked();
   });
@@ -199,15 +205,15 @@ describe('choosing a truck', () => {
 test('saving keeps a change that a screen above made to the job', async () => {
   const payments = [createDeposit({ amount: 5000 })];
   const { readSavedJobs } = await renderJobDetail({}, { payments });
-  await tapMenuItem('Edit or reschedule');
+  await pressMenuItem('Edit or reschedule');
   await typeText('Notes for the crew', 'Side gate');
-  await tap(/Dana Whitfield/);
-  await tapMenuItem('Edit');
+  await pressControl(/Dana Whitfield/);
+  await pressMenuItem('Edit');
   await typeText('Address', '9 Elm St');
-  await tap('Save customer');
-  await tap('Back');
+  await pressControl('Save customer');
+  await pressControl('Back');
 
-  await tap('Save job');
+  await pressControl('Save job');
 
   expect(await readSavedJobs()).toMatchObject([{ address: '9 Elm St', notes: 'Side gate' }]);
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { FAKE_IMAGE_BASE64 } from '@/dev/fakes/fake-pickers';
 import { openJobDetail, renderJobDetail } from '@/test/helpers/job-screens';
-import { tap, toggleSwitch } from '@/test/helpers/screen-actions';
+import { pressControl, toggleSwitch } from '@/test/helpers/screen-actions';
 
 function createPhotos(photoCount) {
   return Array.from({ length: photoCount }, (_, index) => ({
@@ -17,8 +17,8 @@ test.each([
 ])('adds the %s photo with %s', async (stage, sourceName, source) => {
   const { services, readSavedJobs } = await renderJobDetail();
 
-  await tap(`Add ${stage} photo`);
-  await tap(sourceName);
+  await pressControl(`Add ${stage} photo`);
+  await pressControl(sourceName);
 
   expect(services.imagePicker.requests).toEqual([{ source, kind: 'photo' }]);
   expect((await readSavedJobs())[0].photos).toMatchObject([{ stage }]);
@@ -27,7 +27,7 @@ test.each([
 test('names the limit before opening the camera for a 21st photo', async () => {
   await renderJobDetail({ photos: createPhotos(20) });
 
-  await tap('Add after photo');
+  await pressControl('Add after photo');
 
   expect(screen.getByText('A job can have up to 20 photos.')).toBeOnTheScreen();
   expect(screen.queryByText('Take a photo')).toBeNull();
@@ -39,8 +39,8 @@ test('recovers the photo taken while Android destroyed the app', async () => {
   await restartApp();
   await openJobDetail();
 
-  await tap('Add before photo');
-  await tap(/^Use your last photo/);
+  await pressControl('Add before photo');
+  await pressControl(/^Use your last photo/);
 
   expect((await readSavedJobs())[0].photos).toMatchObject([{ stage: 'before' }]);
 });
@@ -56,8 +56,8 @@ test('saves the choice to print photos on the invoice', async () => {
 test('the viewer opens at the tapped photo and moves to the next', async () => {
   await renderJobDetail({ photos: createPhotos(3) });
 
-  await tap('Before photo 2');
-  await tap('Next photo');
+  await pressControl('Before photo 2');
+  await pressControl('Next photo');
 
   expect(screen.getByRole('heading', { name: 'Photo 3 of 3' })).toBeOnTheScreen();
 });
@@ -65,19 +65,19 @@ test('the viewer opens at the tapped photo and moves to the next', async () => {
 test('the viewer moves a photo from Before to After', async () => {
   const { readSavedJobs } = await renderJobDetail({ photos: createPhotos(2) });
 
-  await tap('Before photo 2');
-  await tap('After');
+  await pressControl('Before photo 2');
+  await pressControl('After');
 
   expect((await readSavedJobs())[0].photos.map(({ stage }) => stage)).toEqual(['before', 'after']);
 });
 
 test('a deleted photo returns after Undo', async () => {
   const { readSavedJobs } = await renderJobDetail({ photos: createPhotos(1) });
-  await tap('Before photo 1');
+  await pressControl('Before photo 1');
 
-  await tap('Delete photo');
+  await pressControl('Delete photo');
   expect((await readSavedJobs())[0].photos).toEqual([]);
 
-  await tap('Undo');
+  await pressControl('Undo');
   expect((await readSavedJobs())[0].photos).toEqual(createPhotos(1));
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createInvoice, createQuote } from '@/test/helpers/factories';
 import { renderJobDetail } from '@/test/helpers/job-screens';
-import { tap, tapMenuItem } from '@/test/helpers/screen-actions';
+import { pressControl, pressMenuItem } from '@/test/helpers/screen-actions';
 
 function expectStatus(label) {
   expect(screen.getByLabelText(`Status: ${label}`)).toBeOnTheScreen();
@@ -11,10 +11,10 @@ function expectStatus(label) {
 test('Start and Complete advance the job', async () => {
   await renderJobDetail();
 
-  await tap('Start job');
+  await pressControl('Start job');
   expectStatus('In progress');
 
-  await tap('Complete job');
+  await pressControl('Complete job');
   expectStatus('Completed');
 });
 
@@ -23,9 +23,9 @@ test.each([
   ['Complete job', 'in_progress', 'In progress'],
 ])('Undo reverses %s', async (buttonName, status, expectedLabel) => {
   await renderJobDetail({ status });
-  await tap(buttonName);
+  await pressControl(buttonName);
 
-  await tap('Undo');
+  await pressControl('Undo');
 
   expectStatus(expectedLabel);
 });
@@ -33,7 +33,7 @@ test.each([
 test('Start and complete completes a scheduled job', async () => {
   await renderJobDetail();
 
-  await tapMenuItem(/^Start and complete/);
+  await pressMenuItem(/^Start and complete/);
 
   expectStatus('Completed');
 });
@@ -41,7 +41,7 @@ test('Start and complete completes a scheduled job', async () => {
 test('a completed job can be reopened before it is invoiced', async () => {
   await renderJobDetail({ status: 'completed' });
 
-  await tapMenuItem('Reopen job');
+  await pressMenuItem('Reopen job');
 
   expectStatus('In progress');
 });
@@ -61,7 +61,7 @@ describe('an invoiced job', () => {
   test('cannot be reopened', async () => {
     await renderInvoicedJob();
 
-    await tap('More actions');
+    await pressControl('More actions');
 
     expect(screen.queryByRole('button', { name: 'Reopen job' })).toBeNull();
   });
@@ -71,16 +71,16 @@ test('declining the confirmation keeps the job', async () => {
   const { services } = await renderJobDetail();
   services.dialogs.queueAnswer(false);
 
-  await tapMenuItem('Cancel job');
+  await pressMenuItem('Cancel job');
 
   expectStatus('Scheduled');
 });
 
 test('Undo returns a cancelled job to its previous status', async () => {
   await renderJobDetail({ status: 'in_progress' });
-  await tapMenuItem('Cancel job');
+  await pressMenuItem('Cancel job');
 
-  await tap('Undo');
+  await pressControl('Undo');
 
   expectStatus('In progress');
 });
@@ -88,7 +88,7 @@ test('Undo returns a cancelled job to its previous status', async () => {
 test('a cancelled job can be put back on the schedule', async () => {
   await renderJobDetail({ status: 'cancelled' });
 
-  await tap('Put back on schedule');
+  await pressControl('Put back on schedule');
 
   expectStatus('Scheduled');
 });
@@ -97,7 +97,7 @@ test('a failed save leaves the status unchanged', async () => {
   const { services } = await renderJobDetail();
   services.keyValueStore.faults.isWriteFailing = true;
 
-  await tap('Start job');
+  await pressControl('Start job');
 
   expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
   expectStatus('Scheduled');
@@ -107,7 +107,7 @@ test('a job opens the quote that it came from', async () => {
   const quotes = [createQuote({ status: 'converted', jobId: 'job-1' })];
   await renderJobDetail({ quoteId: 'quote-1' }, { quotes });
 
-  await tap('From quote Q-0001');
+  await pressControl('From quote Q-0001');
 
   expect(screen.getByRole('heading', { name: 'Quote Q-0001' })).toBeOnTheScreen();
 });

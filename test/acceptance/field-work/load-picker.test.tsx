@@ -3,19 +3,19 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createLineItem, createTruck } from '@/test/helpers/factories';
 import { addLine, renderNewQuote, renderSavedQuote } from '@/test/helpers/quote-screens';
 import { renderWithCustomer } from '@/test/helpers/render-app';
-import { chooseOption, countTaps, tap, typeText } from '@/test/helpers/screen-actions';
+import { chooseOption, countPresses, pressControl, typeText } from '@/test/helpers/screen-actions';
 
 test('a half-load quote for a recent customer reaches the share sheet in 4 taps', async () => {
   const { services } = await renderWithCustomer();
 
-  const tapCount = await countTaps(async () => {
-    await tap('New quote');
-    await tap('Dana Whitfield');
-    await tap('1/2 truck load');
-    await tap('Send');
+  const pressCount = await countPresses(async () => {
+    await pressControl('New quote');
+    await pressControl('Dana Whitfield');
+    await pressControl('1/2 truck load');
+    await pressControl('Send');
   });
 
-  expect(tapCount).toBe(4);
+  expect(pressCount).toBe(4);
   await waitFor(() => expect(services.shareSheet.sharedFiles).toHaveLength(1));
   expect(services.shareSheet.sharedFiles[0].text).toContain('1/2 truck load');
 });
@@ -23,7 +23,7 @@ test('a half-load quote for a recent customer reaches the share sheet in 4 taps'
 test('a step shows its cubic yards from the capacity of the first truck', async () => {
   await renderNewQuote({ trucks: [createTruck({ capacityYd3: 18 })] });
 
-  await tap('1/4 truck load');
+  await pressControl('1/4 truck load');
 
   expect(screen.getByRole('radio', { name: '1/4 truck load' })).toBeChecked();
   expect(screen.getByText('1/4 load · about 4.5 yd³')).toBeOnTheScreen();
@@ -32,8 +32,8 @@ test('a step shows its cubic yards from the capacity of the first truck', async 
 test('another step replaces the load', async () => {
   await renderNewQuote();
 
-  await tap('1/4 truck load');
-  await tap('3/4 truck load');
+  await pressControl('1/4 truck load');
+  await pressControl('3/4 truck load');
 
   expect(screen.getByLabelText('Total $475.00')).toBeOnTheScreen();
 });
@@ -41,9 +41,9 @@ test('another step replaces the load', async () => {
 test('several loads add up in volume and price', async () => {
   await renderNewQuote();
 
-  await tap('Full truck load');
-  await tap('Add load');
-  await tap('1/2 truck load');
+  await pressControl('Full truck load');
+  await pressControl('Add load');
+  await pressControl('1/2 truck load');
 
   expect(screen.getByText('2 loads · about 22.5 yd³')).toBeOnTheScreen();
   expect(screen.getByLabelText('Total $950.00')).toBeOnTheScreen();
@@ -52,10 +52,10 @@ test('several loads add up in volume and price', async () => {
 test('a load and extras are saved as ordinary lines', async () => {
   const { readSavedDocument } = await renderNewQuote();
 
-  await tap('Add Mattress');
-  await tap('Mattress × 1, add another');
-  await tap('1/2 truck load');
-  await tap('Save draft');
+  await pressControl('Add Mattress');
+  await pressControl('Mattress × 1, add another');
+  await pressControl('1/2 truck load');
+  await pressControl('Save draft');
 
   expect((await readSavedDocument()).quotes[0].lines).toEqual([
     { description: '1/2 truck load', qty: 1, unit: 'load', unitPrice: 35000 },
@@ -66,11 +66,11 @@ test('a load and extras are saved as ordinary lines', async () => {
 test('a line is edited with a decimal comma and another unit', async () => {
   await renderSavedQuote();
 
-  await tap(/Junk removal/);
+  await pressControl(/Junk removal/);
   await typeText('Quantity', '1,5');
   await chooseOption('Unit', 'hour');
   await typeText('Unit price', '87,50');
-  await tap('Save line');
+  await pressControl('Save line');
 
   expect(screen.getByText('1.5 hours × $87.50')).toBeOnTheScreen();
   expect(screen.getByLabelText('Total $131.25')).toBeOnTheScreen();
@@ -79,8 +79,8 @@ test('a line is edited with a decimal comma and another unit', async () => {
 test('a line is removed from its form', async () => {
   await renderSavedQuote();
 
-  await tap(/Junk removal/);
-  await tap('Remove line');
+  await pressControl(/Junk removal/);
+  await pressControl('Remove line');
 
   expect(screen.getByLabelText('Total $0.00')).toBeOnTheScreen();
 });
@@ -101,7 +101,7 @@ test.each([
 test('the 201st line is rejected with the limit', async () => {
   await renderSavedQuote({ lines: Array(200).fill(createLineItem({ unitPrice: 100 })) });
 
-  await tap('Add Mattress');
+  await pressControl('Add Mattress');
 
   expect(screen.getByText('You can have up to 200 lines.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Total $200.00')).toBeOnTheScreen();

@@ -2,18 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import { createLineItem, createProfile } from '@/test/helpers/factories';
 import { renderNewQuote, renderSavedQuote } from '@/test/helpers/quote-screens';
-import { chooseOption, tap, typeText } from '@/test/helpers/screen-actions';
+import { chooseOption, pressControl, typeText } from '@/test/helpers/screen-actions';
 
 async function renderPriceListOverNewQuote() {
   const app = await renderNewQuote();
-  await tap('Review');
+  await pressControl('Review');
   return app;
 }
 
 test('first use offers typical US prices to accept', async () => {
   const { readSavedDocument } = await renderPriceListOverNewQuote();
 
-  await tap('Use these prices');
+  await pressControl('Use these prices');
 
   const { loadSteps } = (await readSavedDocument()).priceList;
   expect(loadSteps.map(({ price }) => price)).toEqual([10000, 15000, 22500, 35000, 47500, 60000]);
@@ -25,9 +25,9 @@ test('a step without a price asks for it, then uses and stores it', async () => 
     profile: createProfile({ currency: 'EUR' }),
   });
 
-  await tap('1/2 truck load');
+  await pressControl('1/2 truck load');
   await typeText('Price', '280');
-  await tap('Save price');
+  await pressControl('Save price');
 
   expect(screen.getByLabelText('Total €280.00')).toBeOnTheScreen();
   expect((await readSavedDocument()).priceList.loadSteps[3].price).toBe(28000);
@@ -36,8 +36,8 @@ test('a step without a price asks for it, then uses and stores it', async () => 
 test('an extra without a price adds nothing when its form is closed', async () => {
   await renderNewQuote({ profile: createProfile({ currency: 'EUR' }) });
 
-  await tap('Add Fridge');
-  await tap('Back');
+  await pressControl('Add Fridge');
+  await pressControl('Back');
 
   expect(screen.getByLabelText('Total €0.00')).toBeOnTheScreen();
 });
@@ -47,12 +47,12 @@ test('a price change does not alter an existing quote', async () => {
     lines: [createLineItem({ description: '1/2 truck load', unitPrice: 35000 })],
   });
 
-  await tap('Review');
-  await tap(/1\/2 truck load/);
+  await pressControl('Review');
+  await pressControl(/1\/2 truck load/);
   await typeText('Price', '399');
-  await tap('Save');
+  await pressControl('Save');
   expect(screen.getByText('$399.00')).toBeOnTheScreen();
-  await tap('Back');
+  await pressControl('Back');
 
   expect(screen.getByLabelText('Total $350.00')).toBeOnTheScreen();
 });
@@ -60,13 +60,13 @@ test('a price change does not alter an existing quote', async () => {
 test('an added step appears in the load picker', async () => {
   await renderPriceListOverNewQuote();
 
-  await tap('Add load size');
+  await pressControl('Add load size');
   await typeText('Name', '3/8');
   await typeText('Truck filled', '37.5');
   await typeText('Price', '290');
-  await tap('Save');
-  await tap('Back');
-  await tap('3/8 truck load');
+  await pressControl('Save');
+  await pressControl('Back');
+  await pressControl('3/8 truck load');
 
   expect(screen.getByText('3/8 load · about 5.6 yd³')).toBeOnTheScreen();
   expect(screen.getByLabelText('Total $290.00')).toBeOnTheScreen();
@@ -75,13 +75,13 @@ test('an added step appears in the load picker', async () => {
 test('an added extra is one tap in the editor', async () => {
   await renderPriceListOverNewQuote();
 
-  await tap('Add extra');
+  await pressControl('Add extra');
   await typeText('Name', 'Yard waste');
   await chooseOption('Unit', 'bag');
   await typeText('Price', '8');
-  await tap('Save');
-  await tap('Back');
-  await tap('Add Yard waste');
+  await pressControl('Save');
+  await pressControl('Back');
+  await pressControl('Add Yard waste');
 
   expect(screen.getByText('1 bag × $8.00')).toBeOnTheScreen();
 });
@@ -89,9 +89,9 @@ test('an added extra is one tap in the editor', async () => {
 test('a repeated name is rejected under its field', async () => {
   await renderPriceListOverNewQuote();
 
-  await tap('Add extra');
+  await pressControl('Add extra');
   await typeText('Name', 'Fridge');
-  await tap('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('“Fridge” is already in your price book.')).toBeOnTheScreen();
 });
@@ -99,8 +99,8 @@ test('a repeated name is rejected under its field', async () => {
 test('a deleted extra is removed from the price list', async () => {
   await renderPriceListOverNewQuote();
 
-  await tap(/Tire/);
-  await tap('Delete');
+  await pressControl(/Tire/);
+  await pressControl('Delete');
 
   expect(screen.getByRole('heading', { name: 'Price book' })).toBeOnTheScreen();
   expect(screen.queryByText('Tire')).toBeNull();
@@ -109,11 +109,11 @@ test('a deleted extra is removed from the price list', async () => {
 test('the full-load volume sets the cubic yards of each step', async () => {
   await renderPriceListOverNewQuote();
 
-  await tap(/How much one truck holds/);
+  await pressControl(/How much one truck holds/);
   await typeText('Cubic yards', '20');
-  await tap('Save');
-  await tap('Back');
-  await tap('1/2 truck load');
+  await pressControl('Save');
+  await pressControl('Back');
+  await pressControl('1/2 truck load');
 
   expect(screen.getByText('1/2 load · about 10 yd³')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { createDeposit } from '@/test/helpers/billing-factories';
 import { createJob, createTruck } from '@/test/helpers/factories';
 import { renderJobDetail } from '@/test/helpers/job-screens';
 import { renderWithCustomer } from '@/test/helpers/render-app';
-import { chooseOption, tap, tapMenuItem } from '@/test/helpers/screen-actions';
+import { chooseOption, pressControl, pressMenuItem } from '@/test/helpers/screen-actions';
 
 const jobs = ['03-16', '03-23', '03-30', '04-06'].map((monthDay, index) =>
   createJob({
@@ -20,12 +20,12 @@ const getStatuses = (savedJobs) => savedJobs.map(({ status }) => status);
 test('a monthly job on the 31st is booked on the last day of a shorter month', async () => {
   const { pickDateTime, readSavedDocument } = await renderWithCustomer();
 
-  await tap('New job');
-  await tap('Dana Whitfield');
+  await pressControl('New job');
+  await pressControl('Dana Whitfield');
   await pickDateTime('Date', new Date(2027, 2, 31, 12));
   await chooseOption('Repeat', 'monthly');
   await chooseOption('Number of visits', 3);
-  await tap('Save job');
+  await pressControl('Save job');
 
   expect((await readSavedDocument()).jobs.map(({ start }) => start)).toEqual([
     '2027-03-31T10:00',
@@ -40,7 +40,7 @@ test('the form warns of a double booking on a later visit', async () => {
     jobs: [createJob({ start: '2027-04-06T10:30', truckId: 'truck-1' })],
   });
 
-  await tap('New job');
+  await pressControl('New job');
   await chooseOption('Repeat', 'weekly');
 
   expect(screen.getByText('Dana Whitfield · Apr 6, 10:30 AM – 12:30 PM')).toBeOnTheScreen();
@@ -54,7 +54,7 @@ test('moving a series warns of a double booking on a later visit', async () => {
     { trucks: [createTruck()], jobs: [...visits, otherJob] },
   );
 
-  await tapMenuItem('Edit or reschedule');
+  await pressMenuItem('Edit or reschedule');
   await pickDateTime('Start time', new Date(2027, 2, 23, 14, 0));
 
   expect(screen.getByText(/is already booked on a later visit$/)).toBeOnTheScreen();
@@ -73,10 +73,10 @@ test.each([
 ])('changing the time of %s gives %s', async (scopeName, expectedTimes) => {
   const { pickDateTime, readSavedJobs } = await renderJobDetail({}, { jobs });
 
-  await tapMenuItem('Edit or reschedule');
+  await pressMenuItem('Edit or reschedule');
   await pickDateTime('Start time', new Date(2027, 2, 23, 14, 0));
-  await tap('Save job');
-  await tap(scopeName);
+  await pressControl('Save job');
+  await pressControl(scopeName);
 
   expect((await readSavedJobs()).map(({ start }) => start.slice(11))).toEqual(expectedTimes);
 });
@@ -87,18 +87,18 @@ test.each([
 ])('cancelling %s gives %s', async (scopeName, expectedStatuses) => {
   const { readSavedJobs } = await renderJobDetail({}, { jobs });
 
-  await tapMenuItem('Cancel job');
-  await tap(scopeName);
+  await pressMenuItem('Cancel job');
+  await pressControl(scopeName);
 
   expect(getStatuses(await readSavedJobs())).toEqual(expectedStatuses);
 });
 
 test('Undo restores every cancelled visit', async () => {
   const { readSavedJobs } = await renderJobDetail({}, { jobs });
-  await tapMenuItem('Cancel job');
-  await tap(/^This and later/);
+  await pressMenuItem('Cancel job');
+  await pressControl(/^This and later/);
 
-  await tap('Undo');
+  await pressControl('Undo');
 
   expect(getStatuses(await readSavedJobs())).toEqual(Array(4).fill('scheduled'));
 });
@@ -107,8 +107,8 @@ test('a cancelled visit can be put back with the later ones', async () => {
   const cancelledJobs = jobs.map((job) => ({ ...job, status: 'cancelled' }));
   const { readSavedJobs } = await renderJobDetail({}, { jobs: cancelledJobs });
 
-  await tap('Put back on schedule');
-  await tap(/^This and later/);
+  await pressControl('Put back on schedule');
+  await pressControl(/^This and later/);
 
   expect(getStatuses(await readSavedJobs())).toEqual([
     'cancelled',
@@ -122,8 +122,8 @@ test('a deposit on a later visit stops the cancellation and names that visit', a
   const payments = [createDeposit({ jobId: 'visit-4', amount: 5000 })];
   const { readSavedJobs } = await renderJobDetail({}, { jobs, payments });
 
-  await tapMenuItem('Cancel job');
-  await tap(/^This and later/);
+  await pressMenuItem('Cancel job');
+  await pressControl(/^This and later/);
 
   expect(screen.getByText(/^The job on Apr 6, 2027 holds a \$50\.00 deposit/)).toBeOnTheScreen();
   expect(getStatuses(await readSavedJobs())).toEqual(Array(4).fill('scheduled'));

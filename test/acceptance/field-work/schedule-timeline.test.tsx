@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { formatJobTime } from '@/domain/jobs/job-time';
 import { createJob, createTruck } from '@/test/helpers/factories';
 import { renderSchedule } from '@/test/helpers/schedule-screens';
-import { tap } from '@/test/helpers/screen-actions';
+import { pressControl } from '@/test/helpers/screen-actions';
 
 // Each block calls formatJobTime once a render.
 jest.mock('@/domain/jobs/job-time', () => {
@@ -86,18 +86,18 @@ test('the current time line moves without re-rendering the blocks', async () => 
 test('another day has no current time line', async () => {
   await renderSchedule();
 
-  await tap(/^Thursday, March 25/);
+  await pressControl(/^Thursday, March 25/);
 
   expect(screen.queryByLabelText(/^Now, /)).toBeNull();
 });
 
 test('tapping a free slot books a job at its date, time and truck', async () => {
   const { readSavedDocument } = await renderSchedule();
-  await tap(/^Thursday, March 25/);
+  await pressControl(/^Thursday, March 25/);
 
-  await tap('Book 2:00 PM, Truck 2');
-  await tap('Rita Okafor');
-  await tap('Save job');
+  await pressControl('Book 2:00 PM, Truck 2');
+  await pressControl('Rita Okafor');
+  await pressControl('Save job');
 
   expect((await readSavedDocument()).jobs[3]).toMatchObject({
     start: '2027-03-25T14:00',
@@ -107,11 +107,11 @@ test('tapping a free slot books a job at its date, time and truck', async () => 
 
 test('starting a job re-renders its block and no other', async () => {
   await renderSchedule();
-  await tap(/^Dana Whitfield, /);
-  await tap('Start job');
+  await pressControl(/^Dana Whitfield, /);
+  await pressControl('Start job');
   jest.mocked(formatJobTime).mockClear();
 
-  await tap('Back');
+  await pressControl('Back');
 
   expect(getBlock('Dana Whitfield')).toHaveAccessibleName(/In progress$/);
   expect(jest.mocked(formatJobTime).mock.calls.map(([job]) => job.id)).not.toContain('job-2');
@@ -121,7 +121,7 @@ test('the list view also shows cancelled jobs', async () => {
   await renderSchedule({ jobs: [createJob({ status: 'cancelled' })] });
   expect(screen.getByText('Nothing booked. Tap a time to add a job.')).toBeOnTheScreen();
 
-  await tap('Show list');
+  await pressControl('Show list');
 
   expect(screen.getByRole('button', { name: /Dana Whitfield/ })).toHaveTextContent(/Cancelled/);
 });

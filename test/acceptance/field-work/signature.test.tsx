@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderSavedQuote } from '@/test/helpers/quote-screens';
-import { tap, typeText } from '@/test/helpers/screen-actions';
+import { pressControl, typeText } from '@/test/helpers/screen-actions';
 
 const signature = { name: 'Dana W.', date: '2027-03-22', imageUri: 'signature.png', terms: '' };
 
 async function renderSignatureScreen() {
   const app = await renderSavedQuote({ status: 'sent' }, { quoteTerms: 'No hazardous waste.' });
-  await tap(/Get a signature/);
+  await pressControl(/Get a signature/);
   return app;
 }
 
@@ -21,8 +21,8 @@ test('the customer reads the total and the terms before signing', async () => {
 test('signing accepts the quote', async () => {
   await renderSignatureScreen();
 
-  await tap('Draw signature');
-  await tap('Accept quote');
+  await pressControl('Draw signature');
+  await pressControl('Accept quote');
 
   expect(screen.getByText('Accepted')).toBeOnTheScreen();
   expect(screen.getByText('Signed by Dana Whitfield')).toBeOnTheScreen();
@@ -31,10 +31,10 @@ test('signing accepts the quote', async () => {
 test('the name, date, signature and terms print on the PDF', async () => {
   const { services } = await renderSignatureScreen();
   await typeText('Signed by', 'Sam Whitfield');
-  await tap('Draw signature');
-  await tap('Accept quote');
+  await pressControl('Draw signature');
+  await pressControl('Accept quote');
 
-  await tap('Send');
+  await pressControl('Send');
 
   await waitFor(() => expect(services.shareSheet.sharedFiles).toHaveLength(1));
   for (const text of ['Sam Whitfield', 'Mar 23, 2027', 'data:image/png', 'No hazardous waste.']) {
@@ -45,9 +45,9 @@ test('the name, date, signature and terms print on the PDF', async () => {
 test('a cleared signature cannot accept the quote', async () => {
   const { readSavedDocument } = await renderSignatureScreen();
 
-  await tap('Draw signature');
-  await tap('Clear signature');
-  await tap('Accept quote');
+  await pressControl('Draw signature');
+  await pressControl('Clear signature');
+  await pressControl('Accept quote');
 
   expect(screen.getByText('Sign in the box above.')).toBeOnTheScreen();
   expect((await readSavedDocument()).quotes[0].status).toBe('sent');
@@ -55,13 +55,13 @@ test('a cleared signature cannot accept the quote', async () => {
 
 test('a failed image write keeps the drawing for a retry', async () => {
   const { services, readSavedDocument } = await renderSignatureScreen();
-  await tap('Draw signature');
+  await pressControl('Draw signature');
   services.files.faults.isWriteFailing = true;
-  await tap('Accept quote');
+  await pressControl('Accept quote');
   expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
 
   services.files.faults.clearFaults();
-  await tap('Accept quote');
+  await pressControl('Accept quote');
 
   expect((await readSavedDocument()).quotes[0].status).toBe('accepted');
 });
@@ -69,8 +69,8 @@ test('a failed image write keeps the drawing for a retry', async () => {
 test('changing the price removes the signature after a warning', async () => {
   const { services, readSavedDocument } = await renderSavedQuote({ status: 'accepted', signature });
 
-  await tap('Add Mattress');
-  await tap('Save');
+  await pressControl('Add Mattress');
+  await pressControl('Save');
 
   expect(services.dialogs.confirmations).toMatchObject([{ title: 'Remove the signature?' }]);
   expect((await readSavedDocument()).quotes).toMatchObject([{ status: 'draft', signature: null }]);
@@ -81,7 +81,7 @@ test('cancelling the warning keeps the signed quote', async () => {
   services.dialogs.queueAnswer(false);
 
   await typeText('Discount', '30');
-  await tap('Save');
+  await pressControl('Save');
 
   expect((await readSavedDocument()).quotes).toMatchObject([{ discount: 0, signature }]);
 });

@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderSchedule } from '@/test/helpers/schedule-screens';
-import { tap } from '@/test/helpers/screen-actions';
+import { pressControl } from '@/test/helpers/screen-actions';
 
 async function chooseFirstTruck() {
-  await tap('Share run sheet');
-  await tap('Truck 1');
+  await pressControl('Share run sheet');
+  await pressControl('Truck 1');
 }
 
 test('shares one truck’s day as text', async () => {
   const { services } = await renderSchedule();
 
   await chooseFirstTruck();
-  await tap('Share as text');
+  await pressControl('Share as text');
 
   expect(services.shareSheet.sharedTexts[0].replace(/\u202f/g, ' ').split('\n')).toEqual([
     'Run sheet: Truck 1',
@@ -32,7 +32,7 @@ test('shares one truck’s day as a PDF without prices or other trucks’ jobs',
   const { services } = await renderSchedule();
 
   await chooseFirstTruck();
-  await tap('Share as PDF');
+  await pressControl('Share as PDF');
 
   const [{ mimeType, text }] = services.shareSheet.sharedFiles;
   expect(mimeType).toBe('application/pdf');
@@ -42,19 +42,19 @@ test('shares one truck’s day as a PDF without prices or other trucks’ jobs',
 
 test('skips the choice of truck when only one has jobs', async () => {
   await renderSchedule();
-  await tap(/^Thursday, March 25/);
+  await pressControl(/^Thursday, March 25/);
 
-  await tap('Share run sheet');
+  await pressControl('Share run sheet');
 
   expect(screen.getByRole('heading', { name: 'Run sheet: Truck 1' })).toBeOnTheScreen();
 });
 
 test('uses the truck of the filter', async () => {
   await renderSchedule();
-  await tap('Truck, All trucks');
-  await tap('Truck 2');
+  await pressControl('Truck, All trucks');
+  await pressControl('Truck 2');
 
-  await tap('Share run sheet');
+  await pressControl('Share run sheet');
 
   expect(screen.getByRole('heading', { name: 'Run sheet: Truck 2' })).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ test('uses the truck of the filter', async () => {
 test('explains that an empty day has no truck schedule', async () => {
   await renderSchedule({ jobs: [] });
 
-  await tap('Share run sheet');
+  await pressControl('Share run sheet');
 
   expect(
     screen.getByText('There are no jobs on this day to put on a run sheet.'),
@@ -74,7 +74,7 @@ test('reports a share sheet that fails to open', async () => {
   services.shareSheet.isFailing = true;
 
   await chooseFirstTruck();
-  await tap('Share as text');
+  await pressControl('Share as text');
 
   expect(screen.getByText('That didn’t work. Please try again.')).toBeOnTheScreen();
 });

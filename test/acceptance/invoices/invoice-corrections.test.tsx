@@ -3,17 +3,17 @@ import { screen } from '@testing-library/react-native';
 import { createInvoicedDocument } from '@/test/helpers/billing-factories';
 import { renderInvoiceDetail } from '@/test/helpers/billing-screens';
 import { createCustomer, createPayment } from '@/test/helpers/factories';
-import { chooseOption, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
+import { chooseOption, pressControl, pressMenuItem, typeText } from '@/test/helpers/screen-actions';
 
 const createPartialDocument = () => createInvoicedDocument({ payments: [createPayment()] });
 
 describe('editing an invoice', () => {
   test('changes its total and keeps its number', async () => {
     await renderInvoiceDetail(createPartialDocument());
-    await tapMenuItem('Edit invoice');
+    await pressMenuItem('Edit invoice');
 
     await typeText('Discount', '30');
-    await tap('Save invoice');
+    await pressControl('Save invoice');
 
     expect(screen.getByRole('heading', { name: 'INV-0001' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Balance $200.00')).toBeOnTheScreen();
@@ -21,10 +21,10 @@ describe('editing an invoice', () => {
 
   test('rejects a total below the amount paid', async () => {
     await renderInvoiceDetail(createPartialDocument());
-    await tapMenuItem('Edit invoice');
+    await pressMenuItem('Edit invoice');
 
     await typeText('Discount', '300');
-    await tap('Save invoice');
+    await pressControl('Save invoice');
 
     expect(
       screen.getByText('The total can’t be less than the $100.00 already paid.'),
@@ -33,10 +33,10 @@ describe('editing an invoice', () => {
 
   test('makes it overdue with a past due date', async () => {
     const { pickDateTime } = await renderInvoiceDetail(createInvoicedDocument());
-    await tapMenuItem('Edit invoice');
+    await pressMenuItem('Edit invoice');
 
     await pickDateTime('Due date', new Date(2027, 2, 20));
-    await tap('Save invoice');
+    await pressControl('Save invoice');
 
     expect(screen.getByText('Balance was due Mar 20')).toBeOnTheScreen();
   });
@@ -44,11 +44,11 @@ describe('editing an invoice', () => {
   test('moves it and its job to another customer', async () => {
     const customers = [createCustomer(), createCustomer({ id: 'customer-2', name: 'Ray Okafor' })];
     const { readSavedDocument } = await renderInvoiceDetail(createInvoicedDocument({ customers }));
-    await tapMenuItem('Edit invoice');
+    await pressMenuItem('Edit invoice');
 
-    await tap('Customer, Dana Whitfield');
-    await tap(/Ray Okafor/);
-    await tap('Save invoice');
+    await pressControl('Customer, Dana Whitfield');
+    await pressControl(/Ray Okafor/);
+    await pressControl('Save invoice');
 
     expect(await readSavedDocument()).toMatchObject({
       invoices: [{ customerId: 'customer-2', billToName: 'Ray Okafor' }],
@@ -61,7 +61,7 @@ describe('voiding an invoice', () => {
   test('clears its balance and its reminder', async () => {
     const { services } = await renderInvoiceDetail(createInvoicedDocument());
 
-    await tapMenuItem('Void');
+    await pressMenuItem('Void');
 
     expect(screen.getByLabelText('Balance $0.00')).toBeOnTheScreen();
     expect(services.reminders.getPending()).toEqual([]);
@@ -70,7 +70,7 @@ describe('voiding an invoice', () => {
   test('is rejected after a payment', async () => {
     const { services } = await renderInvoiceDetail(createPartialDocument());
 
-    await tapMenuItem('Void');
+    await pressMenuItem('Void');
 
     expect(services.dialogs.alerts).toMatchObject([{ title: 'INV-0001 can’t be voided' }]);
     expect(screen.getByLabelText('Balance $230.00')).toBeOnTheScreen();
@@ -79,7 +79,7 @@ describe('voiding an invoice', () => {
   test('is reversed by Restore', async () => {
     await renderInvoiceDetail(createInvoicedDocument({ invoice: { status: 'void' } }));
 
-    await tap('Restore invoice');
+    await pressControl('Restore invoice');
 
     expect(screen.getByLabelText('Balance $330.00')).toBeOnTheScreen();
   });
@@ -88,12 +88,12 @@ describe('voiding an invoice', () => {
 describe('a payment', () => {
   test('can be edited', async () => {
     const { readSavedDocument } = await renderInvoiceDetail(createPartialDocument());
-    await tap(/^Cash/);
-    await tap('Edit');
+    await pressControl(/^Cash/);
+    await pressControl('Edit');
 
     await typeText('Amount', '330');
     await chooseOption('Method', 'card');
-    await tap('Save payment');
+    await pressControl('Save payment');
 
     expect(await readSavedDocument()).toMatchObject({
       payments: [{ amount: 33000, method: 'card' }],
@@ -103,19 +103,19 @@ describe('a payment', () => {
 
   test('can be deleted, which reopens the balance', async () => {
     await renderInvoiceDetail(createPartialDocument());
-    await tap(/^Cash/);
+    await pressControl(/^Cash/);
 
-    await tapMenuItem('Delete payment');
+    await pressMenuItem('Delete payment');
 
     expect(screen.getByLabelText('Balance $330.00')).toBeOnTheScreen();
   });
 
   test('is kept when its deletion is not confirmed', async () => {
     const { services, readSavedDocument } = await renderInvoiceDetail(createPartialDocument());
-    await tap(/^Cash/);
+    await pressControl(/^Cash/);
     services.dialogs.queueAnswer(false);
 
-    await tapMenuItem('Delete payment');
+    await pressMenuItem('Delete payment');
 
     expect((await readSavedDocument()).payments).toHaveLength(1);
   });

@@ -13,7 +13,7 @@ import {
   createRefund,
 } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
-import { doubleTap, openTab, tap, typeText } from '@/test/helpers/screen-actions';
+import { openTab, pressControl, pressControlTwice, typeText } from '@/test/helpers/screen-actions';
 import { setTimeZone } from '@/test/helpers/time-zone';
 
 const completedJob = { status: 'completed' };
@@ -57,22 +57,22 @@ test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
 
 test('the Overdue tile selects its filter after another filter was chosen', async () => {
   await renderApp({ document: createInvoicedDocument() });
-  await tap('Overdue 0');
+  await pressControl('Overdue 0');
   await openTab('Paid');
   await openTab('Dashboard');
 
-  await tap('Overdue 0');
+  await pressControl('Overdue 0');
 
   expect(screen.getByRole('tab', { name: 'Overdue' })).toBeSelected();
 });
 
 test('a search without a match offers the other invoices', async () => {
   await renderInvoiceList(createMultiInvoiceDocument({ payments: [createPayment()] }));
-  await tap('Search invoices');
+  await pressControl('Search invoices');
   await typeText('Customer, number or PO', '0001');
   expect(screen.getByText('No unpaid invoices match “0001”.')).toBeOnTheScreen();
 
-  await tap('Search all invoices');
+  await pressControl('Search all invoices');
 
   expect(screen.getByLabelText('Billed on 1 invoice $100.00')).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ test('a search without a match offers the other invoices', async () => {
 test('the empty list leads to the jobs to invoice', async () => {
   await renderInvoiceList(createDocument());
 
-  await tap('Create an invoice');
+  await pressControl('Create an invoice');
 
   expect(screen.getByText('No jobs to invoice')).toBeOnTheScreen();
 });
@@ -89,9 +89,9 @@ test('a double tap on Create invoice issues one invoice and one number', async (
   const { readSavedDocument } = await renderInvoiceList(
     createUninvoicedDocument({ job: completedJob }),
   );
-  await tap('New invoice');
+  await pressControl('New invoice');
 
-  await doubleTap('Create invoice for Dana Whitfield');
+  await pressControlTwice('Create invoice for Dana Whitfield');
 
   expect(screen.getByRole('heading', { name: 'INV-0001' })).toBeOnTheScreen();
   expect(await readSavedDocument()).toMatchObject({
@@ -102,10 +102,10 @@ test('a double tap on Create invoice issues one invoice and one number', async (
 
 test('a failed save issues no invoice', async () => {
   const { services } = await renderInvoiceList(createUninvoicedDocument({ job: completedJob }));
-  await tap('New invoice');
+  await pressControl('New invoice');
   services.keyValueStore.faults.isWriteFailing = true;
 
-  await tap('Create invoice for Dana Whitfield');
+  await pressControl('Create invoice for Dana Whitfield');
 
   expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
   expect(screen.getByText('1 completed job with no invoice yet')).toBeOnTheScreen();
@@ -118,7 +118,7 @@ test('Payments shows the revenue of each month', async () => {
   ];
   await renderApp({ document: createInvoicedDocument({ payments, refunds: [createRefund()] }) });
 
-  await tap('Revenue this month $150.00');
+  await pressControl('Revenue this month $150.00');
 
   expect(screen.getByLabelText('March 2027 $150.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('February 2027 $100.00')).toBeOnTheScreen();

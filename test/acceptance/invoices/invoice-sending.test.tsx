@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createInvoicedDocument } from '@/test/helpers/billing-factories';
 import { renderInvoiceDetail } from '@/test/helpers/billing-screens';
 import { createPayment, createProfile } from '@/test/helpers/factories';
-import { tap, tapMenuItem } from '@/test/helpers/screen-actions';
+import { pressControl, pressMenuItem } from '@/test/helpers/screen-actions';
 
 const QR_CODE_LABEL = 'QR code of your payment link';
 const profile = createProfile({ nextInvoiceNo: 2, paymentLink: 'https://pay.example.com/haul-co' });
@@ -11,7 +11,7 @@ const profile = createProfile({ nextInvoiceNo: 2, paymentLink: 'https://pay.exam
 test('Send shares the PDF and marks the invoice as sent', async () => {
   const { services } = await renderInvoiceDetail(createInvoicedDocument());
 
-  await tap('Send');
+  await pressControl('Send');
 
   expect(await screen.findByText('Sent Mar 23, 2027')).toBeOnTheScreen();
   expect(services.shareSheet.sharedFiles).toMatchObject([{ name: 'INV-0001.pdf' }]);
@@ -19,19 +19,19 @@ test('Send shares the PDF and marks the invoice as sent', async () => {
 
 test('Undo returns a sent invoice to not sent', async () => {
   await renderInvoiceDetail(createInvoicedDocument());
-  await tap('Send');
+  await pressControl('Send');
 
-  await tap('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
 });
 
 test('Send in the preview marks the invoice as sent', async () => {
   await renderInvoiceDetail(createInvoicedDocument());
-  await tapMenuItem('Preview PDF');
+  await pressMenuItem('Preview PDF');
 
-  await tap('Send');
-  await tap('Back');
+  await pressControl('Send');
+  await pressControl('Back');
 
   expect(screen.getByText('Sent Mar 23, 2027')).toBeOnTheScreen();
 });
@@ -39,7 +39,7 @@ test('Send in the preview marks the invoice as sent', async () => {
 test('an invoice can be marked as sent without sharing it', async () => {
   await renderInvoiceDetail(createInvoicedDocument());
 
-  await tapMenuItem('Mark as sent');
+  await pressMenuItem('Mark as sent');
 
   expect(screen.getByText('Sent Mar 23, 2027')).toBeOnTheScreen();
 });
@@ -49,7 +49,7 @@ test('the payment reminder names the balance', async () => {
     createInvoicedDocument({ payments: [createPayment()] }),
   );
 
-  await tapMenuItem('Text a payment reminder');
+  await pressMenuItem('Text a payment reminder');
 
   expect(services.links.composedTexts[0].body).toContain('$230.00 on invoice INV-0001');
 });
@@ -73,7 +73,7 @@ test('a paid invoice sends the receipt of its payment', async () => {
     createInvoicedDocument({ payments: [createPayment({ amount: 33000 })] }),
   );
 
-  await tap('Send receipt');
+  await pressControl('Send receipt');
 
   expect(services.shareSheet.sharedFiles).toMatchObject([
     { text: expect.stringMatching(/Receipt.*\$330\.00/s) },
@@ -86,7 +86,7 @@ test.each([
 ])('the row %s opens the %s screen', async (rowName, expectedTitle) => {
   await renderInvoiceDetail(createInvoicedDocument());
 
-  await tap(rowName);
+  await pressControl(rowName);
 
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });

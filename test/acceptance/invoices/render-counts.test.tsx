@@ -5,7 +5,7 @@ import {
   createMultiInvoiceDocument,
 } from '@/test/helpers/billing-factories';
 import { renderInvoiceDetail } from '@/test/helpers/billing-screens';
-import { tap, typeText } from '@/test/helpers/screen-actions';
+import { pressControl, typeText } from '@/test/helpers/screen-actions';
 
 // Each invoice row calls getInvoiceBadge when it renders a change, and each field calls useField.
 jest.mock('@/components/billing/invoice-badge', () => ({
@@ -23,18 +23,18 @@ const getRenderedNumbers = () => [
 
 test('a payment re-renders no row of another invoice', async () => {
   await renderInvoiceDetail(createMultiInvoiceDocument());
-  await tap('Record payment');
+  await pressControl('Record payment');
   getInvoiceBadge.mockClear();
 
-  await tap('Save payment');
-  await tap('Back');
+  await pressControl('Save payment');
+  await pressControl('Back');
 
   expect(getRenderedNumbers()).toEqual(['INV-0001']);
 });
 
 test('typing an amount re-renders only that field', async () => {
   await renderInvoiceDetail(createInvoicedDocument());
-  await tap('Record payment');
+  await pressControl('Record payment');
   await typeText('Amount', '1');
   useField.mockClear();
 

@@ -3,24 +3,30 @@ import { screen } from '@testing-library/react-native';
 import { createMultiInvoiceDocument } from '@/test/helpers/billing-factories';
 import { renderCustomerDetail } from '@/test/helpers/billing-screens';
 import { createCustomer, createDocument, createProfile } from '@/test/helpers/factories';
-import { doubleTap, tap, tapMenuItem, toggleSwitch, typeText } from '@/test/helpers/screen-actions';
+import {
+  pressControl,
+  pressControlTwice,
+  pressMenuItem,
+  toggleSwitch,
+  typeText,
+} from '@/test/helpers/screen-actions';
 
 test('tax exemption, payment terms and the PO number reach the invoice', async () => {
   const profile = createProfile({ taxRatePct: 10 });
   const { readSavedDocument } = await renderCustomerDetail(
     createDocument({ profile, customers: [createCustomer()] }),
   );
-  await tapMenuItem('Edit');
+  await pressMenuItem('Edit');
   await toggleSwitch('Tax exempt');
   await typeText('Payment terms', '30');
-  await tap('Save customer');
+  await pressControl('Save customer');
 
-  await tap('New job');
-  await tap('1/2 truck load');
+  await pressControl('New job');
+  await pressControl('1/2 truck load');
   await typeText('PO number', 'PO-77');
-  await tap('Save job');
-  await tapMenuItem('Start and complete');
-  await tap('Create invoice');
+  await pressControl('Save job');
+  await pressMenuItem('Start and complete');
+  await pressControl('Create invoice');
 
   expect((await readSavedDocument()).invoices).toMatchObject([
     { total: 35000, taxExempt: true, dueDate: '2027-04-22', poNumber: 'PO-77' },
@@ -30,7 +36,7 @@ test('tax exemption, payment terms and the PO number reach the invoice', async (
 describe('one payment for several invoices', () => {
   async function renderBatchForm(amountText) {
     const app = await renderCustomerDetail(createMultiInvoiceDocument());
-    await tap('Record payment');
+    await pressControl('Record payment');
     await typeText('Amount', amountText);
     return { ...app, readPayments: async () => (await app.readSavedDocument()).payments };
   }
@@ -38,7 +44,7 @@ describe('one payment for several invoices', () => {
   test('is spread oldest first and saved once after a double tap', async () => {
     const { readPayments } = await renderBatchForm('250');
 
-    await doubleTap('Save payment');
+    await pressControlTwice('Save payment');
 
     expect(await readPayments()).toMatchObject([
       { invoiceId: 'invoice-2', amount: 20000 },
@@ -51,7 +57,7 @@ describe('one payment for several invoices', () => {
 
     await typeText('INV-0001', '');
     await typeText('INV-0003', '50');
-    await tap('Save payment');
+    await pressControl('Save payment');
 
     expect(await readPayments()).toMatchObject([
       { invoiceId: 'invoice-2', amount: 20000 },
@@ -63,7 +69,7 @@ describe('one payment for several invoices', () => {
     await renderBatchForm('250');
 
     await typeText('INV-0001', '20');
-    await tap('Save payment');
+    await pressControl('Save payment');
 
     expect(screen.getByText('$30.00 left to apply')).toBeOnTheScreen();
     expect(
@@ -73,18 +79,18 @@ describe('one payment for several invoices', () => {
 
   test('offers the excess over all balances as a tip', async () => {
     await renderBatchForm('620');
-    await tap('Save payment');
+    await pressControl('Save payment');
 
-    await tap('Record $600.00 and a $20.00 tip');
+    await pressControl('Record $600.00 and a $20.00 tip');
 
     expect(screen.getByLabelText('Tip $20.00')).toBeOnTheScreen();
   });
 
   test('has one receipt that lists each invoice', async () => {
     const { services } = await renderBatchForm('250');
-    await tap('Save payment');
+    await pressControl('Save payment');
 
-    await tap('Send receipt');
+    await pressControl('Send receipt');
 
     expect(services.shareSheet.sharedFiles).toMatchObject([
       { text: expect.stringMatching(/INV-0002.*INV-0001.*\$250\.00/s) },
@@ -93,12 +99,12 @@ describe('one payment for several invoices', () => {
 
   test('can be edited onto other invoices', async () => {
     const { readPayments } = await renderBatchForm('200');
-    await tap('Save payment');
-    await tap('Edit');
+    await pressControl('Save payment');
+    await pressControl('Edit');
 
     await typeText('INV-0002', '');
     await typeText('INV-0003', '200');
-    await tap('Save payment');
+    await pressControl('Save payment');
 
     expect(screen.getByText('INV-0003')).toBeOnTheScreen();
     expect(await readPayments()).toMatchObject([{ invoiceId: 'invoice-3', amount: 20000 }]);
@@ -106,9 +112,9 @@ describe('one payment for several invoices', () => {
 
   test('is deleted as one', async () => {
     const { readPayments } = await renderBatchForm('600');
-    await tap('Save payment');
+    await pressControl('Save payment');
 
-    await tapMenuItem('Delete payment');
+    await pressMenuItem('Delete payment');
 
     expect(await readPayments()).toEqual([]);
   });

@@ -2,16 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { createDeposit } from '@/test/helpers/billing-factories';
 import { renderJobDetail } from '@/test/helpers/job-screens';
-import { openTab, tap, typeText } from '@/test/helpers/screen-actions';
+import { openTab, pressControl, typeText } from '@/test/helpers/screen-actions';
 
 function renderJobWithDeposit(status, amount) {
   return renderJobDetail({ status }, { payments: [createDeposit({ amount })] });
 }
 
 async function submitDeposit(amountText) {
-  await tap('Record deposit');
+  await pressControl('Record deposit');
   await typeText('Amount', amountText);
-  await tap('Save deposit');
+  await pressControl('Save deposit');
 }
 
 test('a deposit is held on its job', async () => {
@@ -26,8 +26,8 @@ test('a deposit is revenue on its date', async () => {
   await renderJobDetail();
 
   await submitDeposit('100');
-  await tap('Back');
-  await tap('Back');
+  await pressControl('Back');
+  await pressControl('Back');
   await openTab('Dashboard');
   expect(screen.getByLabelText('Revenue this month $100.00')).toBeOnTheScreen();
 });
@@ -43,9 +43,9 @@ test('deposits above the job total are rejected', async () => {
 test('a refund before invoicing reduces the deposit', async () => {
   await renderJobWithDeposit('scheduled', 10000);
 
-  await tap('Refund deposit');
+  await pressControl('Refund deposit');
   await typeText('Amount', '40');
-  await tap('Save refund');
+  await pressControl('Save refund');
 
   expect(screen.getByLabelText('Deposit held $60.00')).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ test('a refund before invoicing reduces the deposit', async () => {
 test('the deposit counts as paid on the invoice', async () => {
   await renderJobWithDeposit('completed', 10000);
 
-  await tap('Take payment');
+  await pressControl('Take payment');
 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('230.00');
 });
@@ -61,7 +61,7 @@ test('the deposit counts as paid on the invoice', async () => {
 test('Take payment opens the paid invoice when the deposit covers it', async () => {
   await renderJobWithDeposit('completed', 33000);
 
-  await tap('Take payment');
+  await pressControl('Take payment');
 
   expect(screen.getByLabelText('Paid in full')).toBeOnTheScreen();
 });
@@ -72,9 +72,9 @@ describe('a deposit above the final price', () => {
     ['Keep $70.00 as a tip', { payments: [{ amount: 33000, tip: 7000 }], refunds: [] }],
   ])('is settled by "%s"', async (buttonName, expectedRecords) => {
     const { readSavedDocument } = await renderJobWithDeposit('completed', 40000);
-    await tap('Create invoice');
+    await pressControl('Create invoice');
 
-    await tap(buttonName);
+    await pressControl(buttonName);
 
     expect(screen.getByLabelText('Paid in full')).toBeOnTheScreen();
     expect(await readSavedDocument()).toMatchObject(expectedRecords);
@@ -82,9 +82,9 @@ describe('a deposit above the final price', () => {
 
   test('prevents the invoice until it is settled', async () => {
     const { readSavedDocument } = await renderJobWithDeposit('completed', 40000);
-    await tap('Create invoice');
+    await pressControl('Create invoice');
 
-    await tap('Back');
+    await pressControl('Back');
 
     expect((await readSavedDocument()).invoices).toEqual([]);
   });

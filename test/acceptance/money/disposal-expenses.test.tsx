@@ -10,7 +10,13 @@ import {
   createTruck,
 } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
-import { chooseOption, openTab, tap, toggleSwitch, typeText } from '@/test/helpers/screen-actions';
+import {
+  chooseOption,
+  openTab,
+  pressControl,
+  toggleSwitch,
+  typeText,
+} from '@/test/helpers/screen-actions';
 
 const JOB_ROWS = [
   ['Dana', '2027-03-23T06:00', 'truck-1'],
@@ -46,18 +52,18 @@ const DOCUMENT = createDocument({
 
 async function renderNewDisposalExpense(document = DOCUMENT) {
   const app = await renderApp({ document });
-  await tap('Expenses');
-  await tap('New expense');
+  await pressControl('Expenses');
+  await pressControl('New expense');
   await typeText('Amount', '100.01');
-  await tap('Truck 1');
+  await pressControl('Truck 1');
   return app;
 }
 
 async function renderJobOfDana() {
   await renderApp({ document: DOCUMENT });
   await openTab('Customers');
-  await tap(/Dana/);
-  await tap(/Completed/);
+  await pressControl(/Dana/);
+  await pressControl(/Completed/);
 }
 
 async function readSavedShares({ readSavedDocument }) {
@@ -69,7 +75,7 @@ test('splits the cost evenly over the truck’s jobs of the day', async () => {
   const app = await renderNewDisposalExpense();
 
   expect(screen.getByLabelText('Dana $50.01')).toBeOnTheScreen();
-  await tap('Save expense');
+  await pressControl('Save expense');
 
   expect(await readSavedShares(app)).toEqual([
     ['job-Dana', 5001],
@@ -83,7 +89,7 @@ test('stores the facility and the weight', async () => {
   await typeText('Facility', 'Eastside landfill');
   await typeText('Weight', '1,25');
   await chooseOption('Unit', 'ton');
-  await tap('Save expense');
+  await pressControl('Save expense');
 
   expect((await readSavedDocument()).expenses[0].disposal).toMatchObject({
     facility: 'Eastside landfill',
@@ -95,10 +101,10 @@ test('stores the facility and the weight', async () => {
 test('replaces a suggested job with one from the day before', async () => {
   const app = await renderNewDisposalExpense();
 
-  await tap(/^Ray, Today/);
-  await tap('Show earlier jobs');
-  await tap(/^Sam, Yesterday/);
-  await tap('Save expense');
+  await pressControl(/^Ray, Today/);
+  await pressControl('Show earlier jobs');
+  await pressControl(/^Sam, Yesterday/);
+  await pressControl('Save expense');
 
   expect(await readSavedShares(app)).toEqual([
     ['job-Sam', 5001],
@@ -112,7 +118,7 @@ test('stores an adjusted split that sums to the amount', async () => {
   await toggleSwitch('Split evenly');
   await typeText('Share for Dana', '70');
   await typeText('Share for Ray', '30.01');
-  await tap('Save expense');
+  await pressControl('Save expense');
 
   expect(await readSavedShares(app)).toEqual([
     ['job-Dana', 7000],
@@ -125,7 +131,7 @@ test('rejects an adjusted split that differs from the amount', async () => {
 
   await toggleSwitch('Split evenly');
   await typeText('Share for Dana', '40');
-  await tap('Save expense');
+  await pressControl('Save expense');
 
   expect(screen.getByText('$10.01 left to share')).toBeOnTheScreen();
   expect(
@@ -139,20 +145,20 @@ test('returns to an even split when the jobs change', async () => {
   await toggleSwitch('Split evenly');
   await typeText('Share for Dana', 'abc');
 
-  await tap(/^Ray, Today/);
-  await tap('Save expense');
+  await pressControl(/^Ray, Today/);
+  await pressControl('Save expense');
 
   expect(await readSavedShares(app)).toEqual([['job-Dana', 10001]]);
 });
 
 test('splits an edited amount again over the saved jobs', async () => {
   const app = await renderNewDisposalExpense();
-  await tap('Save expense');
+  await pressControl('Save expense');
 
-  await tap(/Dump run/);
+  await pressControl(/Dump run/);
   await typeText('Amount', '80');
   await app.pickDateTime('Date', new Date(2027, 2, 24, 12));
-  await tap('Save expense');
+  await pressControl('Save expense');
 
   expect(await readSavedShares(app)).toEqual([
     ['job-Dana', 4000],
@@ -165,12 +171,12 @@ test('returns a saved adjusted split to an even one', async () => {
   await toggleSwitch('Split evenly');
   await typeText('Share for Dana', '100.01');
   await typeText('Share for Ray', '');
-  await tap('Save expense');
+  await pressControl('Save expense');
 
-  await tap(/Dump run/);
+  await pressControl(/Dump run/);
   expect(screen.getByLabelText('Share for Dana')).toHaveDisplayValue('100.01');
   await toggleSwitch('Split evenly');
-  await tap('Save expense');
+  await pressControl('Save expense');
 
   expect(await readSavedShares(app)).toEqual([
     ['job-Dana', 5001],
@@ -182,7 +188,7 @@ test('shows the item fee switch only when the selected jobs have some', async ()
   await renderNewDisposalExpense();
   expect(screen.getByText(/items have \$20.00 in disposal fees/)).toBeOnTheScreen();
 
-  await tap(/^Dana, Today/);
+  await pressControl(/^Dana, Today/);
 
   expect(screen.queryByRole('switch', { name: 'Ticket includes item fees' })).toBeNull();
 });
@@ -209,9 +215,9 @@ describe('job profit', () => {
   test('replaces included item fees with the share of the expense', async () => {
     await renderJobOfDana();
 
-    await tap('Add dump run');
+    await pressControl('Add dump run');
     await typeText('Amount', '100');
-    await tap('Save expense');
+    await pressControl('Save expense');
 
     // 330 + 80 − 50
     expect(await screen.findByLabelText('Job profit $360.00')).toBeOnTheScreen();
@@ -220,10 +226,10 @@ describe('job profit', () => {
   test('subtracts both when the expense does not include the item fees', async () => {
     await renderJobOfDana();
 
-    await tap('Add dump run');
+    await pressControl('Add dump run');
     await typeText('Amount', '100');
     await toggleSwitch('Ticket includes item fees');
-    await tap('Save expense');
+    await pressControl('Save expense');
 
     // 330 + 80 − 20 − 50
     expect(await screen.findByLabelText('Job profit $340.00')).toBeOnTheScreen();

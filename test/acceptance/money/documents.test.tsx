@@ -10,12 +10,12 @@ import {
 } from '@/test/helpers/factories';
 import { renderWithCustomer } from '@/test/helpers/render-app';
 import { getHtmlText } from '@/test/helpers/render-pdf-html';
-import { openTab, tap, tapMenuItem } from '@/test/helpers/screen-actions';
+import { openTab, pressControl, pressMenuItem } from '@/test/helpers/screen-actions';
 
 async function openInvoice() {
   await openTab('Invoices');
-  await tap('All');
-  await tap(/INV-0001/);
+  await pressControl('All');
+  await pressControl(/INV-0001/);
 }
 
 describe('receipt', () => {
@@ -32,7 +32,7 @@ describe('receipt', () => {
     });
     await openInvoice();
 
-    await tap('Send receipt');
+    await pressControl('Send receipt');
 
     const [file] = services.shareSheet.sharedFiles;
     expect(file.name).toBe('Receipt-2027-03-15-Dana-Whitfield.pdf');
@@ -53,8 +53,8 @@ describe('statement', () => {
       refunds: [createRefund()],
     });
     await openTab('Customers');
-    await tap(/Dana Whitfield/);
-    await tapMenuItem('Statement');
+    await pressControl(/Dana Whitfield/);
+    await pressMenuItem('Statement');
     return app;
   }
 
@@ -80,8 +80,8 @@ describe('statement', () => {
   test('sends the selected period', async () => {
     const { services } = await renderStatement();
 
-    await tap('Previous month');
-    await tap('Send');
+    await pressControl('Previous month');
+    await pressControl('Send');
 
     const [file] = services.shareSheet.sharedFiles;
     expect(file.name).toBe('Statement-2027-02-28-Dana-Whitfield.pdf');
@@ -93,7 +93,7 @@ describe('statement', () => {
   test('says when a period has no activity', async () => {
     await renderStatement();
 
-    await tap('Next month');
+    await pressControl('Next month');
 
     expect(screen.getByText('No activity in this period')).toBeOnTheScreen();
   });
@@ -117,7 +117,7 @@ describe('payment link', () => {
     const { services } = await renderWithCustomer({ profile, invoices: [createInvoice()] });
     await openInvoice();
 
-    await tap('Send');
+    await pressControl('Send');
 
     const { text } = services.shareSheet.sharedFiles[0];
     expect(text).toContain('alt="QR code of the payment link" src="data:image/svg+xml;base64,');

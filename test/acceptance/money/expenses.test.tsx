@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createDocument, createExpense, createTruck } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
-import { tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
+import { pressControl, pressMenuItem, typeText } from '@/test/helpers/screen-actions';
 
 const TRUCKS = [createTruck(), createTruck({ id: 'truck-2', name: 'Truck 2' })];
 const EXPENSES = [
@@ -19,28 +19,28 @@ const EXPENSES = [
 
 async function renderExpenses(expenses = EXPENSES) {
   const app = await renderApp({ document: createDocument({ trucks: TRUCKS, expenses }) });
-  await tap('Expenses');
+  await pressControl('Expenses');
   return app;
 }
 
 async function selectFilter(label, option) {
-  await tap(new RegExp(`^${label}, `));
-  await tap(new RegExp(`^${option}$`));
+  await pressControl(new RegExp(`^${label}, `));
+  await pressControl(new RegExp(`^${option}$`));
 }
 
 test('adds the first expense from the empty list, with a receipt', async () => {
   const { readSavedDocument, pickDateTime } = await renderExpenses([]);
 
-  await tap('Add an expense');
+  await pressControl('Add an expense');
   await typeText('Amount', '87,50');
-  await tap('Fuel');
+  await pressControl('Fuel');
   await pickDateTime('Date', new Date(2027, 2, 20, 12));
-  await tap('Truck 2');
+  await pressControl('Truck 2');
   await typeText('Note', 'Diesel');
-  await tap('Add photo');
-  await tap('Choose from library');
+  await pressControl('Add photo');
+  await pressControl('Choose from library');
   await screen.findByRole('button', { name: 'Remove photo' });
-  await tap('Save expense');
+  await pressControl('Save expense');
 
   expect(await screen.findByText('Mar 20 · Truck 2 · Diesel')).toBeOnTheScreen();
   expect((await readSavedDocument()).expenses).toMatchObject([
@@ -59,9 +59,9 @@ test.each([
 ])('rejects the amount "%s"', async (amountText, expectedMessage) => {
   await renderExpenses();
 
-  await tap('New expense');
+  await pressControl('New expense');
   await typeText('Amount', amountText);
-  await tap('Save expense');
+  await pressControl('Save expense');
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -87,7 +87,7 @@ test('names a filter without matches and clears it', async () => {
 
   await selectFilter('Category', 'Other');
   expect(screen.getByText('No expenses match “Other”.')).toBeOnTheScreen();
-  await tap('Clear filters');
+  await pressControl('Clear filters');
 
   expect(screen.getByLabelText('March 2027 $400.00')).toBeOnTheScreen();
 });
@@ -95,9 +95,9 @@ test('names a filter without matches and clears it', async () => {
 test('shows an edited amount in the list', async () => {
   await renderExpenses();
 
-  await tap(/Fuel/);
+  await pressControl(/Fuel/);
   await typeText('Amount', '95');
-  await tap('Save expense');
+  await pressControl('Save expense');
 
   expect(await screen.findByLabelText('March 2027 $415.00')).toBeOnTheScreen();
 });
@@ -105,8 +105,8 @@ test('shows an edited amount in the list', async () => {
 test('deletes an expense after a confirmation', async () => {
   const { services } = await renderExpenses();
 
-  await tap(/Fuel/);
-  await tapMenuItem('Delete expense');
+  await pressControl(/Fuel/);
+  await pressMenuItem('Delete expense');
 
   expect(await screen.findByLabelText('March 2027 $320.00')).toBeOnTheScreen();
   expect(services.dialogs.confirmations).toMatchObject([{ title: 'Delete this expense?' }]);
@@ -114,11 +114,11 @@ test('deletes an expense after a confirmation', async () => {
 
 test('keeps the typed amount when the save fails', async () => {
   const { services } = await renderExpenses();
-  await tap('New expense');
+  await pressControl('New expense');
   await typeText('Amount', '42');
   services.keyValueStore.faults.isWriteFailing = true;
 
-  await tap('Save expense');
+  await pressControl('Save expense');
 
   expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('42');
@@ -126,9 +126,9 @@ test('keeps the typed amount when the save fails', async () => {
 
 test('closes an untouched form without a confirmation', async () => {
   const { services } = await renderExpenses();
-  await tap('New expense');
+  await pressControl('New expense');
 
-  await tap('Back');
+  await pressControl('Back');
 
   expect(services.dialogs.confirmations).toEqual([]);
 });

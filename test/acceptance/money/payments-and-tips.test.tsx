@@ -3,20 +3,20 @@ import { screen } from '@testing-library/react-native';
 import { createInvoicedDocument } from '@/test/helpers/billing-factories';
 import { renderInvoiceDetail } from '@/test/helpers/billing-screens';
 import { createPayment } from '@/test/helpers/factories';
-import { doubleTap, openTab, tap, typeText } from '@/test/helpers/screen-actions';
+import { openTab, pressControl, pressControlTwice, typeText } from '@/test/helpers/screen-actions';
 
 async function renderPaymentForm() {
   const app = await renderInvoiceDetail(
     createInvoicedDocument({ payments: [createPayment({ method: 'cheque' })] }),
   );
-  await tap('Record payment');
+  await pressControl('Record payment');
   return { ...app, readNewPayments: async () => (await app.readSavedDocument()).payments.slice(1) };
 }
 
 test('the form starts with the balance, today and the last-used method', async () => {
   const { readNewPayments } = await renderPaymentForm();
 
-  await tap('Save payment');
+  await pressControl('Save payment');
 
   expect(await readNewPayments()).toMatchObject([
     { amount: 23000, date: '2027-03-23', method: 'cheque' },
@@ -26,7 +26,7 @@ test('the form starts with the balance, today and the last-used method', async (
 test('a payment of the balance marks the invoice as paid in full', async () => {
   await renderPaymentForm();
 
-  await tap('Save payment');
+  await pressControl('Save payment');
 
   expect(screen.getByLabelText('Paid in full')).toBeOnTheScreen();
 });
@@ -35,7 +35,7 @@ test('a double tap saves one payment', async () => {
   const { readNewPayments } = await renderPaymentForm();
   await typeText('Amount', '100');
 
-  await doubleTap('Save payment');
+  await pressControlTwice('Save payment');
 
   expect(await readNewPayments()).toMatchObject([{ amount: 10000 }]);
 });
@@ -45,10 +45,10 @@ test('a tip is outside the balance and revenue', async () => {
 
   await typeText('Amount', '100');
   await typeText('Tip', '20');
-  await tap('Save payment');
+  await pressControl('Save payment');
 
   expect(screen.getByText('+$20.00 tip')).toBeOnTheScreen();
-  await tap('Back');
+  await pressControl('Back');
   await openTab('Dashboard');
   expect(screen.getByLabelText('Outstanding $130.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Revenue this month $200.00')).toBeOnTheScreen();
@@ -57,9 +57,9 @@ test('a tip is outside the balance and revenue', async () => {
 test('an amount above the balance can be recorded as a tip', async () => {
   const { readNewPayments } = await renderPaymentForm();
   await typeText('Amount', '300');
-  await tap('Save payment');
+  await pressControl('Save payment');
 
-  await tap('Record $230.00 and a $70.00 tip');
+  await pressControl('Record $230.00 and a $70.00 tip');
 
   expect(await readNewPayments()).toMatchObject([{ amount: 23000, tip: 7000 }]);
 });
@@ -72,7 +72,7 @@ test.each([
   await renderPaymentForm();
 
   await typeText('Amount', amountText);
-  await tap('Save payment');
+  await pressControl('Save payment');
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -81,7 +81,7 @@ test('a future date is rejected', async () => {
   const { pickDateTime } = await renderPaymentForm();
 
   await pickDateTime('Date', new Date(2027, 2, 24));
-  await tap('Save payment');
+  await pressControl('Save payment');
 
   expect(screen.getByText('Choose today or an earlier date.')).toBeOnTheScreen();
 });
@@ -91,7 +91,7 @@ test('a failed save keeps the typed amount', async () => {
   await typeText('Amount', '87,50');
   services.keyValueStore.faults.isWriteFailing = true;
 
-  await tap('Save payment');
+  await pressControl('Save payment');
 
   expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('87,50');

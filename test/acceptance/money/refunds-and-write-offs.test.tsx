@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createInvoicedDocument } from '@/test/helpers/billing-factories';
 import { renderInvoiceDetail } from '@/test/helpers/billing-screens';
 import { createPayment, createRefund } from '@/test/helpers/factories';
-import { openTab, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
+import { openTab, pressControl, pressMenuItem, typeText } from '@/test/helpers/screen-actions';
 
 describe('a refund', () => {
   const payments = [createPayment({ amount: 33000 })];
@@ -11,7 +11,7 @@ describe('a refund', () => {
 
   async function renderRefundForm() {
     const app = await renderInvoiceDetail(createInvoicedDocument({ payments }));
-    await tapMenuItem('Refund');
+    await pressMenuItem('Refund');
     return app;
   }
 
@@ -19,10 +19,10 @@ describe('a refund', () => {
     await renderRefundForm();
 
     await typeText('Amount', '50');
-    await tap('Save refund');
+    await pressControl('Save refund');
 
     expect(screen.getByText('$50.00 refunded')).toBeOnTheScreen();
-    await tap('Back');
+    await pressControl('Back');
     await openTab('Dashboard');
     expect(screen.getByLabelText('Revenue this month $280.00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Outstanding $0.00')).toBeOnTheScreen();
@@ -32,7 +32,7 @@ describe('a refund', () => {
     await renderRefundForm();
 
     await typeText('Amount', '330.01');
-    await tap('Save refund');
+    await pressControl('Save refund');
 
     expect(screen.getByText('That’s more than the $330.00 you can refund.')).toBeOnTheScreen();
   });
@@ -41,7 +41,7 @@ describe('a refund', () => {
     const { pickDateTime } = await renderRefundForm();
 
     await pickDateTime('Date', new Date(2027, 2, 14));
-    await tap('Save refund');
+    await pressControl('Save refund');
 
     expect(
       screen.getByText('The refund on Mar 14, 2027 would come before the payment it returns.'),
@@ -50,9 +50,9 @@ describe('a refund', () => {
 
   test('prevents the deletion of its payment', async () => {
     await renderInvoiceDetail(createInvoicedDocument({ payments, refunds }));
-    await tap(/^Mar 15$/);
+    await pressControl(/^Mar 15$/);
 
-    await tapMenuItem('Delete payment');
+    await pressMenuItem('Delete payment');
 
     expect(
       screen.getByText(/^Payments can’t be less than the \$50\.00 refunded/),
@@ -63,9 +63,9 @@ describe('a refund', () => {
     const { readSavedDocument } = await renderInvoiceDetail(
       createInvoicedDocument({ payments, refunds }),
     );
-    await tap(/−\$50\.00/);
+    await pressControl(/−\$50\.00/);
 
-    await tapMenuItem('Delete refund');
+    await pressMenuItem('Delete refund');
 
     expect(screen.getByRole('heading', { name: 'INV-0001' })).toBeOnTheScreen();
     expect((await readSavedDocument()).refunds).toEqual([]);
@@ -78,14 +78,14 @@ describe('a write-off', () => {
     const app = await renderInvoiceDetail(
       createInvoicedDocument({ invoice, payments: [createPayment()] }),
     );
-    await tapMenuItem('Write off');
+    await pressMenuItem('Write off');
     return app;
   }
 
   test('is labeled under All', async () => {
     await renderWrittenOffInvoice();
 
-    await tap('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Written off')).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe('a write-off', () => {
   test('counts as neither outstanding, overdue nor revenue', async () => {
     await renderWrittenOffInvoice();
 
-    await tap('Back');
+    await pressControl('Back');
     await openTab('Dashboard');
 
     expect(screen.getByLabelText('Outstanding $0.00')).toBeOnTheScreen();
@@ -109,9 +109,9 @@ describe('a write-off', () => {
 
   test('blocks changes to the payments of the invoice', async () => {
     await renderWrittenOffInvoice();
-    await tap(/^Cash/);
+    await pressControl(/^Cash/);
 
-    await tapMenuItem('Delete payment');
+    await pressMenuItem('Delete payment');
 
     expect(
       screen.getByText('INV-0001 is written off. Undo the write-off first.'),
@@ -121,7 +121,7 @@ describe('a write-off', () => {
   test('can be undone, which restores the balance and the reminder', async () => {
     const { services } = await renderWrittenOffInvoice();
 
-    await tap('Undo write-off');
+    await pressControl('Undo write-off');
 
     expect(screen.getByLabelText('Balance $230.00')).toBeOnTheScreen();
     expect(services.reminders.getPending()).toMatchObject([{ id: 'overdue:invoice-1' }]);

@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { MONTH_END, WORKED_MONTH } from '@/test/fixtures/worked-month';
 import { createCustomer, createDocument } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
-import { tap, tapMenuItem } from '@/test/helpers/screen-actions';
+import { pressControl, pressMenuItem } from '@/test/helpers/screen-actions';
 
 // worked-month.test.ts shows the arithmetic of the expected values.
 
 async function renderReports(document = WORKED_MONTH) {
   const app = await renderApp({ document, now: MONTH_END });
-  await tap('View reports');
+  await pressControl('View reports');
   return app;
 }
 
@@ -79,7 +79,7 @@ test('gives the chart a text equivalent', async () => {
 test('steps to the previous month', async () => {
   await renderReports();
 
-  await tap('Previous month');
+  await pressControl('Previous month');
 
   // 92.38 − 120
   expect(screen.getByLabelText('Profit in February 2027 −$27.62')).toBeOnTheScreen();
@@ -91,7 +91,7 @@ test.each([
 ])('shows the %s', async (kindLabel, expectedLabel) => {
   await renderReports();
 
-  await tap(kindLabel);
+  await pressControl(kindLabel);
 
   // March 634.69, February −27.62 and January's fee of 25.
   expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
@@ -100,7 +100,7 @@ test.each([
 test('shows chosen dates', async () => {
   const { pickDateTime } = await renderReports();
 
-  await tap('Custom');
+  await pressControl('Custom');
   await pickDateTime('To', new Date(2027, 2, 7, 12));
 
   expect(screen.getByLabelText('Profit for these dates $391.19')).toBeOnTheScreen();
@@ -109,7 +109,7 @@ test('shows chosen dates', async () => {
 test('lists the records of a figure with their part of it', async () => {
   await renderReports();
 
-  await tap('Unassigned −$160.00');
+  await pressControl('Unassigned −$160.00');
 
   expect(screen.getByText('March 2027 · 3 records')).toBeOnTheScreen();
   expect(screen.getAllByText(/^−?\$/).map(({ props }) => props.children)).toEqual([
@@ -129,20 +129,20 @@ test.each([
 ])('opens a record from %s', async (figureLabel, rowName, expectedTitle) => {
   await renderReports();
 
-  await tap(figureLabel);
-  await tap(rowName);
+  await pressControl(figureLabel);
+  await pressControl(rowName);
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
 
 test('updates a figure after one of its records is deleted', async () => {
   await renderReports();
-  await tap('Labor $300.00');
-  await tap(/Mar 19/);
+  await pressControl('Labor $300.00');
+  await pressControl(/Mar 19/);
 
-  await tapMenuItem('Delete expense');
+  await pressMenuItem('Delete expense');
   expect(await screen.findByText('No records')).toBeOnTheScreen();
-  await tap('Go back');
+  await pressControl('Go back');
 
   expect(screen.getByLabelText('Profit in March 2027 $934.69')).toBeOnTheScreen();
 });
@@ -150,7 +150,7 @@ test('updates a figure after one of its records is deleted', async () => {
 test('shows money owed by age', async () => {
   await renderReports();
 
-  await tap(/Who owes what/);
+  await pressControl(/Who owes what/);
 
   expect(screen.getByText('$553.88')).toBeOnTheScreen();
   expect(getButtonLabels().filter((label) => /\d/.test(label))).toEqual([
@@ -164,9 +164,9 @@ test('shows money owed by age', async () => {
 
 test('lists the open invoices of a customer who owes', async () => {
   await renderReports();
-  await tap(/Who owes what/);
+  await pressControl(/Who owes what/);
 
-  await tap(/Ray Okafor/);
+  await pressControl(/Ray Okafor/);
 
   expect(screen.getAllByText(/^\$/).map(({ props }) => props.children)).toEqual([
     '$215.63',
@@ -177,9 +177,9 @@ test('lists the open invoices of a customer who owes', async () => {
 
 test('opens the export with the selected period', async () => {
   await renderReports();
-  await tap('Previous month');
+  await pressControl('Previous month');
 
-  await tap('Export this period');
+  await pressControl('Export this period');
 
   expect(screen.queryByText('Profit by truck')).toBeNull();
   expect(screen.getByText('February 2027')).toBeOnTheScreen();

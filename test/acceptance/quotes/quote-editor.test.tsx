@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { createCustomer, createProfile } from '@/test/helpers/factories';
 import { renderNewQuote, renderSavedQuote } from '@/test/helpers/quote-screens';
 import { renderWithCustomer } from '@/test/helpers/render-app';
-import { doubleTap, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
+import {
+  pressControl,
+  pressControlTwice,
+  pressMenuItem,
+  typeText,
+} from '@/test/helpers/screen-actions';
 
 test('Save draft stores the address, date and notes under the next number', async () => {
   const { readSavedDocument, pickDateTime } = await renderNewQuote();
@@ -11,7 +16,7 @@ test('Save draft stores the address, date and notes under the next number', asyn
   await typeText('Pickup address', '7 Mill Ct');
   await pickDateTime('Valid until', new Date(2027, 4, 1));
   await typeText('Notes', 'Includes sweeping');
-  await tap('Save draft');
+  await pressControl('Save draft');
 
   expect(screen.getByRole('heading', { name: 'Quote Q-0001' })).toBeOnTheScreen();
   expect((await readSavedDocument()).quotes).toMatchObject([
@@ -22,7 +27,7 @@ test('Save draft stores the address, date and notes under the next number', asyn
 test('a double tap on Save draft adds one quote', async () => {
   const { readSavedDocument } = await renderNewQuote();
 
-  await doubleTap('Save draft');
+  await pressControlTwice('Save draft');
 
   expect((await readSavedDocument()).quotes).toHaveLength(1);
 });
@@ -30,8 +35,8 @@ test('a double tap on Save draft adds one quote', async () => {
 test('a quote needs a customer', async () => {
   await renderWithCustomer();
 
-  await tap('New quote');
-  await tap('Save draft');
+  await pressControl('New quote');
+  await pressControl('Save draft');
 
   expect(screen.getByText('Choose a customer.')).toBeOnTheScreen();
 });
@@ -39,7 +44,7 @@ test('a quote needs a customer', async () => {
 test('a quote without lines is not sent', async () => {
   const { services } = await renderNewQuote();
 
-  await tap('Send');
+  await pressControl('Send');
 
   expect(screen.getByText('Choose a load size or add a line first.')).toBeOnTheScreen();
   expect(services.shareSheet.sharedFiles).toEqual([]);
@@ -47,9 +52,9 @@ test('a quote without lines is not sent', async () => {
 
 test('the missing-lines error clears when a load is chosen', async () => {
   await renderNewQuote();
-  await tap('Send');
+  await pressControl('Send');
 
-  await tap('1/2 truck load');
+  await pressControl('1/2 truck load');
 
   expect(screen.queryByText('Choose a load size or add a line first.')).toBeNull();
 });
@@ -58,7 +63,7 @@ test('a discount above the subtotal is rejected under its field', async () => {
   await renderSavedQuote();
 
   await typeText('Discount', '330.01');
-  await tap('Save draft');
+  await pressControl('Save draft');
 
   expect(screen.getByText(/can’t be more than the \$330\.00 subtotal/)).toBeOnTheScreen();
 });
@@ -78,17 +83,17 @@ test('a tax-exempt customer is quoted without tax', async () => {
     customers: [createCustomer({ taxExempt: true })],
   });
 
-  await tap('1/2 truck load');
+  await pressControl('1/2 truck load');
 
   expect(screen.getByLabelText('Total $350.00')).toBeOnTheScreen();
 });
 
 test('a failed save shows Could not save and keeps the input', async () => {
   const { services } = await renderNewQuote();
-  await tap('1/2 truck load');
+  await pressControl('1/2 truck load');
   services.keyValueStore.faults.isWriteFailing = true;
 
-  await tap('Send');
+  await pressControl('Send');
 
   expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Total $350.00')).toBeOnTheScreen();
@@ -97,18 +102,18 @@ test('a failed save shows Could not save and keeps the input', async () => {
 
 test('leaving with a changed line asks before discarding', async () => {
   const { services } = await renderSavedQuote();
-  await tap('Add Fridge');
+  await pressControl('Add Fridge');
 
-  await tap('Back');
+  await pressControl('Back');
 
   expect(services.dialogs.confirmations).toMatchObject([{ title: 'Discard changes?' }]);
 });
 
 test('Preview PDF saves a new quote and shows it', async () => {
   const { services } = await renderNewQuote();
-  await tap('1/2 truck load');
+  await pressControl('1/2 truck load');
 
-  await tapMenuItem('Preview PDF');
+  await pressMenuItem('Preview PDF');
 
   expect(services.views.previewedHtml.at(-1)).toContain('Q-0001');
 });
@@ -116,7 +121,7 @@ test('Preview PDF saves a new quote and shows it', async () => {
 test('Call customer dials the phone number of the customer', async () => {
   const { services } = await renderSavedQuote({ status: 'sent' });
 
-  await tapMenuItem('Call customer');
+  await pressMenuItem('Call customer');
 
   expect(services.links.openedUrls).toEqual(['tel:5550100111']);
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createCustomer, createDocument, createQuote } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
-import { openTab, tap, tapMenuItem, typeText } from '@/test/helpers/screen-actions';
+import { openTab, pressControl, pressMenuItem, typeText } from '@/test/helpers/screen-actions';
 
 const SEARCH_LABEL = 'Search by name or number';
 const customers = [createCustomer(), createCustomer({ id: 'customer-2', name: 'Élodie Núñez' })];
@@ -56,7 +56,7 @@ test('no match names the search and can be cleared', async () => {
 
   await typeText(SEARCH_LABEL, 'zz');
   expect(screen.getByText('No quotes match “zz”.')).toBeOnTheScreen();
-  await tap('Show all quotes');
+  await pressControl('Show all quotes');
 
   expect(getListedNumbers()).toHaveLength(3);
 });
@@ -64,9 +64,9 @@ test('no match names the search and can be cleared', async () => {
 test('the list shows a change made in the editor', async () => {
   await renderQuotes();
 
-  await tap(/Q-0002/);
-  await tapMenuItem('Mark as declined');
-  await tap('Back');
+  await pressControl(/Q-0002/);
+  await pressMenuItem('Mark as declined');
+  await pressControl('Back');
 
   expect(screen.getByRole('button', { name: /Q-0002/ })).toHaveTextContent(/Declined/);
 });

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderSavedQuote } from '@/test/helpers/quote-screens';
-import { tap, tapMenuItem } from '@/test/helpers/screen-actions';
+import { pressControl, pressMenuItem } from '@/test/helpers/screen-actions';
 
 test('Send marks a draft as sent, and Undo restores the draft', async () => {
   await renderSavedQuote();
 
-  await tap('Send');
+  await pressControl('Send');
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
-  await tap('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('Draft')).toBeOnTheScreen();
 });
@@ -16,9 +16,9 @@ test('Send marks a draft as sent, and Undo restores the draft', async () => {
 test('Send from the preview marks a draft as sent', async () => {
   await renderSavedQuote();
 
-  await tapMenuItem('Preview PDF');
-  await tap('Send');
-  await tap('Back');
+  await pressMenuItem('Preview PDF');
+  await pressControl('Send');
+  await pressControl('Back');
 
   expect(screen.getByText('Sent')).toBeOnTheScreen();
 });
@@ -29,9 +29,9 @@ test.each([
 ])('%s shows %s, and Undo restores Sent', async (action, label) => {
   await renderSavedQuote({ status: 'sent' });
 
-  await tapMenuItem(action);
+  await pressMenuItem(action);
   expect(screen.getByText(label)).toBeOnTheScreen();
-  await tap('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('Sent')).toBeOnTheScreen();
 });
@@ -43,7 +43,7 @@ test.each([
 ])('a quote that is %s offers no conversion', async (_status, quote) => {
   await renderSavedQuote(quote);
 
-  await tap('More actions');
+  await pressControl('More actions');
 
   expect(screen.queryByRole('button', { name: 'Convert to job' })).toBeNull();
 });
@@ -62,7 +62,7 @@ test('Extend makes an expired quote valid for 30 days', async () => {
     validUntil: '2027-03-01',
   });
 
-  await tap('Extend 30 days');
+  await pressControl('Extend 30 days');
 
   expect(screen.getByText('Sent')).toBeOnTheScreen();
   expect((await readSavedDocument()).quotes[0].validUntil).toBe('2027-04-22');
@@ -71,7 +71,7 @@ test('Extend makes an expired quote valid for 30 days', async () => {
 test('Duplicate opens a new draft with the same price', async () => {
   await renderSavedQuote({ status: 'declined' });
 
-  await tap('Duplicate');
+  await pressControl('Duplicate');
 
   expect(screen.getByRole('heading', { name: 'Quote Q-0002' })).toBeOnTheScreen();
   expect(screen.getByText('Draft')).toBeOnTheScreen();
@@ -81,10 +81,10 @@ test('Duplicate opens a new draft with the same price', async () => {
 test('the number of a deleted draft is not reused', async () => {
   const { readSavedDocument } = await renderSavedQuote();
 
-  await tapMenuItem('Delete draft');
-  await tap('Write a quote');
-  await tap('Dana Whitfield');
-  await tap('Save draft');
+  await pressMenuItem('Delete draft');
+  await pressControl('Write a quote');
+  await pressControl('Dana Whitfield');
+  await pressControl('Save draft');
 
   expect((await readSavedDocument()).quotes).toMatchObject([{ number: 'Q-0002' }]);
 });
@@ -92,20 +92,20 @@ test('the number of a deleted draft is not reused', async () => {
 test('leaving the job form unsaved does not convert the quote', async () => {
   await renderSavedQuote({ status: 'accepted' });
 
-  await tap('Convert to job');
-  await tap('Back');
+  await pressControl('Convert to job');
+  await pressControl('Back');
 
   expect(screen.getByText('Accepted')).toBeOnTheScreen();
 });
 
 test('a converted quote is read-only and opens its job', async () => {
   await renderSavedQuote({ status: 'sent' });
-  await tap('Convert to job');
-  await tap('Save job');
-  await tap('Back');
+  await pressControl('Convert to job');
+  await pressControl('Save job');
+  await pressControl('Back');
 
   expect(screen.queryByRole('button', { name: 'Add line' })).toBeNull();
-  await tap('Open job');
+  await pressControl('Open job');
 
   expect(screen.getByRole('heading', { name: 'Job' })).toBeOnTheScreen();
 });

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/helpers/render-app';
-import { tap, typeText } from '@/test/helpers/screen-actions';
+import { pressControl, typeText } from '@/test/helpers/screen-actions';
 
 test('first-launch setup leads to a Dashboard with zero tiles and the first-customer prompt', async () => {
   await renderApp({ document: null });
 
   await typeText('Business name', 'Haul Co');
-  await tap('Add your logo');
-  await tap('Save');
+  await pressControl('Add your logo');
+  await pressControl('Save');
 
   for (const name of [
     'Revenue this month $0.00',

@@ -2,13 +2,13 @@ import { waitFor } from '@testing-library/react-native';
 
 import { FAKE_IMAGE_BASE64 } from '@/dev/fakes/fake-pickers';
 import { renderSavedQuote } from '@/test/helpers/quote-screens';
-import { tap } from '@/test/helpers/screen-actions';
+import { pressControl } from '@/test/helpers/screen-actions';
 
 test('Send shares a PDF with the logo, the business name and the number Q-0001', async () => {
   const { services } = await renderSavedQuote({}, { logoUri: 'logo.png' });
   await services.files.images.writeBase64('logo.png', FAKE_IMAGE_BASE64);
 
-  await tap('Send');
+  await pressControl('Send');
 
   await waitFor(() => expect(services.shareSheet.sharedFiles).toHaveLength(1));
   const [file] = services.shareSheet.sharedFiles;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderSavedQuote } from '@/test/helpers/quote-screens';
-import { tap } from '@/test/helpers/screen-actions';
+import { pressControl } from '@/test/helpers/screen-actions';
 
 test('converting an accepted quote makes a job with the same lines and shows Converted', async () => {
   const lines = [
@@ -10,9 +10,9 @@ test('converting an accepted quote makes a job with the same lines and shows Con
   ];
   const { readSavedDocument } = await renderSavedQuote({ status: 'accepted', lines });
 
-  await tap('Convert to job');
-  await tap('Save job');
-  await tap('Back');
+  await pressControl('Convert to job');
+  await pressControl('Save job');
+  await pressControl('Back');
 
   expect((await readSavedDocument()).jobs).toMatchObject([{ quoteId: 'quote-1', lines }]);
   expect(screen.getByText('Converted')).toBeOnTheScreen();

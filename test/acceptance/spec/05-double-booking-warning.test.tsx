@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createCustomer, createDocument, createJob, createTruck } from '@/test/helpers/factories';
 import { renderApp } from '@/test/helpers/render-app';
-import { tap } from '@/test/helpers/screen-actions';
+import { pressControl } from '@/test/helpers/screen-actions';
 
 test('booking a truck at an overlapping time warns and still saves', async () => {
   const document = createDocument({
@@ -12,15 +12,15 @@ test('booking a truck at an overlapping time warns and still saves', async () =>
   });
   const { pickDateTime, readSavedDocument } = await renderApp({ document });
 
-  await tap('New job');
-  await tap('Rita Okafor');
+  await pressControl('New job');
+  await pressControl('Rita Okafor');
   await pickDateTime('Start time', new Date(2027, 2, 23, 10, 0));
-  await tap('T1');
+  await pressControl('T1');
 
   expect(screen.getByText('T1 is already booked')).toBeOnTheScreen();
   expect(screen.getByText('Dana Whitfield · Today, 9:00 AM – 11:00 AM')).toBeOnTheScreen();
 
-  await tap('Save job');
+  await pressControl('Save job');
 
   expect((await readSavedDocument()).jobs[1]).toMatchObject({
     customerId: 'customer-2',

@@ -1,15 +1,15 @@
 import { renderWithCustomer } from '@/test/helpers/render-app';
-import { chooseOption, tap, tapMenuItem } from '@/test/helpers/screen-actions';
+import { chooseOption, pressControl, pressMenuItem } from '@/test/helpers/screen-actions';
 
 const START = new Date(2027, 2, 23, 9, 43);
 
 async function bookJobTwoMinutesAhead() {
   const app = await renderWithCustomer();
-  await tap('New job');
-  await tap('Dana Whitfield');
+  await pressControl('New job');
+  await pressControl('Dana Whitfield');
   await app.pickDateTime('Start time', START);
   await chooseOption('Reminder', 0);
-  await tap('Save job');
+  await pressControl('Save job');
   return app;
 }
 
@@ -29,7 +29,7 @@ test('a job cancelled before its start sends no reminder', async () => {
   const { services, setNow } = await bookJobTwoMinutesAhead();
   expect(services.reminders.getPending()).toHaveLength(1);
 
-  await tapMenuItem(/^Cancel job/);
+  await pressMenuItem(/^Cancel job/);
   await setNow(START);
 
   expect(services.reminders.delivered).toEqual([]);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createInvoicedDocument } from '@/test/helpers/billing-factories';
 import { renderInvoiceDetail, submitPayment } from '@/test/helpers/billing-screens';
-import { openTab, tap } from '@/test/helpers/screen-actions';
+import { openTab, pressControl } from '@/test/helpers/screen-actions';
 
 test('a payment of 100.00 on 330.00 leaves a partial invoice with 230.00 outstanding', async () => {
   await renderInvoiceDetail(createInvoicedDocument());
@@ -11,7 +11,7 @@ test('a payment of 100.00 on 330.00 leaves a partial invoice with 230.00 outstan
 
   expect(screen.getByText('Partial')).toBeOnTheScreen();
   expect(screen.getByLabelText('Balance $230.00')).toBeOnTheScreen();
-  await tap('Back');
+  await pressControl('Back');
   await openTab('Dashboard');
   expect(screen.getByLabelText('Outstanding $230.00')).toBeOnTheScreen();
 });

@@ -1,13 +1,13 @@
 import { createInvoice } from '@/test/helpers/factories';
 import { renderWithCustomer } from '@/test/helpers/render-app';
-import { openTab, tap, tapMenuItem } from '@/test/helpers/screen-actions';
+import { openTab, pressControl, pressMenuItem } from '@/test/helpers/screen-actions';
 
 test('deleting a customer with an invoice is blocked, and Archive is offered', async () => {
   const { services, readSavedDocument } = await renderWithCustomer({ invoices: [createInvoice()] });
   await openTab('Customers');
-  await tap('Dana Whitfield');
+  await pressControl('Dana Whitfield');
 
-  await tapMenuItem('Delete');
+  await pressMenuItem('Delete');
 
   expect(services.dialogs.confirmations).toMatchObject([
     { title: 'This customer can’t be deleted', confirmLabel: 'Archive' },

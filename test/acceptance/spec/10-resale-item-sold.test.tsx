@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createHaulItem } from '@/test/helpers/factories';
 import { renderJobDetail } from '@/test/helpers/job-screens';
-import { openTab, tap, typeText } from '@/test/helpers/screen-actions';
+import { openTab, pressControl, typeText } from '@/test/helpers/screen-actions';
 
 test('a resale item marked sold at 80.00 is listed by the sold filter', async () => {
   await renderJobDetail(
@@ -10,17 +10,17 @@ test('a resale item marked sold at 80.00 is listed by the sold filter', async ()
     { haulItems: [createHaulItem({ description: 'Desk' })] },
   );
 
-  await tap('Add item');
+  await pressControl('Add item');
   await typeText('Description', 'Sofa');
-  await tap('Resale');
-  await tap('Save item');
-  await tap(/^Sofa/);
-  await tap('Mark sold');
+  await pressControl('Resale');
+  await pressControl('Save item');
+  await pressControl(/^Sofa/);
+  await pressControl('Mark sold');
   await typeText('Sale price', '80.00');
-  await tap('Save sale');
-  for (let screenCount = 0; screenCount < 3; screenCount++) await tap('Back');
+  await pressControl('Save sale');
+  for (let screenCount = 0; screenCount < 3; screenCount++) await pressControl('Back');
   await openTab('Dashboard');
-  await tap('Items');
+  await pressControl('Items');
   await openTab('Sold');
 
   expect(screen.getByRole('button', { name: /^Sofa/ })).toHaveTextContent(/\$80\.00Sold/);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/helpers/render-app';
-import { tap, typeText } from '@/test/helpers/screen-actions';
+import { pressControl, typeText } from '@/test/helpers/screen-actions';
 
 test('a customer, job and invoice created with no network persist after a restart', async () => {
   const fetchSpy = jest
@@ -9,16 +9,16 @@ test('a customer, job and invoice created with no network persist after a restar
     .mockRejectedValue(new TypeError('Network request failed'));
   const { restartApp, readSavedDocument } = await renderApp();
 
-  await tap('Add your first customer');
+  await pressControl('Add your first customer');
   await typeText('Name', 'Ray Okafor');
   await typeText('Address', '66 Linden Way');
-  await tap('Save customer');
-  await tap('New job');
-  await tap('1/2 truck load');
-  await tap('Save job');
-  await tap('Start job');
-  await tap('Complete job');
-  await tap('Create invoice');
+  await pressControl('Save customer');
+  await pressControl('New job');
+  await pressControl('1/2 truck load');
+  await pressControl('Save job');
+  await pressControl('Start job');
+  await pressControl('Complete job');
+  await pressControl('Create invoice');
   await restartApp();
 
   expect(screen.getByRole('button', { name: 'Outstanding $350.00' })).toBeOnTheScreen();

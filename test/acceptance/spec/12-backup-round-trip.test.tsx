@@ -4,7 +4,7 @@ import { readImages, writeImages } from '@/test/helpers/backup';
 import { FIXTURE_TEXT } from '@/test/helpers/backup-fixture';
 import { chooseBackupFiles, openBackupScreen, shareBackup } from '@/test/helpers/backup-screens';
 import { renderApp } from '@/test/helpers/render-app';
-import { tap } from '@/test/helpers/screen-actions';
+import { pressControl } from '@/test/helpers/screen-actions';
 
 test('a backup imported after a reinstall gives identical records and totals', async () => {
   const original = await renderApp({
@@ -16,9 +16,9 @@ test('a backup imported after a reinstall gives identical records and totals', a
   screen.unmount();
 
   const reinstalled = await renderApp({ document: null });
-  await tap('Restore from a backup');
+  await pressControl('Restore from a backup');
   await chooseBackupFiles(reinstalled.services, backupFile);
-  await tap('Restore this backup');
+  await pressControl('Restore this backup');
 
   expect(await screen.findByRole('button', { name: 'Outstanding $230.00' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Revenue this month $140.00' })).toBeOnTheScreen();
