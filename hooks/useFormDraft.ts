@@ -25,7 +25,7 @@ export function useFormDraft<Values extends FieldValues>(
   const navigation = useAppNavigation();
   const route = useRoute();
   const { draftValues, ...routeParams }: DraftParams = { ...route.params };
-  // A form that was never changed must not remove the draft of an earlier session.
+  // A form that was never changed must not remove the draft of an earlier launch.
   const ownsDraftRef = useRef(false);
 
   // A failed write is ignored: the values are still in the form, and saving it reports the error.
