@@ -75,7 +75,7 @@ export const JOB_SCENES: Scene[] = [
   },
   { name: 'item-new', steps: [...OPEN_JOB, 'Add item'], expectedText: 'New item' },
   { name: 'item-job-picker', steps: ['Items', 'New item'], expectedText: 'Choose a job' },
-  { name: 'item-sale', steps: ['Items', /.Resale$/, 'Mark sold'], expectedText: 'Item sale' },
+  { name: 'item-sale', steps: ['Items', /.Resale$/, 'Mark as sold'], expectedText: 'Item sale' },
   { name: 'crew', steps: ['Team & Trucks'], expectedText: 'Marcus Hill' },
   { name: 'crew-member', steps: ['Team & Trucks', /^Marcus Hill/], expectedText: 'Upcoming jobs' },
   {

@@ -119,7 +119,7 @@ test('filters without matches are named and can be cleared', async () => {
 test('rejects a sale date in the future', async () => {
   const { pickDateTime } = await renderItems();
   await pressControl('Desk');
-  await pressControl('Mark sold');
+  await pressControl('Mark as sold');
 
   await typeText('Sale price', '45');
   await pickDateTime('Sale date', new Date(2027, 2, 24, 12));

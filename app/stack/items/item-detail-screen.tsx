@@ -31,7 +31,7 @@ function ItemDetail({ item }: { item: HaulItem }) {
         onPress={openForm}
       />
       {hasSaleAction && (
-        <Button label={item.sold ? 'Edit sale' : 'Mark sold'} onPress={openSaleForm} />
+        <Button label={item.sold ? 'Edit sale' : 'Mark as sold'} onPress={openSaleForm} />
       )}
     </Columns>
   );

@@ -15,7 +15,7 @@ test('a resale item marked sold at 80.00 is listed by the sold filter', async ()
   await pressControl('Resale');
   await pressControl('Save item');
   await pressControl(/^Sofa/);
-  await pressControl('Mark sold');
+  await pressControl('Mark as sold');
   await typeText('Sale price', '80.00');
   await pressControl('Save sale');
   for (let screenCount = 0; screenCount < 3; screenCount++) await pressControl('Back');
